@@ -1,0 +1,44 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.longeron.app';
+const BRAND_COLOR = '#1650D8';
+
+const config: ExpoConfig = {
+  name: 'Longeron',
+  slug: 'longeron',
+  scheme: 'longeron',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+    },
+    predictiveBackGestureEnabled: false,
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-secure-store',
+    'expo-web-browser',
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 112, backgroundColor: '#0E2140' },
+    ],
+  ],
+};
+
+export default config;
