@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   'gifted-charts-core',
   'marked',
   'github-slugger',

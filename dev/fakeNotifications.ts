@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isFuture } from 'date-fns/isFuture';
+
+import type { NotificationPermissionStatus, NotificationService } from '@/types/platformServices';
+
+const PERMISSION_KEY = 'dev.notificationPermission';
+const GROUP_KEY_PREFIX = 'dev.reminders.';
+const TAP_EVENT_NAME = 'dev.reminderTap';
+
+async function getPermissionStatus(): Promise<NotificationPermissionStatus> {
+  const status = await AsyncStorage.getItem(PERMISSION_KEY);
+  return status === 'granted' || status === 'denied' ? status : 'undetermined';
+}
+
+/**
+ * Browser stand-in. It records each group's reminders as JSON under `dev.reminders.<group>`.
+ * To simulate a tap, dispatch `new CustomEvent('dev.reminderTap', { detail: url })` on `window`.
+ */
+export const fakeNotifications: NotificationService = {
+  getPermissionStatus,
+  async requestPermission() {
+    if ((await getPermissionStatus()) === 'denied') return 'denied';
+    await AsyncStorage.setItem(PERMISSION_KEY, 'granted');
+    return 'granted';
+  },
+  async replaceScheduled(group, reminders) {
+    const futureReminders = reminders.filter((reminder) => isFuture(reminder.fireAt));
+    await AsyncStorage.setItem(GROUP_KEY_PREFIX + group, JSON.stringify(futureReminders));
+  },
+  async cancelAllScheduled() {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(GROUP_KEY_PREFIX)));
+  },
+  async getInitialUrl() {
+    return null;
+  },
+  subscribeToUrl(listener) {
+    function handleTap(event: Event) {
+      if (event instanceof CustomEvent) listener(String(event.detail));
+    }
+    window.addEventListener(TAP_EVENT_NAME, handleTap);
+    return () => window.removeEventListener(TAP_EVENT_NAME, handleTap);
+  },
+};

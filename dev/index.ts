@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { deviceDatePicker } from '@/services/device/deviceDatePicker';
+import { createDeviceNotifications } from '@/services/device/deviceNotifications';
+import { secureTokenStorage } from '@/services/device/secureTokenStorage';
+import type { PlatformServices } from '@/types/platformServices';
+
+import { resolveApiBaseUrl } from './apiBaseUrl';
+import { browserDatePicker } from './browserDatePicker';
+import { fakeNotifications } from './fakeNotifications';
+
+const isBrowser = Platform.OS === 'web';
+
+const services: PlatformServices = {
+  apiBaseUrl: resolveApiBaseUrl(),
+  tokenStorage: isBrowser ? AsyncStorage : secureTokenStorage,
+  datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
+  notifications: isBrowser ? fakeNotifications : createDeviceNotifications(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { deviceDatePicker } from '@/services/device/deviceDatePicker';
+import { createDeviceNotifications } from '@/services/device/deviceNotifications';
+import { secureTokenStorage } from '@/services/device/secureTokenStorage';
+import type { PlatformServices } from '@/types/platformServices';
+
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiBaseUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the base URL of the API at build time');
+}
+
+const services: PlatformServices = {
+  apiBaseUrl,
+  tokenStorage: secureTokenStorage,
+  datePicker: deviceDatePicker,
+  notifications: createDeviceNotifications(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

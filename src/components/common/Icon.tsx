@@ -1,0 +1,31 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { TextTone } from '@/styles';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: TextTone;
+  /** A theme color. Overrides `tone`. */
+  color?: string;
+  /** The accessible name. Without it, the icon is hidden from screen readers. */
+  label?: string;
+}
+
+export function Icon({ name, size = 20, tone = 'default', color, label }: IconProps) {
+  const { textColors } = useTheme();
+
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={color ?? textColors[tone]}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    />
+  );
+}

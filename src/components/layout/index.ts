@@ -1,0 +1,4 @@
+export * from './NavyScreen';
+export * from './Screen';
+export * from './StackHeader';
+export * from './TabHeader';

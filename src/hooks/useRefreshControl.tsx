@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { showToast } from '@/store/toastStore';
+
+/** Returns a `refreshControl` element that spins until the promise from `onRefresh` settles. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } catch {
+      showToast({ message: 'That didn’t refresh. Try again.', tone: 'danger' });
+    }
+    setIsRefreshing(false);
+  }
+
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={colors.textSecondary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ComponentType } from 'react';
+
+/** Storage for secrets. A key may contain only letters, digits, `.`, `-` and `_`. */
+export interface TokenStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface DatePickerOptions {
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+export interface DatePickerDialogOptions extends DatePickerOptions {
+  onConfirm: (value: Date) => void;
+  /** Adds a "Clear" button when set. */
+  onClear?: () => void;
+}
+
+export interface InlineDatePickerProps extends DatePickerOptions {
+  accentColor: string;
+  colorScheme: 'light' | 'dark';
+  onChange: (value: Date) => void;
+}
+
+/** Android presents its own dialog. iOS provides a view, which the app shows in a sheet. */
+export type DatePickerService =
+  | { presentation: 'dialog'; openDialog: (options: DatePickerDialogOptions) => void }
+  | { presentation: 'inline'; InlinePicker: ComponentType<InlineDatePickerProps> };
+
+/** `denied` means that the system prompt is no longer shown; only Settings can grant it. */
+export type NotificationPermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Reminder {
+  /** Unique within the reminder's group. */
+  id: string;
+  title: string;
+  body: string;
+  fireAt: Date;
+  /** The deep link that a tap opens. */
+  url: string;
+}
+
+export interface NotificationService {
+  getPermissionStatus(): Promise<NotificationPermissionStatus>;
+  requestPermission(): Promise<NotificationPermissionStatus>;
+  /** Replaces the pending reminders of `group`. Skips a reminder whose `fireAt` is in the past. */
+  replaceScheduled(group: string, reminders: Reminder[]): Promise<void>;
+  cancelAllScheduled(): Promise<void>;
+  /** Returns the `url` of the reminder whose tap launched the app. */
+  getInitialUrl(): Promise<string | null>;
+  /** Calls `listener` with the `url` of each tapped reminder. Returns the unsubscribe function. */
+  subscribeToUrl(listener: (url: string) => void): () => void;
+}
+
+/** The device-dependent services that an entry point passes to the app. */
+export interface PlatformServices {
+  apiBaseUrl: string;
+  tokenStorage: TokenStorage;
+  datePicker: DatePickerService;
+  notifications: NotificationService;
+}
