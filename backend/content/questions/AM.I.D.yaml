@@ -111,7 +111,7 @@
 - id: am-i-d-012
   acs_code: AM.I.D.K3
   stem: "A newly made rigid line stops 1/4 inch to one side of its fitting. What should the mechanic do?"
-  choices: ["Re-form or remake the line so that it lines up unforced", "Start the nut and let it draw the tube into line as it tightens", "Coat the flare with sealant to make up for the offset"]
+  choices: ["Re-form or remake the line so that it lines up unforced", "Start the nut and let it draw the tube into line", "Coat the flare with sealant to make up for the offset"]
   correct_index: 0
   explanation: "A line must align with its fittings before the nuts are tightened. Forcing it into place builds in stress that leads to leaks and cracks."
   choice_explanations: [null, "Pulling a tube in with the nut leaves it strained and can damage the flare.", "Compound destroys the metal-to-metal contact that forms the seal."]
@@ -205,7 +205,7 @@
 - id: am-i-d-021
   acs_code: AM.I.D.K4
   stem: "What is cold flow in a flexible hose?"
-  choices: ["Seepage past the end fittings in cold weather", "Deep, permanent impressions left by clamps", "Stiffening of the liner by chilled fluid"]
+  choices: ["Seepage past the fittings in cold weather", "Deep, permanent impressions left by clamps", "Stiffening of the liner by chilled fluid"]
   correct_index: 1
   explanation: "Steady pressure from a clamp or support makes the hose material creep and keep the imprint. Excessive cold flow is a reason to replace the hose."
   choice_explanations: ["Cold flow is a deformation of the hose material, not a leak.", null, "Hardening is a separate sign of deterioration."]

@@ -31,7 +31,7 @@
 - id: am-i-e-004
   acs_code: AM.I.E.K1
   stem: "What is Alclad sheet?"
-  choices: ["An aluminum alloy core faced with pure aluminum", "A pure aluminum core faced with a hard alloy", "An aluminum alloy sheet with an anodized film"]
+  choices: ["An aluminum alloy core faced with pure aluminum", "A pure aluminum core faced with an alloy", "An aluminum alloy sheet with an anodized film"]
   correct_index: 0
   explanation: "The alloy core supplies strength, and thin layers of pure aluminum supply corrosion resistance. The cladding also protects the core electrolytically at scratches."
   choice_explanations: [null, "The layers are the other way around: the strong alloy is the core.", "Anodizing forms an oxide film, while cladding is a layer of metal."]
@@ -155,7 +155,7 @@
 - id: am-i-e-016
   acs_code: AM.I.E.K4
   stem: "Why is a bolt normally installed with its head up or forward?"
-  choices: ["It carries a higher shear load in that position", "It tends to stay in place if the nut is lost", "It keeps water from reaching the threads"]
+  choices: ["It carries more shear in that position", "It tends to stay in place if the nut is lost", "It keeps water from reaching the threads"]
   correct_index: 1
   explanation: "With the head up or forward, gravity and airflow tend to hold the bolt in its hole. The joint then has a chance of staying together if the nut comes off."
   choice_explanations: ["A bolt's shear strength does not depend on which way it points.", null, "The practice is about retention, not corrosion."]
@@ -175,7 +175,7 @@
 - id: am-i-e-018
   acs_code: AM.I.E.K8
   stem: "A castle nut on an airframe bolt reaches its maximum torque with no slot lined up with the cotter pin hole. What should the mechanic do?"
-  choices: ["Change the washer or nut and torque it again", "Keep tightening until the next slot lines up", "Back off below minimum torque to the last slot"]
+  choices: ["Change the washer or the nut and apply the torque again", "Keep tightening until the next slot lines up", "Back off below minimum torque to the last slot"]
   correct_index: 0
   explanation: "Alignment must be reached between the minimum and maximum torque. A different washer or nut shifts where the slots stop, so the hole can line up within that range."
   choice_explanations: [null, "Going past maximum torque overstresses the threads.", "An undertorqued joint lets the bolt and parts wear."]
@@ -229,7 +229,7 @@
 - id: am-i-e-023
   acs_code: AM.I.E.K10
   stem: "While a Hi-Lok collar is being tightened, its wrenching section snaps off. What does this mean?"
-  choices: ["The designed preload has been reached", "The collar was overtorqued and is scrap", "The pin has too short a grip length"]
+  choices: ["The designed preload has been reached", "The collar has been overtorqued", "The pin has too short a grip length"]
   correct_index: 0
   explanation: "A Hi-Lok collar shears at the torque that gives the intended clamp-up. No further torque inspection is needed."
   choice_explanations: [null, "The wrenching section is made to break away, which prevents overtorque.", "The break occurs on every correct installation and does not signal a grip error."]
@@ -423,7 +423,7 @@
 - id: am-i-e-042
   acs_code: AM.I.E.K14
   stem: "Why should a brass wire brush not be used to clean steel tubing before welding?"
-  choices: ["It leaves deposits that can crack the weld", "It cuts scratches that thin the tubing wall", "It magnetizes the steel around the joint"]
+  choices: ["It leaves deposits that can crack the weld", "It cuts scratches that thin the wall", "It magnetizes the steel around the joint"]
   correct_index: 0
   explanation: "A brass or bronze brush leaves traces of dissimilar metal on the steel. Those traces weaken the weld and may cause it to crack."
   choice_explanations: [null, "Brass is softer than steel and rubs off on it instead of cutting it.", "Brass is not magnetic."]

@@ -35,7 +35,7 @@
 - id: am-i-f-004
   acs_code: AM.I.F.K16
   stem: "Why is a scrap of safety wire on the ramp ahead of a running turbine engine a serious hazard?"
-  choices: ["Low pressure at the inlet can lift it into the engine", "Static charge on the inlet can arc to it and ignite fuel", "High pressure at the inlet can blow it at the ground crew"]
+  choices: ["Low pressure at the inlet can lift it into the engine", "Static at the inlet can arc to it and ignite fuel", "High pressure at the inlet can blow it at people"]
   correct_index: 0
   explanation: "A turbine engine creates a low-pressure area ahead of it that pulls in loose objects. Even small debris can badly damage the engine."
   choice_explanations: [null, "The danger is ingestion, not an electrical discharge.", "An inlet draws air in, and it is the exhaust that throws objects."]
@@ -115,7 +115,7 @@
 - id: am-i-f-012
   acs_code: AM.I.F.K5
   stem: "While a radial engine is being pulled through by hand before starting, the propeller stops abruptly. What should the mechanic do?"
-  choices: ["Turn the propeller backward until the resistance goes away", "Remove a spark plug from the lower cylinders and drain them", "Engage the starter briefly to carry the piston past that point"]
+  choices: ["Turn the propeller backward until the resistance goes away", "Remove a spark plug from each lower cylinder and drain the liquid", "Engage the starter briefly to carry the piston past that point"]
   correct_index: 1
   explanation: "An abrupt stop indicates hydraulic lock, with liquid trapped in a lower cylinder. Removing a spark plug and pulling the propeller through lets the liquid out safely."
   choice_explanations: ["Reverse rotation moves the liquid into the intake pipes, and it is drawn back on the next start.", null, "Forcing a hydraulic lock can bend or break a connecting rod."]
@@ -125,7 +125,7 @@
 - id: am-i-f-013
   acs_code: AM.I.F.S10
   stem: "A fire starts in the carburetor air intake while a reciprocating engine is being cranked. What should the operator do first?"
-  choices: ["Stop cranking and leave the cockpit", "Keep cranking to start the engine", "Pump the throttle and add more prime"]
+  choices: ["Stop cranking and get out", "Keep cranking to start the engine", "Pump the throttle and add more prime"]
   correct_index: 1
   explanation: "Continued cranking draws the flames into the engine. If no start follows and the fire keeps burning, the start is abandoned and the fireguard directs carbon dioxide into the intake."
   choice_explanations: ["Stopping at once leaves the fire burning in the intake.", null, "More fuel feeds the fire."]
@@ -135,7 +135,7 @@
 - id: am-i-f-014
   acs_code: AM.I.F.K5
   stem: "On a warm day, a reciprocating engine shows no oil pressure 30 seconds after starting. What should the operator do?"
-  choices: ["Raise the rpm to help the oil pump prime", "Shut the engine down and find the cause", "Idle until the oil temperature rises"]
+  choices: ["Raise the rpm to help the oil pump prime", "Shut the engine down and investigate the cause", "Idle until the oil temperature rises"]
   correct_index: 1
   explanation: "Oil pressure is the first thing checked after a start. If none appears within 30 seconds, the engine is stopped before it is damaged by lack of lubrication."
   choice_explanations: ["Higher speed without oil pressure multiplies the damage.", null, "The engine can be ruined long before the oil warms up."]
@@ -185,7 +185,7 @@
 - id: am-i-f-019
   acs_code: AM.I.F.K1
   stem: "Why must a qualified person be in the flight deck while a large aircraft is towed?"
-  choices: ["To steer the nosewheel through sharp turns", "To ride the brakes and keep the bar taut", "To apply the brakes if the tow bar fails"]
+  choices: ["To steer the nosewheel through sharp turns", "To ride the brakes and keep the bar taut", "To apply the brakes if the tow bar fails or unhooks"]
   correct_index: 2
   explanation: "If the tow bar breaks or unhooks, the tug can no longer stop the aircraft. The person in the flight deck is there to stop it with its own brakes."
   choice_explanations: ["The nosewheel must not be steered from inside while a tow bar is attached.", "Dragging the brakes overloads the tow bar and the gear.", null]
@@ -205,7 +205,7 @@
 - id: am-i-f-021
   acs_code: AM.I.F.K4
   stem: "A crew towing an airplane at an airport with an operating control tower needs to cross a runway. What is required first?"
-  choices: ["A clearance from air traffic control", "A position call on the UNICOM frequency", "An all-clear from both wing walkers"]
+  choices: ["A clearance from air traffic control", "A position call on UNICOM", "An all-clear from both wing walkers"]
   correct_index: 0
   explanation: "A towed aircraft needs the tower's clearance before it moves across a runway or taxiway. Entering a runway without one is a runway incursion."
   choice_explanations: [null, "Announcing intentions does not replace a clearance at a towered airport.", "Wing walkers watch for obstructions and cannot authorize a crossing."]
@@ -285,7 +285,7 @@
 - id: am-i-f-029
   acs_code: AM.I.F.K8
   stem: "Why must a mechanic's hands and tools be free of grease when servicing an oxygen system?"
-  choices: ["Grease can ignite explosively in contact with oxygen", "Grease absorbs moisture that freezes in the regulator", "Grease lets the fittings vibrate loose during flight"]
+  choices: ["Grease can ignite explosively in contact with oxygen", "Grease absorbs moisture that can freeze", "Grease lets the fittings vibrate loose in flight"]
   correct_index: 0
   explanation: "Oxygen does not burn, but it combines with oil or grease into a mixture that compression or impact can set off. Everything that touches the system must be clean."
   choice_explanations: [null, "The danger from grease is fire, not ice.", "Loosening is not the reason for the rule against petroleum products."]
