@@ -61,7 +61,7 @@
 - id: am-i-a-007
   acs_code: AM.I.A.K11
   stem: "Which change lowers the resistance of a copper wire run?"
-  choices: ["Routing the wire through a warmer area", "Adding length for a service loop", "Using wire of larger cross section"]
+  choices: ["Routing the wire through a warmer area", "Adding length for a service loop", "Using wire with a larger cross-sectional area"]
   correct_index: 2
   explanation: "Resistance varies inversely with cross-sectional area. Doubling the area gives electrons twice the path and halves the resistance."
   choice_explanations: ["The resistance of copper rises with temperature.", "Resistance rises in direct proportion to length.", null]
@@ -123,7 +123,7 @@
 - id: am-i-a-013
   acs_code: AM.I.A.K19
   stem: "A circuit breaker trips during an operational check and trips again as soon as it is reset. What should the mechanic do?"
-  choices: ["Install a breaker of the next higher rating", "Let it cool and reset it until it holds", "Leave it open and troubleshoot the circuit"]
+  choices: ["Install a breaker of the next higher rating", "Let it cool and reset it until it holds", "Leave the breaker open and troubleshoot the circuit"]
   correct_index: 2
   explanation: "A second trip shows that the overload or short is still present. Further resets can damage the circuit or start a fire, so the cause must be found first."
   choice_explanations: ["A larger breaker would let the fault current overheat the circuit.", "Each reset sends fault current through the circuit again.", null]
@@ -595,7 +595,7 @@
 - id: am-i-a-058
   acs_code: AM.I.A.K24
   stem: "Which practice protects a circuit card from electrostatic discharge while it is being removed?"
-  choices: ["Wearing a grounded wrist strap", "Holding the card by its connector pins", "Laying the card on carpet"]
+  choices: ["Wearing a wrist strap that is connected to ground", "Holding the card by its connector pins", "Laying the card on carpet"]
   correct_index: 0
   explanation: "A wrist strap drains the body's static charge before it can pass through the card. The card then goes into a protective bag."
   choice_explanations: [null, "Touching the pins sends the body's charge straight into the components.", "Carpet generates static charge and is a known source of damage."]
