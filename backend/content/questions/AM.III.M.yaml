@@ -315,7 +315,7 @@
 - id: am-iii-m-032
   acs_code: AM.III.M.K5
   stem: "What controls propeller blade angle when a turboprop is operating in the beta range?"
-  choices: ["The position of the power lever in the flight deck", "The flyweights of the propeller governor", "The synchrophaser control box"]
+  choices: ["The position in which the pilot sets the power lever", "The flyweights of the propeller governor", "The synchrophaser control box"]
   correct_index: 0
   explanation: "Beta is the ground handling range below flight idle. There the power lever selects blade angle directly, including zero thrust and reverse."
   choice_explanations: [null, "The governor controls blade angle in the flight, or alpha, range.", "A synchrophaser makes small rpm corrections in flight."]
