@@ -166,11 +166,11 @@
   difficulty: 3
 - id: am-iii-d-019
   acs_code: AM.III.D.K7
-  stem: "A turbofan has an inlet total pressure (Pt2) of 14.5 psia and a turbine discharge total pressure (Pt7) of 26.1 psia. What is its engine pressure ratio?"
-  choices: ["0.56", "1.80", "11.6"]
+  stem: "An EPR gauge reads 1.65 while calibrated test gauges show an inlet total pressure of 14.0 psia and a turbine discharge total pressure of 21.0 psia. What is the gauge's error?"
+  choices: ["It reads 0.15 too low", "It reads 0.15 too high", "It reads 0.98 too high"]
   correct_index: 1
-  explanation: "EPR is turbine discharge total pressure divided by engine inlet total pressure. Here 26.1 ÷ 14.5 = 1.80."
-  choice_explanations: ["This divides inlet pressure by discharge pressure, which inverts the ratio.", null, "This is the difference between the pressures, not their ratio."]
+  explanation: "EPR is turbine discharge total pressure divided by inlet total pressure, so the true value is 21.0 ÷ 14.0 = 1.50. The gauge is high by 1.65 − 1.50 = 0.15."
+  choice_explanations: ["The true ratio is 1.50, which is below the indicated 1.65.", null, "This result comes from inverting the ratio and getting 0.67."]
   source_id: am-iii-d-turbine-instruments
   difficulty: 3
 - id: am-iii-d-020

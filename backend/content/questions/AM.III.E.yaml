@@ -144,13 +144,13 @@
   difficulty: 3
 - id: am-iii-e-017
   acs_code: AM.III.E.K4
-  stem: "Residual fuel ignites inside the tailpipe after a false start of a turbine engine. With the fuel shut off, what should be tried first?"
-  choices: ["Motor the engine with the starter", "Discharge the nacelle fire bottle", "Spray carbon dioxide into the tailpipe"]
+  stem: "Why do many turbine engine installations have spring-loaded or pop-out fire access doors?"
+  choices: ["To let a ground crew get extinguishing agent into a compartment quickly", "To let the fixed system's agent escape after a discharge", "To admit ram air that blows out a nacelle fire in flight"]
   correct_index: 0
-  explanation: "Motoring sends air through the engine and blows out an internal tailpipe fire. An extinguishing agent is directed into the tailpipe if the fire persists."
-  choice_explanations: [null, "The fixed system floods the compartment around the engine and does not reach the gas path.", "An agent is used if motoring fails, because chilling can damage the hot section."]
+  explanation: "The doors give rapid access to the compressor, burner or tailpipe compartments. A ground crew can use an extinguisher through them without opening the cowling."
+  choice_explanations: [null, "The agent must stay in the compartment in order to put out the fire.", "The doors are for access on the ground, and extra air would feed a nacelle fire."]
   source_id: am-iii-e-ground-fires
-  difficulty: 2
+  difficulty: 1
 - id: am-iii-e-018
   acs_code: AM.III.E.R2
   stem: "What is the risk of discharging a large amount of carbon dioxide into a hot turbine engine?"
