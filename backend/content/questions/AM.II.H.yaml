@@ -193,11 +193,11 @@
   difficulty: 2
 - id: am-ii-h-022
   acs_code: AM.II.H.K11
-  stem: "What does the float do in a DC electric fuel quantity indicating system?"
-  choices: ["It changes the spacing of two capacitor plates", "It moves the wiper of a variable resistor", "It turns a small generator in the tank unit"]
+  stem: "What does the compensator unit in a capacitance-type fuel quantity system correct for?"
+  choices: ["The pitch and bank attitude of the aircraft", "The effect of temperature on the fuel", "The unusable fuel left in the tank"]
   correct_index: 1
-  explanation: "The float arm positions a wiper on a resistor in the tank unit. That changes the current in one coil of the ratiometer indicator and moves the pointer."
-  choice_explanations: ["Capacitance probes have fixed plates and no float.", null, "The tank unit varies a current supplied by the aircraft and generates none."]
+  explanation: "Temperature changes the fuel's density and dielectric constant, and with them the capacitance of the probes. The compensator stays submerged low in the tank and corrects the bridge circuit."
+  choice_explanations: ["Attitude is handled by wiring several probes in parallel.", null, "The compensator senses a property of the fuel, not how much of it is usable."]
   source_id: am-ii-h-capacitance-fuel-quantity
   difficulty: 1
 - id: am-ii-h-023
