@@ -18,16 +18,6 @@
   source_id: am-ii-j-vapor-lock
   difficulty: 2
 
-- id: am-ii-j-003
-  acs_code: AM.II.J.K7
-  stem: "What color is 100LL aviation gasoline?"
-  choices: ["Blue", "Green", "Red"]
-  correct_index: 0
-  explanation: "Each grade of aviation gasoline is dyed so that it can be recognized in a sample. The common 100LL is blue, whereas jet fuel is clear or straw colored."
-  choice_explanations: [null, "Green identifies grade 100, also called 100/130.", "Red identified the discontinued grade 80/87."]
-  source_id: am-ii-j-fuel-identification
-  difficulty: 1
-
 - id: am-ii-j-004
   acs_code: AM.II.J.K7
   stem: "How does Jet B differ from Jet A?"
@@ -162,26 +152,6 @@
   source_id: am-ii-j-fuel-heaters
   difficulty: 3
 
-- id: am-ii-j-017
-  acs_code: AM.II.J.K9
-  stem: "What changes in a capacitance-type fuel probe as the tank is filled?"
-  choices: ["The distance between its two plates", "The resistance at its moving wiper arm", "The dielectric between its plates"]
-  correct_index: 2
-  explanation: "Fuel rises inside the probe and displaces air. Because fuel and air have different dielectric constants, the probe's capacitance changes with the level."
-  choice_explanations: ["The concentric plates are a fixed distance apart.", "A wiper and resistor belong to a float-type transmitter.", null]
-  source_id: am-ii-j-quantity-indication
-  difficulty: 2
-
-- id: am-ii-j-018
-  acs_code: AM.II.J.K9
-  stem: "Why does a large wing tank have several capacitance probes wired in parallel?"
-  choices: ["To detect settled water at several points along the tank floor", "To keep the reading steady as aircraft attitude changes", "To correct the reading for changes in the fuel's temperature"]
-  correct_index: 1
-  explanation: "When the aircraft tilts, some probes are deeper in fuel and others are shallower. Their total capacitance, and so the indication, stays the same."
-  choice_explanations: ["The probes measure fuel quantity, not water.", null, "Temperature correction is the compensator's job."]
-  source_id: am-ii-j-quantity-indication
-  difficulty: 2
-
 - id: am-ii-j-019
   acs_code: AM.II.J.K9
   stem: "How can the fuel quantity in a transport airplane's tank be determined with no electrical power available?"
@@ -261,16 +231,6 @@
   choice_explanations: ["Even a diluted mixture is the wrong fuel and can destroy the engine.", null, "Jet fuel mixes with gasoline and does not settle out as water does."]
   source_id: am-ii-j-fuel-contamination
   difficulty: 3
-
-- id: am-ii-j-027
-  acs_code: AM.II.J.K5
-  stem: "During over-the-wing fueling, when should the nozzle's bonding wire be attached to the aircraft?"
-  choices: ["Before the fuel cap is opened", "Just after the nozzle is inserted", "As soon as fuel starts to flow"]
-  correct_index: 0
-  explanation: "Bonding equalizes the static charge between the nozzle and the aircraft. Doing it with the cap still closed keeps any spark away from fuel vapor."
-  choice_explanations: [null, "A spark could already have jumped at the open filler.", "Vapor is present at the filler before any fuel flows."]
-  source_id: am-ii-j-fueling-and-defueling
-  difficulty: 1
 
 - id: am-ii-j-028
   acs_code: AM.II.J.R5
