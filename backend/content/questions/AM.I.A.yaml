@@ -267,7 +267,7 @@
 - id: am-i-a-026
   acs_code: AM.I.A.K26
   stem: "If R3 opens, what happens to the voltage across R2?"
-  choices: ["It stays at 16 volts", "It rises to 22.4 volts", "It rises to the full 28 volts"]
+  choices: ["It stays the same", "It rises to 22.4 volts", "It rises to the full 28 volts"]
   correct_index: 1
   explanation: "With R3 open, R1 and R2 form a 15-ohm series circuit. R2 takes 12/15 of the 28 V source, or 22.4 V, because the lower current drops less voltage in R1."
   choice_explanations: ["The branch voltage would hold steady only if there were no series resistor.", null, "Current still flows through R1 and R2, so R1 still drops some voltage."]

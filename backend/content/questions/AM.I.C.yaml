@@ -155,10 +155,10 @@
 - id: am-i-c-016
   acs_code: AM.I.C.K3
   stem: "Why is an aircraft weighed inside a closed hangar?"
-  choices: ["Sunlight can shift the position of the datum", "Moving air can cause false scale readings", "Outside air pressure changes the tare weight"]
+  choices: ["Portable scales work only at room temperature", "Moving air can cause false scale readings", "Fuel warmed by the sun becomes heavier"]
   correct_index: 1
   explanation: "Wind over the wings and tail creates forces that add to or subtract from the load on the scales. A closed building removes that error."
-  choice_explanations: ["The datum is a fixed reference that weather does not move.", null, "Tare is the weight of chocks and supports, which is the same indoors and out."]
+  choice_explanations: ["Scales work over a range of temperatures, and a hangar does not have to be heated.", null, "Warm fuel expands, but its total weight stays the same."]
   source_id: am-i-c-weighing-procedures
   difficulty: 1
 

@@ -285,10 +285,10 @@
 - id: am-i-d-029
   acs_code: AM.I.D.R3
   stem: "A leak check may release a mist of phosphate ester hydraulic fluid. What protection is needed besides gloves and eye protection?"
-  choices: ["A disposable mask for sanding dust", "A grounded strap worn on the wrist", "A respirator for organic vapors and mists"]
+  choices: ["A disposable mask for sanding dust", "A full face shield worn over the safety goggles", "A respirator for organic vapors and mists"]
   correct_index: 2
   explanation: "Gloves and eye protection are worn with any hydraulic fluid. Airborne phosphate ester can also be inhaled, so it calls for a respirator that removes organic vapor and mist."
-  choice_explanations: ["A dust mask does not remove organic vapor.", "A wrist strap protects electronics from static and does nothing for the lungs.", null]
+  choice_explanations: ["A dust mask does not remove organic vapor.", "A face shield stops splashes, but mist drifts around it and is inhaled.", null]
   source_id: am-i-d-opening-hydraulic-lines
   difficulty: 1
 

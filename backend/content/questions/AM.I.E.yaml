@@ -300,13 +300,13 @@
 
 - id: am-i-e-030
   acs_code: AM.I.E.K5
-  stem: "These bolts have right-hand threads. What does tension in the wire of pair 1 tend to do?"
-  choices: ["Tighten the left bolt and loosen the right bolt", "Loosen the left bolt and tighten the right bolt", "Tighten both the left bolt and the right bolt"]
+  stem: "The bolts in each pair are 3 inches apart and have 0.070-inch wire holes. What is the smallest wire diameter that should be used for the safetying method shown?"
+  choices: ["0.032 inch", "0.020 inch", "0.063 inch"]
   correct_index: 0
-  explanation: "The wire pulls the top of each head toward the other bolt. That turns the left bolt clockwise and the right bolt counterclockwise, so the pair must be rewired."
-  choice_explanations: [null, "Pulling the top of the left head toward the right turns it clockwise, which tightens it.", "Pulling the top of the right head toward the left turns it counterclockwise."]
+  explanation: "The figure shows the double-twist method, which generally takes wire of at least 0.032 inch in holes larger than 0.045 inch. The exception for thinner wire needs both smaller holes and closer spacing than these bolts have."
+  choice_explanations: [null, "0.020-inch wire may be used in holes up to 0.062 inch when the parts are less than 2 inches apart.", "Using the largest wire that fits the hole is the rule for the single-wire method."]
   source_id: am-i-e-safety-wire
-  difficulty: 3
+  difficulty: 2
   figure: am-i-e-safety-wire.svg
   figure_description: "Three pairs of right-hand-thread bolts seen from above, each pair side by side and joined by twisted safety wire. In pair 1 the wire runs from the top edge of the left head to the top edge of the right head. In pair 2 it runs from the bottom edge of the left head to the top edge of the right head. In pair 3 it runs from the top edge of the left head to the bottom edge of the right head."
 

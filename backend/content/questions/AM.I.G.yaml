@@ -261,10 +261,10 @@
 - id: am-i-g-027
   acs_code: AM.I.G.K10
   stem: "What is the main risk of cleaning a constant-speed propeller with a high-pressure washer?"
-  choices: ["The force of the spray twists the blades out of their track", "Sudden cooling by the spray cracks the blade shanks", "Water forced past the seals corrodes the inside of the hub"]
+  choices: ["The spray relieves the shot-peened layer on the blades", "Sudden cooling by the spray opens cracks in the blade shanks", "Water forced past the seals corrodes the inside of the hub"]
   correct_index: 2
   explanation: "High pressure drives water under seals and into cavities where it stays. Propellers are washed gently with water and a nonalkaline cleaner."
-  choice_explanations: ["A washer cannot bend propeller blades.", "Wash water does not cause thermal cracking of a propeller.", null]
+  choice_explanations: ["A shot-peened surface is spoiled by steel wool and other abrasives, not by wash water.", "Wash water does not cause thermal cracking of a propeller.", null]
   source_id: am-i-g-propeller-cleaning
   difficulty: 2
 

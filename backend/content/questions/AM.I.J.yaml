@@ -115,10 +115,10 @@
 - id: am-i-j-012
   acs_code: AM.I.J.K6
   stem: "An unsecured toolbox slides forward when a taxiing airplane stops suddenly. Which principle explains this?"
-  choices: ["Reaction, from Newton's third law", "Inertia, described by Newton's first law", "Pressure, from Pascal's law"]
+  choices: ["Reaction, from Newton's third law", "Inertia, described by Newton's first law", "Centrifugal force acting on the box"]
   correct_index: 1
   explanation: "A moving object keeps its speed and direction until a force acts on it. The brakes stop the airplane, but the loose toolbox continues forward."
-  choice_explanations: ["No reaction pushes the toolbox forward; it simply keeps moving.", null, "Pascal's law concerns pressure in a confined fluid."]
+  choice_explanations: ["No reaction pushes the toolbox forward; it simply keeps moving.", null, "Centrifugal force is felt in a turn and acts outward, not forward in a straight stop."]
   source_id: am-i-j-newtons-laws
   difficulty: 1
 
@@ -260,11 +260,11 @@
 
 - id: am-i-j-026
   acs_code: AM.I.J.K5
-  stem: "What happens to subsonic air as it moves from point 2 to point 3?"
-  choices: ["Velocity rises and static pressure falls", "Velocity and static pressure both fall", "Velocity falls and static pressure rises"]
+  stem: "In steady flow, 2 pounds of air pass point 1 each second. The area at point 2 is half the area at point 1. How much air passes point 2 each second?"
+  choices: ["1 pound", "4 pounds", "2 pounds"]
   correct_index: 2
-  explanation: "The passage diverges, so the air slows down. Its kinetic energy is converted back into static pressure."
-  choice_explanations: ["That change takes place in the converging section, from point 1 to point 2.", "With no energy removed, a loss of velocity appears as a gain in pressure.", null]
+  explanation: "No air enters or leaves through the walls, so the same 2 pounds pass every section each second. The air has to speed up to get through the smaller area."
+  choice_explanations: ["If less air left the inlet section than entered it, air would build up there and the flow would not be steady.", "The air moves faster in the throat, but the higher speed just makes up for the smaller area.", null]
   source_id: am-i-j-bernoullis-principle
   difficulty: 2
   figure: am-i-j-venturi.svg

@@ -140,13 +140,13 @@
 
 - id: am-i-l-015
   acs_code: AM.I.L.K9
-  stem: "A mechanic takes over a half-finished pump installation. The work card is signed through step 8, but the previous mechanic left without a briefing. What is the best action?"
-  choices: ["Phone that mechanic for an oral turnover before continuing", "Continue from step 9, since the card has been signed", "Judge by the look of the pump which steps still remain"]
+  stem: "At shift change, the outgoing mechanic believes, but did not see, that a coworker torqued a fitting. The step is unsigned. How should it be handed over?"
+  choices: ["Report the torque as unverified", "Sign the step on the coworker's behalf", "Report it as done but not yet signed"]
   correct_index: 0
-  explanation: "A job should not continue without both written and oral turnover. When the two mechanics cannot meet, a phone call provides the oral part."
-  choice_explanations: [null, "The card cannot show difficulties or a step that was partly done.", "Completed and omitted steps are often hidden by installed parts."]
+  explanation: "A turnover has to separate what is known from what is assumed. Calling the torque unverified tells the incoming mechanic to confirm it before later work hides the fitting."
+  choice_explanations: [null, "A step is signed by the mechanic who performed it, never on someone else's assumption.", "This passes on a guess as a fact, so the fitting may never be torqued."]
   source_id: am-i-l-shift-turnover
-  difficulty: 3
+  difficulty: 2
 
 - id: am-i-l-016
   acs_code: AM.I.L.K9

@@ -413,11 +413,12 @@
     open circuit. NiCd plates soak up electrolyte during discharge and release it during charge, so
     the level is highest at full charge and water is added only then. White deposits around NiCd
     vent caps are potassium carbonate and are cleaned off with distilled water. Potassium hydroxide
-    is caustic, and a spill on hands or clothing is neutralized with vinegar or dilute boric acid
-    and then rinsed. Goggles, gloves and an apron are worn when handling NiCd electrolyte. An
-    overcharged NiCd cell vents hydrogen and oxygen, so the charging area needs ventilation. A
-    lithium-ion battery is lighter and more powerful than a comparable NiCd battery. Lithium-ion
-    cells hold a flammable electrolyte under pressure and can catch fire if they overheat.
+    is caustic and must be washed off skin at once. Vinegar or dilute boric acid neutralizes a NiCd
+    electrolyte spill, which is then rinsed with water. Goggles, gloves and an apron are worn when
+    handling NiCd electrolyte. An overcharged NiCd cell vents hydrogen and oxygen, so the charging
+    area needs ventilation. A lithium-ion battery is lighter and more powerful than a comparable
+    NiCd battery. Lithium-ion cells hold a flammable electrolyte under pressure and can catch fire
+    if they overheat.
 
 - id: am-i-a-diode-bias
   title: "FAA-H-8083-30B, Chapter 12"

@@ -185,8 +185,8 @@
 
 - id: am-i-d-hose-installation
   title: "FAA-H-8083-30B, Chapter 9"
-  section: "Slack; Flex; Twisting; Clearance (pp. 9-20 to 9-21)"
-  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=373"
+  section: "Slack; Flex; Twisting; Clearance (p. 9-21)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=374"
   last_reviewed_at: 2027-01-09
   text: >-
     Flexible hose installation must leave the hose free of tension, twist and sharp bends. A

@@ -183,7 +183,7 @@
     (L + E) divided by L, where L is the wrench's lever length and E is the extension's length. The
     required reading equals the desired torque times L divided by (L + E). The pull must be applied
     at the point from which L was measured. A handle extension is not advised on a flexible beam
-    wrench and does not alter the reading of the other types.
+    wrench.
 
 - id: am-i-e-preload
   title: "FAA-H-8083-30B, Chapter 7"
@@ -262,11 +262,12 @@
     clockwise for right-hand threads. The double-twist method is the usual one. The single-wire
     method is for closely spaced fasteners in a closed pattern, for electrical parts and for places
     that are hard to reach. Double-twist work generally takes wire of at least 0.032 inch in holes
-    larger than 0.045 inch. Installed safety wire is taut but not overtwisted, has no nicks or
-    kinks, and has its end bent under toward the part. Fasteners are torqued first and are never
-    overtorqued or loosened to align the wire holes. Emergency handles, guards and extinguishers
-    take 0.020-inch copper or brass wire that breaks by hand, never stainless steel, Monel or carbon
-    steel wire.
+    larger than 0.045 inch. Double-twisted 0.020-inch wire may be used in holes of 0.045 to 0.062
+    inch when the parts are under 2 inches apart. Single-wire work takes the largest wire that fits
+    the hole. Installed safety wire is taut but not overtwisted, has no nicks or kinks, and has its
+    end bent under toward the part. Fasteners are torqued first and are never overtorqued or
+    loosened to align the wire holes. Emergency handles, guards and extinguishers take 0.020-inch
+    copper or brass wire that breaks by hand, never stainless steel, Monel or carbon steel wire.
 
 - id: am-i-e-cotter-pins
   title: "FAA-H-8083-30B, Chapter 7"

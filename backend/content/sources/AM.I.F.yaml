@@ -65,7 +65,7 @@
 
 - id: am-i-f-using-extinguishers
   title: "FAA-H-8083-30B, Chapter 1"
-  section: "Identifying Fire Extinguishers; Using Fire Extinguishers (pp. 1-7 to 1-8)"
+  section: "Inspecting, Identifying and Using Fire Extinguishers (pp. 1-7 to 1-8)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=28"
   last_reviewed_at: 2027-01-09
   text: >-

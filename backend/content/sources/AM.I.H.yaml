@@ -143,8 +143,8 @@
 
 - id: am-i-h-wing-area
   title: "FAA-H-8083-30B, Chapter 3"
-  section: "Wing Area; Units of Area (pp. 3-19 to 3-20)"
-  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=114"
+  section: "Wing Area; Units of Area (p. 3-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=115"
   last_reviewed_at: 2027-01-09
   text: >-
     Wing area equals the wingspan multiplied by the mean chord. The span of a wing is the distance

@@ -52,8 +52,8 @@
 
 - id: am-i-l-meda
   title: "FAA-H-8083-30B, Chapter 14"
-  section: "Maintenance Error Decision Aid (pp. 14-9 to 14-11)"
-  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=632"
+  section: "Maintenance Error Decision Aid (pp. 14-10 to 14-11)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=633"
   last_reviewed_at: 2027-01-09
   text: >-
     The Maintenance Error Decision Aid (MEDA) is a process, developed by Boeing, for finding the
