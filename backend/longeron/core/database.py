@@ -1,0 +1,70 @@
+"""The SQLAlchemy session, the model base class and the transaction boundary."""
+
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+
+from flask import Response
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.orm import DeclarativeBase, registry
+
+_AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Return a column type that stores the values of `enum_class` as text."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=40,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: create_enum_type(StrEnum),
+        },
+    )
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` until `commit_transaction`. A rollback discards it."""
+    db.session.info.setdefault(_AFTER_COMMIT_KEY, []).append(callback)
+
+
+def commit_transaction() -> None:
+    db.session.commit()
+    for callback in db.session.info.pop(_AFTER_COMMIT_KEY, []):
+        callback()
+
+
+def roll_back_transaction() -> None:
+    db.session.rollback()
+    db.session.info.pop(_AFTER_COMMIT_KEY, None)
+
+
+def end_request_transaction(response: Response) -> Response:
+    """Commit once per successful request, so that a refused request changes nothing."""
+    if response.status_code < 400:
+        commit_transaction()
+    else:
+        roll_back_transaction()
+    return response

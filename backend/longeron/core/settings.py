@@ -1,0 +1,52 @@
+"""Server settings, read from the environment and validated at start-up."""
+
+from pathlib import Path
+from typing import Self
+
+from flask import current_app
+from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, ValidationError, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    """Each field is the environment variable of the same name; see `.env.example`."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, extra="ignore")
+
+    database_url: PostgresDsn
+    jwt_secret: SecretStr = Field(min_length=32)
+    redis_url: str | None = None
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    signups_per_hour: int = Field(default=120, ge=1)
+
+    llm_base_url: HttpUrl | None = None
+    llm_model: str | None = None
+    llm_api_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def validate_language_model(self) -> Self:
+        if (self.llm_base_url is None) != (self.llm_model is None):
+            raise ValueError("LLM_BASE_URL and LLM_MODEL must be set together")
+        return self
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(str(self.database_url)).set(drivername="postgresql+psycopg")
+
+
+def load_settings(env_file: Path) -> Settings:
+    """Read `env_file`, overridden by the environment. Exit naming each invalid variable."""
+    try:
+        return Settings(_env_file=env_file)
+    except ValidationError as error:
+        lines = [
+            f"  {'.'.join(map(str, issue['loc'])).upper() or 'settings'}: {issue['msg']}"
+            for issue in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid server settings:", *lines])) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

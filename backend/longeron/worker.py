@@ -1,0 +1,6 @@
+"""Release entry point of the Celery worker and beat."""
+
+from longeron import wsgi
+from longeron.core.task_queue import create_celery_app
+
+celery_app = create_celery_app(wsgi.app)

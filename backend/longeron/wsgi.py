@@ -1,0 +1,12 @@
+"""Release entry point of the API and the `flask` command."""
+
+from longeron.app import create_app
+from longeron.core.paths import BACKEND_DIRECTORY
+from longeron.core.request_logging import configure_logging
+from longeron.core.settings import load_settings
+from longeron.dependencies import Dependencies
+from longeron.modules.llm.chat_completions import create_language_model
+
+configure_logging()
+settings = load_settings(BACKEND_DIRECTORY / ".env")
+app = create_app(settings, Dependencies(language_model=create_language_model(settings)))

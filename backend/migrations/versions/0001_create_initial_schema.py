@@ -1,0 +1,268 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "content_revision",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_revision")),
+    )
+    op.create_table(
+        "figures",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("svg", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "svg LIKE '%<svg%' AND length(svg) <= 20000", name=op.f("ck_figures_small_svg")
+        ),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_figures")),
+    )
+    op.create_table(
+        "knowledge_tests",
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("question_count", sa.Integer(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("pass_percent", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint("area IN ('G', 'A', 'P')", name=op.f("ck_knowledge_tests_known_area")),
+        sa.CheckConstraint(
+            "pass_percent BETWEEN 1 AND 100", name=op.f("ck_knowledge_tests_pass_percent_range")
+        ),
+        sa.CheckConstraint(
+            "question_count > 0 AND duration_minutes > 0",
+            name=op.f("ck_knowledge_tests_positive_size"),
+        ),
+        sa.PrimaryKeyConstraint("area", name=op.f("pk_knowledge_tests")),
+    )
+    op.create_table(
+        "sources",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("reference", "news", name="sourcekind", native_enum=False, length=40),
+            server_default="reference",
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("section", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("last_reviewed_at", sa.Date(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "btrim(title) <> '' AND btrim(text) <> ''", name=op.f("ck_sources_text_not_blank")
+        ),
+        sa.CheckConstraint(
+            "kind <> 'news' OR published_at IS NOT NULL", name=op.f("ck_sources_news_has_date")
+        ),
+        sa.CheckConstraint("kind IN ('reference', 'news')", name=op.f("ck_sources_known_kind")),
+        sa.CheckConstraint("url ~ '^https?://'", name=op.f("ck_sources_http_url")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sources")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("full_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("is_onboarded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "premium", name="plan", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trial_used", sa.Boolean(), nullable=False),
+        sa.Column("weekly_goal", sa.Integer(), nullable=False),
+        sa.Column(
+            "target_areas",
+            sa.ARRAY(sa.Enum("G", "A", "P", name="area", native_enum=False, length=40)),
+            nullable=False,
+        ),
+        sa.Column(
+            "passed_areas",
+            sa.ARRAY(sa.Enum("G", "A", "P", name="area", native_enum=False, length=40)),
+            nullable=False,
+        ),
+        sa.CheckConstraint("weekly_goal BETWEEN 1 AND 7", name=op.f("ck_users_weekly_goal_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "device_logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_generation", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_logins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_logins")),
+    )
+    op.create_index(op.f("ix_device_logins_user_id"), "device_logins", ["user_id"], unique=False)
+    op.create_table(
+        "exam_dates",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_exam_dates_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_exam_dates")),
+    )
+    op.create_table(
+        "subtopics",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("short_title", sa.Text(), nullable=False),
+        sa.Column("question_label", sa.Text(), nullable=False),
+        sa.Column("min_test_percent", sa.Integer(), nullable=False),
+        sa.Column("max_test_percent", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "min_test_percent BETWEEN 1 AND max_test_percent",
+            name=op.f("ck_subtopics_test_percent_range"),
+        ),
+        sa.ForeignKeyConstraint(["area"], ["knowledge_tests.area"], name=op.f("fk_subtopics_area")),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_subtopics")),
+    )
+    op.create_table(
+        "usage_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column(
+            "quota",
+            sa.Enum(
+                "session",
+                "diagnostic",
+                "assistant_message",
+                "export",
+                name="quota",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("used_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "used_count >= 0", name=op.f("ck_usage_counters_used_count_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_usage_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "period_key", "quota", name=op.f("pk_usage_counters")),
+    )
+    op.create_table(
+        "acs_elements",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "starts_with(code, subtopic || '.')", name=op.f("ck_acs_elements_code_in_subtopic")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subtopic"], ["subtopics.code"], name=op.f("fk_acs_elements_subtopic")
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_acs_elements")),
+    )
+    op.create_table(
+        "questions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("acs_code", sa.Text(), nullable=False),
+        sa.Column("stem", sa.Text(), nullable=False),
+        sa.Column("choices", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("correct_index", sa.Integer(), nullable=False),
+        sa.Column("explanation", sa.Text(), nullable=False),
+        sa.Column("choice_explanations", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("difficulty", sa.Integer(), nullable=False),
+        sa.Column("figure_name", sa.Text(), nullable=True),
+        sa.Column("figure_description", sa.Text(), nullable=True),
+        sa.Column("published", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("loaded_checksum", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "btrim(stem) <> '' AND btrim(explanation) <> ''",
+            name=op.f("ck_questions_text_not_blank"),
+        ),
+        sa.CheckConstraint(
+            "cardinality(choices) = 3 AND ('' <> ALL (choices) AND choices[1] <> choices[2] AND choices[1] <> choices[3] AND choices[2] <> choices[3]) IS TRUE",
+            name=op.f("ck_questions_three_distinct_choices"),
+        ),
+        sa.CheckConstraint("id ~ '^[a-z0-9-]{1,64}$'", name=op.f("ck_questions_id_format")),
+        sa.CheckConstraint(
+            "starts_with(acs_code, subtopic || '.')", name=op.f("ck_questions_acs_code_in_subtopic")
+        ),
+        sa.CheckConstraint(
+            "(figure_name IS NULL) = (figure_description IS NULL)",
+            name=op.f("ck_questions_figure_described"),
+        ),
+        sa.CheckConstraint(
+            "cardinality(choice_explanations) = 3 AND array_positions(choice_explanations, NULL) = ARRAY[correct_index + 1]",
+            name=op.f("ck_questions_wrong_choices_explained"),
+        ),
+        sa.CheckConstraint(
+            "correct_index BETWEEN 0 AND 2", name=op.f("ck_questions_correct_index_range")
+        ),
+        sa.CheckConstraint(
+            "difficulty BETWEEN 1 AND 3", name=op.f("ck_questions_difficulty_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["acs_code"], ["acs_elements.code"], name=op.f("fk_questions_acs_code")
+        ),
+        sa.ForeignKeyConstraint(
+            ["figure_name"], ["figures.name"], name=op.f("fk_questions_figure_name")
+        ),
+        sa.ForeignKeyConstraint(["source_id"], ["sources.id"], name=op.f("fk_questions_source_id")),
+        sa.ForeignKeyConstraint(
+            ["subtopic"], ["subtopics.code"], name=op.f("fk_questions_subtopic")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+    )
+    op.create_index(op.f("ix_questions_source_id"), "questions", ["source_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_questions_source_id"), table_name="questions")
+    op.drop_table("questions")
+    op.drop_table("acs_elements")
+    op.drop_table("usage_counters")
+    op.drop_table("subtopics")
+    op.drop_table("exam_dates")
+    op.drop_index(op.f("ix_device_logins_user_id"), table_name="device_logins")
+    op.drop_table("device_logins")
+    op.drop_table("users")
+    op.drop_table("sources")
+    op.drop_table("knowledge_tests")
+    op.drop_table("figures")
+    op.drop_table("content_revision")

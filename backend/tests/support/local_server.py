@@ -1,0 +1,17 @@
+from contextlib import contextmanager
+from threading import Thread
+
+from werkzeug.serving import make_server
+
+
+@contextmanager
+def serve_wsgi_app(wsgi_app):
+    """Serve `wsgi_app` on a free loopback port and yield its base URL."""
+    server = make_server("127.0.0.1", 0, wsgi_app, threaded=True)
+    thread = Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01})
+    thread.start()
+    try:
+        yield f"http://127.0.0.1:{server.port}"
+    finally:
+        server.shutdown()
+        thread.join()
