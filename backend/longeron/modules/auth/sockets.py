@@ -1,0 +1,20 @@
+"""Authenticates Socket.IO connections."""
+
+from flask_socketio import join_room
+
+from longeron.core.realtime import get_user_room, socketio
+from longeron.modules.auth.service import authenticate_access_token
+
+
+def register_socket_authentication() -> None:
+    socketio.on_event("connect", _authenticate_connection)
+
+
+def _authenticate_connection(auth: object = None) -> bool:
+    """Accept the connection when `auth` is `{"token": <valid access token>}`."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    user = authenticate_access_token(token) if isinstance(token, str) else None
+    if user is None:
+        return False
+    join_room(get_user_room(user.id))
+    return True
