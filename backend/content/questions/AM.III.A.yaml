@@ -254,23 +254,23 @@
 
 - id: am-iii-a-026
   acs_code: AM.III.A.K7
-  stem: "A four-cylinder engine has a 5-inch bore and a 4-inch stroke. What is its total piston displacement?"
-  choices: ["79 cubic inches", "314 cubic inches", "1,257 cubic inches"]
+  stem: "Where does the largest share of the heat from the fuel go in a typical air-cooled reciprocating engine?"
+  choices: ["Into useful power at the crankshaft", "Out with the exhaust gases", "Into the air that flows over the fins"]
   correct_index: 1
-  explanation: "The bore area is 3.1416 × 2.5² = 19.635 square inches. Multiplying by the 4-inch stroke gives 78.54 cubic inches per cylinder, and four cylinders total about 314."
-  choice_explanations: ["This is the displacement of one cylinder.", null, "This uses the 5-inch bore as the radius."]
-  source_id: am-iii-a-displacement-and-horsepower
-  difficulty: 3
+  explanation: "About 40 to 45 percent of the heat leaves through the exhaust. That is more than the engine turns into power, and it is the main reason that thermal efficiency is low."
+  choice_explanations: ["Useful power accounts for about 25 to 30 percent of the heat.", null, "The cooling fins remove about 15 to 20 percent of the heat."]
+  source_id: am-iii-a-efficiencies
+  difficulty: 1
 
 - id: am-iii-a-027
   acs_code: AM.III.A.K7
-  stem: "A piston displaces 84 cubic inches, and 12 cubic inches of space remains above it at top dead center. What is the compression ratio?"
-  choices: ["8:1", "7:1", "6:1"]
-  correct_index: 0
-  explanation: "The volume at bottom dead center is 84 + 12 = 96 cubic inches. Dividing by the 12 cubic inches at top dead center gives 8:1."
-  choice_explanations: [null, "This divides the displacement alone by 12 and leaves the clearance space out of the total volume.", "This subtracts the clearance space from the displacement instead of adding it."]
+  stem: "Which two factors together determine the pressure in a cylinder just before the spark occurs?"
+  choices: ["Compression ratio and fuel pressure", "Compression ratio and manifold pressure", "Piston displacement and fuel octane rating"]
+  correct_index: 1
+  explanation: "Manifold pressure sets the pressure of the charge before compression, and the compression ratio sets how much the piston raises it. If the result is too high for the fuel, detonation or preignition follows."
+  choice_explanations: ["Fuel pressure delivers fuel to the metering system and does not set the pressure of the charge.", null, "Displacement sets the size of the charge, and octane rating sets how much pressure it can tolerate."]
   source_id: am-iii-a-displacement-and-horsepower
-  difficulty: 3
+  difficulty: 2
 
 - id: am-iii-a-028
   acs_code: AM.III.A.K7
@@ -334,23 +334,23 @@
 
 - id: am-iii-a-034
   acs_code: AM.III.A.K9
-  stem: "While a radial engine is being pulled through by hand before starting, the propeller comes to a firm stop. What should the mechanic do?"
-  choices: ["Remove a spark plug from each lower cylinder and turn the propeller forward", "Turn the propeller backward several blades until the resistance is gone", "Leave the ignition off and crank past the tight spot with the starter"]
-  correct_index: 0
-  explanation: "A firm stop suggests hydraulic lock from oil or fuel in a lower cylinder. With a plug removed, turning the propeller in its normal direction pushes the liquid out."
-  choice_explanations: [null, "Backward rotation moves the liquid into an intake pipe, from which it can cause another lock.", "Forcing a piston against trapped liquid can bend a connecting rod."]
+  stem: "At what speed should a typical reciprocating engine be warmed up before a ground check?"
+  choices: ["At its slowest idle, with the throttle against the stop", "At its smoothest speed between 1,000 and 1,600 rpm", "At cruise rpm, so that the oil heats as quickly as possible"]
+  correct_index: 1
+  explanation: "Warm-up is done where the engine is most stable, which is generally between 1,000 and 1,600 rpm. Smooth running shows that mixture, ignition, and valve action are all steady at that speed."
+  choice_explanations: ["Minimum idle is below the range in which the engine runs most steadily.", null, "High rpm with cold oil can cause excessive oil pressure, and it loads the engine before the oil flows freely."]
   source_id: am-iii-a-hydraulic-lock-and-warm-up
-  difficulty: 3
+  difficulty: 1
 
 - id: am-iii-a-035
   acs_code: AM.III.A.K9
-  stem: "Within what time after a reciprocating engine starts should the oil pressure gauge begin to indicate?"
-  choices: ["90 seconds", "3 minutes", "30 seconds"]
+  stem: "Why is a newly overhauled reciprocating engine pre-oiled before its first start?"
+  choices: ["To seat the new piston rings against the cylinder walls", "To warm the oil to its minimum operating temperature", "To remove air that is trapped in the oil passages"]
   correct_index: 2
-  explanation: "Oil pressure is the first indication to check after a start. It should appear within 30 seconds, since the bearings cannot run long without oil."
-  choice_explanations: ["The engine should already have been shut down by then if there is no pressure.", "Several minutes without oil pressure could ruin the bearings.", null]
+  explanation: "Air left in the oil passages after assembly would delay oil flow to the bearings. The engine is cranked with its spark plugs removed until oil pressure shows, or oil is forced through it with an external pump."
+  choice_explanations: ["Rings seat during break-in, with the engine running under load.", "Pre-oiling circulates oil, but it is not a way of warming the engine.", null]
   source_id: am-iii-a-hydraulic-lock-and-warm-up
-  difficulty: 1
+  difficulty: 2
 
 - id: am-iii-a-036
   acs_code: AM.III.A.R1

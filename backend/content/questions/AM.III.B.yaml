@@ -62,11 +62,11 @@
 
 - id: am-iii-b-007
   acs_code: AM.III.B.K1
-  stem: "What happens to the air as it flows through the section marked 2?"
-  choices: ["Velocity falls and pressure rises", "Velocity rises and pressure falls", "Velocity and pressure both rise"]
-  correct_index: 0
-  explanation: "Section 2 is the diffuser, a divergent passage between the compressor and the combustor. It trades velocity for pressure so that the air will not blow out the flame."
-  choice_explanations: [null, "That happens in a convergent passage, and this one widens.", "A stationary duct adds no energy, so it cannot raise both."]
+  stem: "In the engine shown, what problem does the section marked 2 prevent?"
+  choices: ["Overheating of the turbine blades by undiluted gas", "Blowout of the flame by fast-moving air", "Stalling of the first-stage compressor blades"]
+  correct_index: 1
+  explanation: "Section 2 is the diffuser, a divergent passage between the compressor and the combustor. It slows the compressor discharge air and raises its pressure so that the flame can burn continuously."
+  choice_explanations: ["Secondary air in the combustor, not the diffuser, cools the gas ahead of the turbine.", null, "The inlet duct and guide vanes, which are ahead of the compressor, control the air that reaches its first stage."]
   source_id: am-iii-b-combustion-section
   difficulty: 2
   figure: am-iii-b-turbofan-sections.svg
@@ -144,12 +144,12 @@
 
 - id: am-iii-b-015
   acs_code: AM.III.B.K1
-  stem: "A turbojet accelerates 161 pounds of air per second from 400 ft/sec at the inlet to 1,400 ft/sec at the nozzle. Using g = 32.2 ft/sec², what is its net thrust?"
-  choices: ["7,000 pounds", "5,000 pounds", "9,000 pounds"]
+  stem: "With the power lever fixed, how does a turbojet's net thrust change as the aircraft accelerates from rest to high speed at one altitude?"
+  choices: ["It rises at first, then falls as ram pressure builds", "It falls at first, then recovers as ram pressure builds", "It falls steadily, because ram pressure reduces the airflow"]
   correct_index: 1
-  explanation: "Net thrust is airflow times the change in velocity, divided by g. That is 161 × (1,400 − 400) ÷ 32.2 = 5,000 pounds."
-  choice_explanations: ["This uses the exhaust velocity without subtracting the inlet velocity.", null, "This adds the two velocities instead of finding the change."]
-  source_id: am-iii-b-thrust-and-brayton-cycle
+  explanation: "Forward speed reduces the velocity change that the engine gives the air, so thrust drops at first. At higher speed, ram pressure raises the mass airflow and jet velocity enough to bring the thrust back up."
+  choice_explanations: ["Ram pressure increases mass airflow and thrust, and its effect is small at low speed.", null, "Ram pressure increases the mass airflow through the engine."]
+  source_id: am-iii-b-performance
   difficulty: 3
 
 - id: am-iii-b-016
@@ -205,10 +205,10 @@
 - id: am-iii-b-021
   acs_code: AM.III.B.K11
   stem: "On a twin with hydromechanical fuel controls, the power levers are far apart when both engines are at the same EPR. The linkage rigging and instruments check good. What is needed?"
-  choices: ["A trim check and fuel control adjustment", "Bending one power lever to match the other", "Offsetting one EPR gauge until the levers align"]
+  choices: ["A trim check and fuel control adjustment", "Re-rigging one power lever cable to align the levers", "Recalibrating both EPR transmitters"]
   correct_index: 0
   explanation: "Unequal lever positions for equal thrust are called throttle stagger. Excessive stagger is one of the conditions that call for retrimming."
-  choice_explanations: [null, "This hides the symptom and leaves the fuel control out of adjustment.", "The gauge would then misreport thrust."]
+  choice_explanations: [null, "The rigging is already correct, and changing it would hide a fuel control that is out of trim.", "The instruments have checked good, so the engines really do need different lever positions."]
   source_id: am-iii-b-trimming
   difficulty: 3
 
@@ -225,7 +225,7 @@
 - id: am-iii-b-023
   acs_code: AM.III.B.K9
   stem: "A preserved turbine engine has been taken out of storage and installed. What must be done to its fuel system before return to service?"
-  choices: ["Run the engine at takeoff power until the preservative burns away", "Motor the engine and bleed the system to flush out the preservative", "Add solvent to the aircraft tanks to dissolve the preservative"]
+  choices: ["Run the engine at takeoff power until the exhaust is clear", "Flush it by motoring the engine and bleeding the system", "Clean it by adding solvent to the aircraft tanks for the first run"]
   correct_index: 1
   explanation: "The fuel system is stored full of preservative oil. Motoring the engine while bleeding the system replaces all of that oil with fuel."
   choice_explanations: ["The preservative must be flushed out by motoring, not burned off at high power.", null, "Solvent would contaminate the aircraft fuel supply."]
@@ -413,11 +413,11 @@
   difficulty: 2
 
 - id: am-iii-b-042
-  acs_code: AM.III.B.R1
-  stem: "A turbine engine lights off normally, but its rpm stays well below idle and EGT remains within limits. What is a likely cause?"
-  choices: ["The ignition exciter received no electrical power", "The fuel shutoff lever was left in the off position", "The starter cut out before the engine could self-accelerate"]
-  correct_index: 2
-  explanation: "This is a hung start, often caused by weak starter power or early starter cutout. The engine should be shut down and cleared of fuel before another attempt."
-  choice_explanations: ["Without ignition the engine would not have lit off.", "Without fuel there would have been no light-off.", null]
-  source_id: am-iii-b-apu-and-abnormal-starts
-  difficulty: 3
+  acs_code: AM.III.B.K4
+  stem: "Which ambient condition is normally left out when a turbine engine's takeoff thrust setting is computed?"
+  choices: ["Relative humidity", "Inlet air temperature", "Field barometric pressure"]
+  correct_index: 0
+  explanation: "Humidity noticeably reduces the power of a reciprocating engine, but it has a negligible effect on turbine thrust, fuel flow, and rpm. The setting is computed from air temperature and true field pressure."
+  choice_explanations: [null, "Temperature changes air density and has a strong effect on thrust.", "Pressure changes air density, so the true field value is needed."]
+  source_id: am-iii-b-ground-operation
+  difficulty: 1

@@ -124,13 +124,13 @@
 
 - id: am-iii-g-013
   acs_code: AM.III.G.K2
-  stem: "Where is oil temperature sensed in the dry-sump system of a reciprocating engine?"
-  choices: ["In the line from the tank to the engine", "In the line from the sump to the scavenge pump", "At the inlet of the oil cooler"]
-  correct_index: 0
-  explanation: "The bulb is in the oil inlet line, so the gauge shows the temperature of oil about to enter the engine. A fault in the cooling system shows directly in that reading."
-  choice_explanations: [null, "That would show oil leaving the engine, not the oil being supplied to it.", "A bulb there would read the oil before it had been cooled."]
+  stem: "What keeps the oil cooler of a dry-sump engine from bursting when the scavenge pump pushes against congealed oil?"
+  choices: ["The oil filter bypass valve", "The surge protection valve", "The oil pressure regulating valve"]
+  correct_index: 1
+  explanation: "Congealed oil can cause very high pressure in the return line. The surge protection valve then opens and sends the oil directly to the tank, around both the core and the bypass jacket of the cooler."
+  choice_explanations: ["That valve is on the pressure side and routes oil around the filter, not the cooler.", null, "That valve limits the output of the pressure pump and has no control over the scavenge line."]
   source_id: am-iii-g-cooler-and-temperature
-  difficulty: 1
+  difficulty: 2
 
 - id: am-iii-g-014
   acs_code: AM.III.G.K3
@@ -225,10 +225,10 @@
 - id: am-iii-g-023
   acs_code: AM.III.G.R3
   stem: "While servicing an engine, a mechanic spills synthetic turbine oil on a painted cowling. What should be done?"
-  choices: ["Rub it in as a corrosion preventive film", "Wipe it off with a petroleum solvent", "Leave it to evaporate on the next run"]
+  choices: ["Rinse it off with plain cold water", "Wipe it off with a petroleum solvent", "Leave it until the next scheduled aircraft wash"]
   correct_index: 1
   explanation: "Synthetic turbine oil can blister, discolor, or lift paint. A spill should be cleaned up with a petroleum solvent, with gloves worn to protect the skin."
-  choice_explanations: ["Left on the surface, the oil can damage the finish.", null, "Turbine oil has low volatility and would remain to attack the paint."]
+  choice_explanations: ["Water alone does not remove the oil film, which can then damage the finish.", null, "Turbine oil that stays on the surface can blister, discolor, or lift the paint."]
   source_id: am-iii-g-turbine-oils
   difficulty: 2
 

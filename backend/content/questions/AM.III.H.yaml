@@ -221,12 +221,12 @@
   source_id: am-iii-h-ignition-checks
   difficulty: 1
 - id: am-iii-h-025
-  acs_code: AM.III.H.R3
-  stem: "Why is the ignition switch turned briefly to OFF at idle before an engine is shut down?"
-  choices: ["To compare the rpm drops of the two magnetos", "To confirm that both magnetos can be grounded", "To clear deposits from the spark plug electrodes"]
+  acs_code: AM.III.H.S10
+  stem: "During an ignition switch check, the switch is held at OFF too long and the engine stops. What should the operator do?"
+  choices: ["Return the switch to BOTH and crank at once with the mixture rich", "Leave the switch at OFF and move the mixture to idle cutoff", "Leave the mixture rich and pump the throttle to prime the engine"]
   correct_index: 1
-  explanation: "The engine should quit firing completely with the switch at OFF. If it keeps running, a ground lead is open and the propeller is dangerous to move."
-  choice_explanations: ["Rpm drops are compared at the L and R positions during the run-up.", null, "Stopping the sparks does not burn deposits away."]
+  explanation: "An engine that turns without ignition keeps drawing in fuel that does not burn. Idle cutoff keeps more from collecting in the cylinders and exhaust, and the engine is left to stand briefly before a restart."
+  choice_explanations: ["Raw fuel has collected in the cylinders and exhaust, and lighting it can cause an afterfire or backfire.", null, "More fuel would further load the cylinders and exhaust system."]
   source_id: am-iii-h-ignition-checks
   difficulty: 2
 - id: am-iii-h-026

@@ -1,10 +1,10 @@
 - id: am-iii-i-001
   acs_code: AM.III.I.K10
-  stem: "In which situation is vapor lock most likely?"
-  choices: ["A rapid descent with cold fuel", "A rapid climb with warm fuel", "Low-level cruise with the boost pump on"]
-  correct_index: 1
-  explanation: "Pressure on the fuel falls quickly in a climb, but the fuel cools slowly. Warm fuel at low pressure boils easily and forms vapor pockets."
-  choice_explanations: ["Rising pressure and cold fuel both discourage vapor.", null, "The boost pump keeps the fuel under pressure, which suppresses vapor."]
+  stem: "Which feature of an engine fuel system does the most to prevent vapor lock?"
+  choices: ["A boost pump that pressurizes the line to the engine-driven pump", "An engine-driven pump that draws fuel from the tank by suction", "A main strainer that is mounted at the lowest point of the fuel system"]
+  correct_index: 0
+  explanation: "Fuel boils more easily when the pressure on it is low. A boost pump keeps the supply line under pressure, which suppresses vapor and pushes any vapor pockets along."
+  choice_explanations: [null, "Suction lowers the pressure on the fuel, which encourages vapor to form.", "The strainer collects water and dirt and does not keep the fuel from boiling."]
   source_id: am-iii-i-vapor-lock-and-basic-system
   difficulty: 2
 
@@ -40,13 +40,13 @@
 
 - id: am-iii-i-005
   acs_code: AM.III.I.K1
-  stem: "What happens to air as it passes through the throat of a carburetor venturi?"
-  choices: ["Its velocity falls and its pressure rises", "Its velocity rises and its pressure falls", "Its velocity and its pressure both rise"]
-  correct_index: 1
-  explanation: "Air must speed up to pass the narrow throat, and its pressure drops as it does. The size of that drop is the carburetor's measure of airflow."
-  choice_explanations: ["That happens where the passage widens again.", null, "A gain in velocity comes at the expense of pressure."]
+  stem: "Why is an engine's air-fuel ratio stated by weight instead of by volume?"
+  choices: ["The volume of air changes greatly with temperature and pressure", "The percentage of oxygen in the air decreases as altitude increases", "The venturi measures the weight of the air that passes through it"]
+  correct_index: 0
+  explanation: "A cubic foot of air holds very different amounts of oxygen as its temperature and pressure change. A pound of air holds the same amount in any of those conditions, so a ratio by weight describes how the mixture will burn."
+  choice_explanations: [null, "Air stays about 21 percent oxygen at altitude, and it is the density that falls.", "A venturi responds to air velocity, which is why a mixture control is needed at altitude."]
   source_id: am-iii-i-air-fuel-mixtures
-  difficulty: 1
+  difficulty: 2
 
 - id: am-iii-i-006
   acs_code: AM.III.I.K2
@@ -254,13 +254,13 @@
 
 - id: am-iii-i-026
   acs_code: AM.III.I.K12
-  stem: "What indicates excessive cold flow in a fuel hose?"
-  choices: ["Frost on the outer cover after a high-altitude flight", "Permanent clamp impressions and cracks in the rubber", "Slight flaring of the ends beyond the clamps"]
-  correct_index: 1
-  explanation: "Cold flow is the lasting deformation of hose material under clamp pressure. When it is excessive, the hose is replaced."
-  choice_explanations: ["Cold flow is a deformation of the rubber and has nothing to do with temperature.", null, "Flared ends are acceptable as long as there is no leak."]
+  stem: "A clamped fuel hose connection still seeps after the clamp is tightened to its specified torque. What should the mechanic do?"
+  choices: ["Tighten the clamp further until the seepage stops", "Wait for cold flow to seat the hose, and recheck it", "Replace the clamp, the hose, or both"]
+  correct_index: 2
+  explanation: "A sound hose and clamp seal at the specified torque. If the joint still leaks, one or both parts are defective and must be replaced."
+  choice_explanations: ["Extra torque crushes the hose and does not correct the defective part.", "Cold flow relaxes the clamp's grip and makes a leak worse.", null]
   source_id: am-iii-i-fuel-system-inspection
-  difficulty: 1
+  difficulty: 2
 
 - id: am-iii-i-027
   acs_code: AM.III.I.K9
@@ -268,7 +268,7 @@
   choices: ["The engine-driven pump is wearing out", "Water is collecting in the fuel tanks", "A fuel hose upstream of the strainer is deteriorating"]
   correct_index: 2
   explanation: "The strainer catches whatever comes from the tanks and lines ahead of it. Rubber particles are an early warning that a hose is breaking down inside."
-  choice_explanations: ["That pump is downstream of the strainer and would shed metal.", "Water appears as a separate liquid, not as rubber particles.", null]
+  choice_explanations: ["That pump is downstream of the strainer, so its debris would not collect there.", "Water appears as a separate liquid, not as rubber particles.", null]
   source_id: am-iii-i-fuel-system-inspection
   difficulty: 2
 
@@ -374,13 +374,13 @@
 
 - id: am-iii-i-038
   acs_code: AM.III.I.K11
-  stem: "With fuel temperature below 32 °F, a turbine engine's fuel filter warning light comes on. It goes out soon after fuel heat is applied. What caused the warning?"
-  choices: ["Ice crystals collecting on the filter", "Dirt collecting on the filter element", "Vapor forming at the pump inlet"]
-  correct_index: 0
-  explanation: "Water in cold fuel freezes and restricts the filter, which trips the pressure-drop switch. Fuel heat melts the ice and restores normal flow."
-  choice_explanations: [null, "Heat would not clear a restriction caused by dirt.", "Heating the fuel would make vapor worse."]
+  stem: "What turns an automatic bleed air fuel heater on and off?"
+  choices: ["An aneroid that senses the aircraft's altitude", "An ice detector probe in the engine air inlet", "A thermostatic element in the heater"]
+  correct_index: 2
+  explanation: "Water in the fuel forms ice crystals at 32 °F and below. In an automatic system, a thermostatic element senses the temperature and opens or closes the hot air shutoff valve."
+  choice_explanations: ["Fuel ice depends on the temperature of the fuel, not on altitude.", "Inlet ice comes from moisture in the air and says nothing about the fuel.", null]
   source_id: am-iii-i-fuel-heaters-and-filters
-  difficulty: 3
+  difficulty: 1
 
 - id: am-iii-i-039
   acs_code: AM.III.I.K15

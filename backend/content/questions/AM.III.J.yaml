@@ -295,10 +295,10 @@
 - id: am-iii-j-030
   acs_code: AM.III.J.K9
   stem: "A short crack is just starting at the edge of a sheet metal cylinder baffle. What is an acceptable action?"
-  choices: ["Stop-drill the crack", "Remove the baffle and operate without it", "Cut away the cracked section and leave a gap"]
+  choices: ["Stop-drill the crack", "Cover the crack with sealant", "Cut away the cracked section and leave a gap"]
   correct_index: 0
   explanation: "A crack that has just begun can be stop-drilled so that the baffle stays in service. Severe cracks call for repair or replacement."
-  choice_explanations: [null, "The cylinder would lose its directed airflow and could overheat.", "A gap lets cooling air bypass the fins."]
+  choice_explanations: [null, "Sealant hides the crack and does nothing to keep it from growing.", "A gap lets cooling air bypass the fins."]
   source_id: am-iii-j-baffles-and-pressure-cooling
   difficulty: 2
 

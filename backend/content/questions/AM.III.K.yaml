@@ -210,12 +210,12 @@
 
 - id: am-iii-k-022
   acs_code: AM.III.K.K8
-  stem: "What is the usual source of heat for anti-icing the inlet and guide vanes of a turbofan engine?"
-  choices: ["Gas tapped from the exhaust nozzle", "Air from the fan discharge", "Hot air bled from the engine compressor"]
-  correct_index: 2
-  explanation: "Compression makes the air hot. Ducting some of it through the inlet lip and guide vanes keeps those surfaces above freezing."
-  choice_explanations: ["Exhaust gas is not ducted to the inlet.", "Fan air is barely compressed and is too cool.", null]
-  source_id: am-iii-k-bleed-air-and-inlet-anti-ice
+  stem: "What is the purpose of the deflector doors in the inlet duct of some turboprop engines?"
+  choices: ["To turn ice and dirt away from the engine intake", "To limit airflow so that the compressor cannot overspeed", "To direct the intake air forward for reverse thrust"]
+  correct_index: 0
+  explanation: "Ice and dirt that reach the compressor can damage it. Deflector doors steer that material away from the intake, and on some engines the air then passes through a screen as well."
+  choice_explanations: [null, "Engine speed is limited by the fuel control and governors, not by restricting the inlet.", "A turboprop gets reverse thrust from a negative propeller blade angle."]
+  source_id: am-iii-k-screens-and-bellmouths
   difficulty: 1
 
 - id: am-iii-k-023
@@ -240,21 +240,21 @@
 
 - id: am-iii-k-025
   acs_code: AM.III.K.K7
-  stem: "What determines the pressure and temperature of the air available at a bleed port at a given engine speed?"
-  choices: ["The amount of fuel burned just ahead of the port", "The turbine stage at which the port is located", "The compressor stage at which the port is located"]
+  stem: "Which job is commonly done with air bled from a running turbine engine's compressor?"
+  choices: ["Driving that engine's main fuel pump", "Turning that engine's fan at low power", "Starting another engine on the aircraft"]
   correct_index: 2
-  explanation: "Pressure and temperature rise through each compressor stage. The designer taps whichever stage suits the job."
-  choice_explanations: ["Bleed air is taken before any fuel is added.", "Bleed ports are in the compressor case.", null]
+  explanation: "Compressor bleed air is a source of pneumatic power and heat. It serves engine starters, cabin pressurization and air conditioning, and ice protection."
+  choice_explanations: ["The main fuel pump is driven mechanically through the accessory gearbox.", "The fan is driven by the low-pressure turbine at every power setting.", null]
   source_id: am-iii-k-bleed-air-and-inlet-anti-ice
   difficulty: 1
 
 - id: am-iii-k-026
   acs_code: AM.III.K.K7
-  stem: "Why are thin stainless steel bellows installed at intervals in hot bleed air ducting?"
-  choices: ["To regulate the downstream pressure", "To trap moisture from the air", "To absorb thermal expansion of the ducts"]
-  correct_index: 2
-  explanation: "Ducts grow and shift as hot air is turned on and off. The bellows flex so that the ducts and their joints are not overstressed."
-  choice_explanations: ["Pressure is controlled by regulating valves.", "Bellows are flexible joints and are not water separators.", null]
+  stem: "A section of bleed air duct is being installed with V-band clamps. What shows that a joint's sealing ring is fitted correctly?"
+  choices: ["It bears evenly on the mating flange and is compressed by it", "It has an even gap from the mating flange to allow for expansion", "It sits outside its recess, where the clamp band can grip it"]
+  correct_index: 0
+  explanation: "Each sealing ring fits in an annular recess in the face of the joint. The ring seals when the adjoining flange presses on it evenly all the way around."
+  choice_explanations: [null, "Any gap would leak hot air, and expansion is taken up elsewhere in the ducting.", "The ring belongs in the recess in the joint face, and the clamp grips the flanges."]
   source_id: am-iii-k-bleed-air-ducts
   difficulty: 2
 
@@ -270,10 +270,10 @@
 
 - id: am-iii-k-028
   acs_code: AM.III.K.R1
-  stem: "The insulating blanket on a hot bleed air duct is secure but soaked with hydraulic fluid. How should this be judged?"
-  choices: ["Acceptable, because duct heat will dry it out", "Unacceptable, because it is a fire hazard", "Acceptable, provided that the duct passes a leak test"]
-  correct_index: 1
-  explanation: "Insulation holds fluid against a very hot surface. Lagging and blankets must be both secure and free of flammable fluids."
-  choice_explanations: ["Heating a flammable fluid is exactly the danger.", null, "A sound duct still gets hot enough to make the soaked blanket dangerous."]
+  stem: "A hole with frayed edges is found in the lagging of a hot bleed air duct, where nothing could have rubbed or struck it. What should be suspected?"
+  choices: ["An air leak from the duct beneath the hole", "Normal thermal expansion of the duct", "A bleed air shutoff valve that is stuck closed"]
+  correct_index: 0
+  explanation: "A jet of escaping bleed air can blow through the insulation that covers a duct. The duct must be checked for leakage before the lagging is repaired."
+  choice_explanations: [null, "The ducting is designed to absorb expansion without damaging its lagging.", "A closed valve leaves the duct without airflow and cannot damage the lagging."]
   source_id: am-iii-k-bleed-air-ducts
   difficulty: 2

@@ -153,12 +153,12 @@
   difficulty: 1
 - id: am-iii-l-018
   acs_code: AM.III.L.K2
-  stem: "What happens to subsonic gas as it flows through the diverging passage between a turbine's exhaust duct and inner cone?"
-  choices: ["Velocity decreases and pressure increases", "Velocity increases and pressure decreases", "Velocity and pressure both increase"]
-  correct_index: 0
-  explanation: "The area between the outer duct and the tapering inner cone grows toward the rear. Subsonic gas slows slightly in that passage, and its pressure rises."
-  choice_explanations: [null, "That happens in a converging passage, such as the exhaust nozzle.", "With no energy added, one rises as the other falls."]
-  source_id: am-iii-l-turbine-exhaust-section
+  stem: "Why do some helicopter turboshaft engines have a divergent exhaust duct?"
+  choices: ["It accelerates the exhaust to add thrust in forward flight", "It raises back pressure to keep the power turbine from overspeeding", "It produces almost no jet thrust, which helps in hovering"]
+  correct_index: 2
+  explanation: "A turboshaft is meant to deliver its power to the rotors. A divergent duct slows the exhaust so that it leaves with practically no thrust to push the helicopter in a hover."
+  choice_explanations: ["Subsonic gas slows in a divergent duct, and it takes a convergent nozzle to speed it up.", "A widening duct does not restrict the flow, and a governor limits turbine speed.", null]
+  source_id: am-iii-l-exhaust-nozzles
   difficulty: 2
 - id: am-iii-l-019
   acs_code: AM.III.L.K2
@@ -190,10 +190,10 @@
 - id: am-iii-l-022
   acs_code: AM.III.L.K4
   stem: "Which thrust reverser is of the mechanical-blockage type?"
-  choices: ["Cascade vanes that are uncovered by a translating cowl", "Clamshell doors that swing into the exhaust behind the nozzle", "A gearbox that turns the fan in the opposite direction"]
+  choices: ["Cascade vanes that are uncovered by a translating cowl", "Clamshell doors that swing into the exhaust behind the nozzle", "Propeller blades that are turned to a negative blade angle"]
   correct_index: 1
   explanation: "A mechanical-blockage reverser puts a solid obstruction in the exhaust stream. The doors deflect the gas forward and stow around the exhaust duct when not in use."
-  choice_explanations: ["A translating cowl with cascade vanes is the aerodynamic-blockage type.", null, "A reverser redirects the airflow; the engine keeps turning the same way."]
+  choice_explanations: ["A translating cowl with cascade vanes is the aerodynamic-blockage type.", null, "Reverse pitch changes the direction of propeller thrust and puts no obstruction in the exhaust."]
   source_id: am-iii-l-thrust-reversers
   difficulty: 1
 - id: am-iii-l-023

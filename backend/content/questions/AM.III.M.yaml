@@ -164,13 +164,13 @@
 
 - id: am-iii-m-017
   acs_code: AM.III.M.K10
-  stem: "How does electric current get from the airframe to the deice boots on a rotating propeller?"
-  choices: ["Through wires inside the hollow crankshaft", "Through brushes and slip rings", "Through a magnetic pickup on the governor"]
+  stem: "A faulty timer keeps each electric propeller deice element heated much longer than specified in icing conditions. What is a likely result?"
+  choices: ["Ice bonds more tightly to the surface of the heated boots", "Meltwater runs back and freezes behind the boots", "Ice sheds from the blade tips but stays on the boots"]
   correct_index: 1
-  explanation: "A brush block on the engine presses against slip rings that turn with the propeller. Flexible leads then connect the rings to the boots."
-  choice_explanations: ["Fixed wires cannot connect to a turning shaft.", null, "Magnetic pickups provide speed signals, not heating power."]
+  explanation: "Heat should last just long enough to melt the layer of ice that touches the blade. Extra heat makes water that flows onto unheated surfaces and freezes there, which is called runback."
+  choice_explanations: ["Heat melts the ice that touches the boot and weakens its bond.", null, "The boots are the heated area, so ice does not remain on them."]
   source_id: am-iii-m-ice-control
-  difficulty: 1
+  difficulty: 3
 
 - id: am-iii-m-018
   acs_code: AM.III.M.K10
@@ -214,11 +214,11 @@
 
 - id: am-iii-m-022
   acs_code: AM.III.M.K6
-  stem: "During a coin-tap test, one area of a composite propeller blade sounds dead compared with the matching area of the other blades. What is likely?"
-  choices: ["A sound, well-cured laminate", "A debond or delamination", "Erosion of the surface paint"]
+  stem: "An adjustable-pitch aluminum propeller blade has a shallow gouge. In which area is a repair not permitted?"
+  choices: ["The leading edge near the tip", "The shank", "The face at midspan"]
   correct_index: 1
-  explanation: "Separated layers do not transmit the tap as solid material does. A hollow or dead sound marks an area that needs further inspection."
-  choice_explanations: ["A good bond gives a clear, sharp sound.", null, "Worn paint does not change the tone."]
+  explanation: "Blade stress is greatest near the hub. The shanks of adjustable-pitch aluminum blades may not be repaired and must be within the manufacturer's limits."
+  choice_explanations: ["Shallow leading edge damage may be rounded out within the manufacturer's limits.", null, "Shallow damage on the face may be dished out within the manufacturer's limits."]
   source_id: am-iii-m-blade-inspection
   difficulty: 2
 

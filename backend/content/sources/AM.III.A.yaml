@@ -229,8 +229,8 @@
 
 - id: am-iii-a-efficiencies
   title: "FAA-H-8083-32B, Chapter 1"
-  section: "Mechanical Efficiency; Volumetric Efficiency (p. 1-35)"
-  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=56"
+  section: "Thermal, Mechanical, and Volumetric Efficiency (pp. 1-34 to 1-35)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=55"
   last_reviewed_at: 2027-01-09
   text: >-
     Mechanical efficiency is the share of the power developed in the cylinders that reaches the
@@ -243,7 +243,10 @@
     aspirated engine that takes in less than its displacement is below 100 percent, while a truly
     supercharged engine can exceed 100 percent. Volumetric efficiency is lowered by part-throttle
     operation, long and narrow intake pipes, sharp bends in the induction path, high carburetor air
-    temperature, high cylinder head temperature, and incorrect valve timing.
+    temperature, high cylinder head temperature, and incorrect valve timing. Thermal efficiency is
+    the share of the fuel's heat that becomes useful work. About 25 to 30 percent of that heat
+    becomes power, friction takes 5 to 10 percent, the cooling fins remove 15 to 20 percent, and the
+    exhaust carries away 40 to 45 percent.
 
 - id: am-iii-a-storage-and-preservation
   title: "FAA-H-8083-32B, Chapter 8"
@@ -265,7 +268,7 @@
 
 - id: am-iii-a-hydraulic-lock-and-warm-up
   title: "FAA-H-8083-32B, Chapter 10"
-  section: "Hydraulic Lock; Engine Warm-Up (pp. 10-25 to 10-26)"
+  section: "Pre-Oiling; Hydraulic Lock; Engine Warm-Up (pp. 10-25 to 10-26)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=393"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -274,7 +277,9 @@
     through a lock can bend or break a connecting rod or blow out a cylinder. To clear a hydraulic
     lock, take one spark plug out of each lower cylinder and pull the propeller through in its
     normal direction. Turning the propeller backward is not a cure, because the liquid moves into
-    the intake pipe and can return on the next start. An engine is warmed up at its smoothest speed,
+    the intake pipe and can return on the next start. An overhauled engine is pre-oiled before its
+    first start to remove air from the oil passages, either with an external pump or by cranking it
+    without spark plugs until oil pressure shows. An engine is warmed up at its smoothest speed,
     usually between 1,000 and 1,600 rpm. Oil pressure should show within 30 seconds of starting, and
     the engine is shut down if pressure is not normal within a minute. The magneto safety check is
     made at about 1,000 rpm. Each single-magneto position should give a slight rpm drop, and the

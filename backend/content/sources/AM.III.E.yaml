@@ -105,15 +105,15 @@
   last_reviewed_at: 2027-01-09
   text: >-
     A tailpipe fire is an internal turbine engine fire that can occur during a false start or a
-    shutdown. The first remedy for a tailpipe fire is to motor the engine with the starter so that
-    the airflow blows the fire out. An engine that is already running can be accelerated to rated
-    speed for the same effect. Extinguishing agent is directed into the tailpipe if the fire
-    continues. Too much carbon dioxide (CO2), or any other agent that chills, can shrink the turbine
-    housing onto the turbine and destroy the engine. CO2 is common in ramp extinguishers for
-    fighting engine and auxiliary power unit fires from outside the aircraft. CO2 works on flammable
-    fluid fires and electrical fires, and part of it becomes dry ice snow at −110 °F as it
-    discharges. Many aircraft have spring-loaded or pop-out doors that give quick access to the
-    compressor, burner and tailpipe compartments.
+    shutdown. The first remedy for a tailpipe fire is to motor the engine with the starter, with the
+    fuel shut off, so that the airflow blows the fire out. An engine that is already running can be
+    accelerated to rated speed for the same effect. Extinguishing agent is directed into the
+    tailpipe if the fire continues. Too much carbon dioxide (CO2), or any other agent that chills,
+    can shrink the turbine housing onto the turbine and destroy the engine. CO2 is common in ramp
+    extinguishers for fighting engine and auxiliary power unit fires from outside the aircraft. CO2
+    works on flammable fluid fires and electrical fires, and part of it becomes dry ice snow at −110
+    °F as it discharges. Many aircraft have spring-loaded or pop-out doors that give quick access to
+    the compressor, burner and tailpipe compartments.
 - id: am-iii-e-containers-and-indicators
   title: "FAA-H-8083-32B, Chapter 9"
   section: "Containers; Discharge Valves; Two-Way Check Valve; Discharge Indicators (pp. 9-8 to 9-9)"

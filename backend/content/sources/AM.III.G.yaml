@@ -70,7 +70,7 @@
 
 - id: am-iii-g-cooler-and-temperature
   title: "FAA-H-8083-32B, Chapter 6"
-  section: "Oil Temperature Indicator; Oil Cooler; Oil Cooler Flow Control Valve (pp. 6-9 to 6-10)"
+  section: "Oil Temperature Indicator; Oil Cooler; Flow Control and Surge Protection Valves (pp. 6-9 to 6-10)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=255"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -84,6 +84,8 @@
     oil temperature bulb measures oil just before it enters the engine's hot parts. In a dry-sump
     system the bulb is in the inlet line from the tank, and in a wet-sump system the bulb is
     downstream of the cooler. A cooling fault therefore shows as an abnormal gauge reading.
+    Congealed oil can make the scavenge pump build enough pressure to burst the cooler, so some
+    systems have a surge protection valve that opens and sends the oil directly to the tank.
 
 - id: am-iii-g-wet-sump-system
   title: "FAA-H-8083-32B, Chapter 6"

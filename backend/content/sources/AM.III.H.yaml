@@ -155,8 +155,10 @@
     troubleshooting of that magneto's system. An ignition switch check confirms that the magneto
     ground leads, or P-leads, work. At about 700 rpm, the switch is turned briefly to OFF, and the
     engine should stop firing completely. The switch is returned to BOTH quickly to avoid afterfire
-    and backfire. An engine that keeps firing at OFF has an open P-lead and could start if someone
-    moves the propeller.
+    and backfire. If the engine stops during the check, the switch stays at OFF and the mixture goes
+    to idle cutoff so that raw fuel does not load the cylinders and exhaust, and the engine stands
+    briefly before a restart. An engine that keeps firing at OFF has an open P-lead and could start
+    if someone moves the propeller.
 - id: am-iii-h-electronic-ignition
   title: "FAA-H-8083-32B, Chapter 4"
   section: "FADEC System Description; Electronic Control Unit (ECU); PowerLink Ignition System (pp. 4-14 to 4-16)"
@@ -202,10 +204,11 @@
     periods. The heat of the spark also limits fouling. An annular-gap igniter projects slightly
     into the combustion liner. A constrained-gap igniter does not project into the liner and runs
     cooler, because its spark arcs out beyond the plug. Before an igniter lead is removed, the
-    low-voltage input lead is disconnected from the exciter. The mechanic then waits at least one
-    minute for the stored energy to dissipate, and grounds the lead to discharge any that remains.
-    The firing end of a low-voltage igniter must not be cleaned, although that of a high-voltage
-    igniter may be. An igniter with a chipped or granular surface is replaced.
+    low-voltage input lead is disconnected from the exciter. The mechanic then waits for the time
+    that the manufacturer specifies, and at least one minute, for the stored energy to dissipate,
+    and grounds the lead to discharge any that remains. The firing end of a low-voltage igniter must
+    not be cleaned, although that of a high-voltage igniter may be. An igniter with a chipped or
+    granular surface is replaced.
 - id: am-iii-h-reciprocating-starters
   title: "FAA-H-8083-32B, Chapter 5"
   section: "Direct Cranking Electric Starting System for Small Aircraft; Starting System Maintenance Practices (p. 5-6)"

@@ -23,14 +23,14 @@
   text: >-
     The air-fuel ratio is the proportion of air to fuel by weight, since the volume of air varies
     with temperature and pressure. A 12:1 mixture has 12 pounds of air for each pound of fuel and
-    can also be written as 0.083. Gasoline burns in a cylinder at ratios from about 8:1 (rich) to
-    16:1 (lean). The stoichiometric, or chemically correct, mixture is about 15:1, or 0.067, and it
-    uses all the fuel and oxygen and gives the highest combustion temperature. Maximum power comes
-    at roughly 12:1, and best economy at about 0.060 to 0.065. Engines run rich at idle to offset
-    dilution during valve overlap, lean in cruise to save fuel, and rich at high power to prevent
-    overheating and detonation. A very lean mixture burns slowly and can backfire. A carburetor
-    measures airflow with a venturi, in whose narrow throat the air speeds up and its pressure
-    falls.
+    can also be written as a fuel-air ratio of 0.083. Gasoline burns in a cylinder at ratios from
+    about 8:1 (rich) to 16:1 (lean). The stoichiometric, or chemically correct, mixture is about
+    15:1, or 0.067, and it uses all the fuel and oxygen and gives the highest combustion
+    temperature. Maximum power comes at roughly 12:1, and best economy at about 0.060 to 0.065.
+    Engines run rich at idle to offset dilution during valve overlap, lean in cruise to save fuel,
+    and rich at high power to prevent overheating and detonation. A very lean mixture burns slowly
+    and can backfire. A carburetor measures airflow with a venturi, in whose narrow throat the air
+    speeds up and its pressure falls.
 
 - id: am-iii-i-float-and-main-metering
   title: "FAA-H-8083-32B, Chapter 2"
@@ -287,12 +287,13 @@
     Water in the fuel forms ice crystals at 32 °F and below. An air-to-liquid heater uses engine
     bleed air, and a liquid-to-liquid heater uses engine oil. The heater can also thaw ice that has
     already collected. A pressure-drop switch on the filter lights a flight deck warning when the
-    element becomes restricted. Fuel deicing is meant for intermittent use and may be manual or
-    automatic. A low-pressure filter protects the engine-driven pump, and a high-pressure filter
-    protects the fuel control. Common filter types are the micron, wafer screen, and plain screen
-    mesh. A cellulose micron filter removes particles of 10 to 25 microns and clogs easily, so it
-    must have a bypass valve. Water quickly damages pumps and controls, which rely on fuel for
-    lubrication, so sumps and low-pressure filters are drained daily.
+    element becomes restricted. Fuel deicing is meant for intermittent use and is controlled either
+    by a flight deck switch or automatically, by a thermostatic element in the heater that operates
+    the air or oil shutoff valve. A low-pressure filter protects the engine-driven pump, and a
+    high-pressure filter protects the fuel control. Common filter types are the micron, wafer
+    screen, and plain screen mesh. A cellulose micron filter removes particles of 10 to 25 microns
+    and clogs easily, so it must have a bypass valve. Water quickly damages pumps and controls,
+    which rely on fuel for lubrication, so sumps and low-pressure filters are drained daily.
 
 - id: am-iii-i-turbine-fuel-nozzles
   title: "FAA-H-8083-32B, Chapter 2"
