@@ -60,11 +60,11 @@
 
 - id: am-ii-f-007
   acs_code: AM.II.F.K4
-  stem: "An actuator is removed, and its replacement will not arrive until tomorrow. What should be done with the open hydraulic lines?"
-  choices: ["Stuff them with clean shop towels", "Cap or plug them at once", "Leave them open to drain into a pan"]
+  stem: "A contaminated hydraulic system is to be flushed with a ground test stand. What should the stand be filled with?"
+  choices: ["Dry-cleaning solvent, such as Stoddard solvent", "Clean fluid of the type that the aircraft uses", "The aircraft's drained fluid, once it has settled"]
   correct_index: 1
-  explanation: "Opening a system for maintenance is a main route for contamination. Each line and fitting is capped or plugged as soon as it is disconnected."
-  choice_explanations: ["Towels shed lint into the system and do not seal the line.", null, "Open lines admit dirt and moisture."]
+  explanation: "Flushing pumps clean, filtered fluid of the aircraft's own type through every subsystem. The stand's fluid is checked first, because a dirty stand contaminates each aircraft that it is connected to."
+  choice_explanations: ["Solvent is for washing removed parts and would contaminate the system.", null, "Harmful particles are too small to see, and reusing the fluid would put them back."]
   source_id: am-ii-f-contamination
   difficulty: 2
 
@@ -376,23 +376,23 @@
 
 - id: am-ii-f-038
   acs_code: AM.II.F.K9
-  stem: "Two hydraulic fittings are 25 inches apart in a straight line. Which hose length provides the recommended slack?"
-  choices: ["25.25 inches", "29 inches", "26.5 inches"]
-  correct_index: 2
-  explanation: "A hose needs about 5 to 8 percent slack. Here 25 × 1.05 = 26.25 inches and 25 × 1.08 = 27 inches, so 26.5 inches is within the range."
-  choice_explanations: ["This gives 1 percent slack, which leaves the hose too tight.", "This gives 16 percent slack, twice the top of the recommended range.", null]
+  stem: "Why is a mandrel used when a reusable end fitting is installed in a wire-braided hydraulic hose?"
+  choices: ["To keep the fitting from cutting the inner tube", "To keep the wire braid from fraying at the cut end", "To swage the fitting permanently onto the hose"]
+  correct_index: 0
+  explanation: "The mandrel guides the fitting into the bore of the hose. Without it, the edge of the fitting can cut the inner tube."
+  choice_explanations: [null, "Fraying is prevented by taping the hose tightly and cutting through the tape.", "A reusable fitting is threaded together, not swaged."]
   source_id: am-ii-f-lines-and-hoses
-  difficulty: 3
+  difficulty: 2
 
 - id: am-ii-f-039
   acs_code: AM.II.F.K9
-  stem: "A 1/2-inch aluminum alloy hydraulic tube with a 0.049-inch wall has a scratch 0.008 inch deep on a straight section. What is the correct action?"
-  choices: ["Replace the tube or the damaged section", "Burnish out the scratch with hand tools", "Accept it as under 20 percent of the diameter"]
-  correct_index: 0
-  explanation: "The repair limit for a scratch is 10 percent of wall thickness: 0.049 × 0.10 = 0.0049 inch. At 0.008 inch this one is too deep, so the line is replaced or a new section is spliced in."
-  choice_explanations: [null, "Burnishing is limited to scratches within 10 percent of the wall, here 0.0049 inch.", "The 20 percent limit applies to dents, not scratches."]
+  stem: "A seeping hydraulic line is disconnected, and a hairline crack is found in its flare. What is the correct action?"
+  choices: ["Burnish it if it is within 10 percent of the wall", "Reject the flare and replace the line or its end", "Reconnect it at the top of the torque range"]
+  correct_index: 1
+  explanation: "No crack or deformity is acceptable in a flare, because the flare both seals and holds the joint. The line is replaced, or the damaged end is cut off and a new section is installed with a union."
+  choice_explanations: ["That allowance is for scratches and nicks in the tube, not for cracks.", null, "More torque does not repair a crack and can open it further."]
   source_id: am-ii-f-lines-and-hoses
-  difficulty: 3
+  difficulty: 2
 
 - id: am-ii-f-040
   acs_code: AM.II.F.K5

@@ -80,11 +80,11 @@
 
 - id: am-ii-g-009
   acs_code: AM.II.G.K10
-  stem: "How should disconnected oxygen lines be protected during maintenance?"
-  choices: ["With masking tape over the open ends", "With a film of grease on the fittings", "With clean protective caps or plugs"]
-  correct_index: 2
-  explanation: "Proper caps and plugs keep out dirt and moisture without leaving residue. Anything that touches an oxygen system must be clean and approved for it."
-  choice_explanations: ["Adhesive tape of any kind must not be used on oxygen plumbing.", "Grease can ignite or explode in contact with oxygen.", null]
+  stem: "An oxygen line is being routed past a flight control cable. What is the recommended minimum clearance?"
+  choices: ["1/2 inch", "2 inches", "1 inch"]
+  correct_index: 1
+  explanation: "Oxygen lines should clear moving parts by at least 2 inches. A cable that chafed through the line would release oxygen and create a severe fire hazard."
+  choice_explanations: ["Half an inch is the allowance for positively clamped wiring, not for a moving part.", null, "One inch is half of the recommended clearance."]
   source_id: am-ii-g-oxygen-safety
   difficulty: 1
 

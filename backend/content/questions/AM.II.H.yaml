@@ -131,9 +131,9 @@
 - id: am-ii-h-015
   acs_code: AM.II.H.K9
   stem: "During a run-up, an accurate suction gauge reads well above the limit for the gyro instruments. Which fault is the most likely cause?"
-  choices: ["The vacuum pump vanes are badly worn", "A hose is leaking between the pump and gyros", "The suction relief valve is set to open too late"]
+  choices: ["The vacuum pump vanes are badly worn", "A hose is leaking between the pump and gyros", "The suction relief valve is set too high"]
   correct_index: 2
-  explanation: "The pump can produce more vacuum than the gyros need, and the suction relief valve limits it by admitting outside air. A valve that opens too late lets the suction rise above the limit."
+  explanation: "The pump can produce more vacuum than the gyros need, and the suction relief valve limits it by admitting outside air. A valve that is set too high stays closed until the suction is past the limit."
   choice_explanations: ["A worn pump moves less air and produces low suction.", "A leak admits extra air and lowers the suction.", null]
   source_id: am-ii-h-vacuum-system
   difficulty: 3
@@ -175,11 +175,11 @@
   difficulty: 2
 - id: am-ii-h-020
   acs_code: AM.II.H.K23
-  stem: "Instrument lights that are grounded to a shock-mounted panel flicker whenever the panel moves. Their supply voltage is steady. What is the likely fault?"
-  choices: ["Nonferrous screws holding the instruments in the panel", "A broken bonding strap between the panel and the airframe", "Nonglare paint applied to the face of the panel"]
-  correct_index: 1
+  stem: "Instrument lights that are grounded to a shock-mounted panel all flicker whenever the panel moves. Their supply voltage, measured at the lights to the airframe, does not drop. What is the likely fault?"
+  choices: ["A broken bonding strap on the panel", "A worn wiper in the dimming rheostat", "A loose terminal at the circuit breaker"]
+  correct_index: 0
   explanation: "Shock mounts separate the panel from the structure, so a bonding strap provides the electrical path to the airframe. A broken strap makes that ground intermittent as the panel moves."
-  choice_explanations: ["Nonferrous mounting screws are normal and conduct electricity.", null, "The finish on the panel's face is not part of the path to the airframe."]
+  choice_explanations: [null, "A bad dimmer contact would make the supply voltage at the lights drop out.", "A loose breaker terminal would interrupt the supply voltage."]
   source_id: am-ii-h-instrument-handling
   difficulty: 3
 - id: am-ii-h-021

@@ -310,11 +310,11 @@
   difficulty: 1
 - id: am-ii-i-035
   acs_code: AM.II.I.R3
-  stem: "A coaxial antenna cable is 0.2 inch in diameter. With no other limit from the manufacturer, what is the smallest bend radius that meets the 10-to-1 guideline for coax?"
-  choices: ["2.0 inches", "1.0 inch", "4.0 inches"]
-  correct_index: 0
-  explanation: "The bend should be at least 10 times the diameter of the cable. Here that is 10 × 0.2 = 2.0 inches."
-  choice_explanations: [null, "This applies the factor to the cable's radius instead of its diameter.", "This is the diameter of the smallest loop, not its radius."]
+  stem: "A new coaxial cable will run from a radio to an antenna in the aft fuselage. How should it be routed?"
+  choices: ["Tied into the nearest wire bundle about every 2 feet", "Apart from other wiring and secured just at its ends", "Apart from other wiring and secured about every 2 feet"]
+  correct_index: 2
+  explanation: "Coaxial cable is kept out of other wire bundles to limit interference. It is supported along its whole length, at intervals of about 2 feet."
+  choice_explanations: ["Coaxial cable should not be routed with or tied to other wire bundles.", "A long unsupported cable can vibrate, chafe and strain its connectors.", null]
   source_id: am-ii-i-antenna-installation
   difficulty: 2
 - id: am-ii-i-036

@@ -114,13 +114,13 @@
 
 - id: am-ii-j-013
   acs_code: AM.II.J.K8
-  stem: "A fuel line and a wire bundle must pass through the same narrow bay. How should they be arranged?"
-  choices: ["Fuel line below the wiring, each separately supported", "Fuel line above the wiring, each separately supported", "Wiring clamped along the top of the fuel line"]
+  stem: "A fuel hose in an engine compartment has a thick outer cover that is held by steel clamps at the end fittings. What is the cover's main purpose?"
+  choices: ["To protect the hose from fire", "To raise the hose's pressure rating", "To collect fuel that seeps from the hose"]
   correct_index: 0
-  explanation: "With the fuel line underneath, leaking fuel falls away from a possible ignition source. The wiring needs its own supports."
-  choice_explanations: [null, "A leak would drip onto the wires.", "Wires must not be clamped to a fuel line."]
+  explanation: "The cover is a fire sleeve. It shields the fuel line from flame and also guards it against abrasion."
+  choice_explanations: [null, "Pressure strength comes from the reinforcing braid in the hose itself.", "The cover is not a containment device, and a seeping hose must be replaced."]
   source_id: am-ii-j-fuel-lines
-  difficulty: 2
+  difficulty: 1
 
 - id: am-ii-j-014
   acs_code: AM.II.J.K2
@@ -214,11 +214,11 @@
 
 - id: am-ii-j-025
   acs_code: AM.II.J.R2
-  stem: "Dark slime is found in a turbine airplane's fuel filters, with corrosion on the tank floor. After cleanup, which practice best prevents a recurrence?"
-  choices: ["Installing finer filter elements", "Draining water from the sumps regularly", "Leaving the tanks partly full when parked"]
-  correct_index: 1
-  explanation: "The slime is microbial growth, which lives in free water and feeds on fuel. Removing the water removes its habitat, and a biocide gives added protection."
-  choice_explanations: ["Filters catch the slime downstream and do not stop it from growing in the tank.", null, "A larger air space produces more condensation."]
+  stem: "A jet's fuel filters and sumps show a sudsy residue, and water and dirt are slow to settle out of its fuel samples. Which contaminant is likely?"
+  choices: ["Microorganisms", "Aviation gasoline", "Surfactants"]
+  correct_index: 2
+  explanation: "Surfactants lower the surface tension between fuel and water, so water and fine particles stay suspended instead of reaching the sumps. They usually arrive with the fuel, so the supply is investigated."
+  choice_explanations: ["Microbial growth appears as a dark slime where fuel and water meet.", "Gasoline blends with jet fuel and leaves no sudsy residue.", null]
   source_id: am-ii-j-fuel-contamination
   difficulty: 3
 

@@ -153,7 +153,7 @@
   stem: "Besides having equal voltage, what must two AC generators have before they are connected to the same bus?"
   choices: ["Equal current in their fields", "Matching frequency and phase", "Outputs that are 180 degrees apart"]
   correct_index: 1
-  explanation: "The two outputs must reach their positive and negative peaks together. Otherwise the generators oppose each other."
+  explanation: "The two outputs must reach their positive and negative peaks together, so three-phase generators also need the same phase sequence. Otherwise the generators oppose each other."
   choice_explanations: ["Field current is whatever each regulator needs and does not synchronize the outputs.", null, "Outputs in opposite phase would drive a very large current between the generators."]
   source_id: am-ii-k-ac-power-distribution
   difficulty: 2
@@ -310,13 +310,13 @@
 
 - id: am-ii-k-032
   acs_code: AM.II.K.S1
-  stem: "A new wire bundle must share a bay with a fuel line, and there is ample room. How should the bundle be routed?"
-  choices: ["Below the line and at least 6 inches from it", "Above the line and at least 6 inches from it", "Along the line and tied to it for support"]
-  correct_index: 1
-  explanation: "Distance keeps an arc from puncturing the line. Running the wiring above also keeps leaking fuel off the bundle."
-  choice_explanations: ["A leak would drip onto wiring routed beneath the line.", null, "A fluid line must not be used to support wiring."]
+  stem: "A new wire bundle will run above a fuel line in a bay that has ample room. What minimum separation is recommended wherever space permits?"
+  choices: ["6 inches", "2 inches", "1/2 inch"]
+  correct_index: 0
+  explanation: "An arc from a wire can puncture a metal fuel line and start a fire. Wiring is therefore kept at least 6 inches from such lines whenever possible, and closer spacing is reserved for tight areas."
+  choice_explanations: [null, "Two inches is the minimum where the preferred spacing is not practical.", "Half an inch is allowed where the wiring is positively clamped to hold that gap."]
   source_id: am-ii-k-wiring-near-fluid-lines
-  difficulty: 2
+  difficulty: 1
 
 - id: am-ii-k-033
   acs_code: AM.II.K.S8
@@ -400,31 +400,31 @@
 
 - id: am-ii-k-041
   acs_code: AM.II.K.K14
-  stem: "Which solder and flux should be used on an electrical connection?"
-  choices: ["Soft solder with rosin flux", "Soft solder with acid flux", "Silver solder with brazing flux"]
+  stem: "Conventional soft solder for electrical connections is mainly an alloy of which metals?"
+  choices: ["Tin and lead", "Silver and copper", "Copper and zinc"]
   correct_index: 0
-  explanation: "Soft solder gives a low-resistance joint. Rosin cleans the metal without corroding the connection afterward."
-  choice_explanations: [null, "Acid residue corrodes the wire and the terminal.", "Silver soldering is a torch process for parts such as oxygen lines."]
+  explanation: "Soft solder is chiefly tin and lead, and the proportions set its melting point. It melts under a soldering iron and makes a joint of low resistance."
+  choice_explanations: [null, "Silver alloys are hard solders that need the heat of a torch.", "Copper and zinc make brass, a brazing filler that melts far above soldering temperatures."]
   source_id: am-ii-k-soldering
   difficulty: 1
 
 - id: am-ii-k-042
   acs_code: AM.II.K.K14
-  stem: "A soldering iron is at full temperature, but its dark, dull tip barely heats the joint. What should be done?"
-  choices: ["Press the tip harder on the joint", "Put acid flux on the joint", "Clean the tip and tin it"]
-  correct_index: 2
-  explanation: "Heat transfers best through a clean tip coated with a thin, bright layer of solder. The hot tip is fluxed and wiped with solder."
-  choice_explanations: ["Pressure does not remove the oxide that is blocking the heat.", "Acid flux corrodes electrical connections and leaves the tip untinned.", null]
-  source_id: am-ii-k-soldering
+  stem: "A diode is being soldered into a circuit. Which technique protects it from damage?"
+  choices: ["Use a high-wattage iron and preheat the diode's body", "Use a low-wattage iron and a heat sink on the lead", "Use a low-wattage iron and leave the circuit powered"]
+  correct_index: 1
+  explanation: "Diodes and transistors are easily ruined by heat. A low-wattage iron limits the heat applied, and a heat sink draws it from the lead before it reaches the part."
+  choice_explanations: ["Heating the body applies heat directly to the semiconductor.", null, "Power must be removed before a component is replaced."]
+  source_id: am-ii-k-soldering-semiconductors
   difficulty: 2
 
 - id: am-ii-k-043
   acs_code: AM.II.K.K11
-  stem: "Why must the straps that bridge the shock mounts be reconnected when an instrument panel is reinstalled?"
-  choices: ["They absorb the low-frequency shocks of landing", "They give electrical continuity to the airframe", "They hold the panel rigidly against the structure"]
-  correct_index: 1
-  explanation: "Shock mounts separate the panel from the structure. Bonding straps restore the electrical path across them."
-  choice_explanations: ["The shock mounts themselves absorb those shocks.", null, "A shock-mounted panel must remain free to move."]
+  stem: "An approved replacement instrument runs on the same voltage as the original but draws more current. Which check may this installation require?"
+  choices: ["A capacity test of the battery alone", "A new setting of the voltage regulator", "A load check of the electrical system"]
+  correct_index: 2
+  explanation: "An instrument's power rating is checked before it is installed. If the rating differs from the original's, a load check confirms that the system can still supply all of the installed equipment."
+  choice_explanations: ["Battery condition does not show whether the generating system can carry the added load.", "The instrument needs the same voltage, so the regulator setting does not change.", null]
   source_id: am-ii-k-instrument-panel-installation
   difficulty: 2
 

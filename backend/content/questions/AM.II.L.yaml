@@ -199,14 +199,14 @@
   difficulty: 1
 
 - id: am-ii-l-021
-  acs_code: AM.II.L.R2
-  stem: "An airplane is deiced from 0700 to 0710. Anti-icing fluid is then applied from 0712 to 0720. If the holdover time is 30 minutes, when does it run out?"
-  choices: ["0742", "0730", "0750"]
-  correct_index: 0
-  explanation: "Holdover time begins when the final fluid application starts, because the first area sprayed is exposed from that moment. Adding 30 minutes to 0712 gives 0742."
-  choice_explanations: [null, "This counts from the start of deicing instead of the start of the final application.", "This counts from the end of the final application instead of its start."]
+  acs_code: AM.II.L.K6
+  stem: "After a night outside in blowing snow, a turbine engine's compressor is frozen and cannot be turned by hand. How should it be freed?"
+  choices: ["Motor the engine with the starter to break the ice", "Chip the ice from the blades with a plastic scraper", "Blow hot air through the engine until it turns"]
+  correct_index: 2
+  explanation: "Snow that enters the intake can freeze in the compressor and lock it. Hot air is blown through the engine until the rotating parts move freely."
+  choice_explanations: ["Forcing a frozen rotor can damage the blades and the starter.", "Ice must not be removed by force.", null]
   source_id: am-ii-l-ground-deicing
-  difficulty: 3
+  difficulty: 2
 
 - id: am-ii-l-022
   acs_code: AM.II.L.K4
@@ -280,10 +280,10 @@
 
 - id: am-ii-l-029
   acs_code: AM.II.L.K7
-  stem: "A light airplane's defroster ducts warm cabin air over the inside of the windshield. Which threat to vision is it meant to handle?"
-  choices: ["Clear ice from freezing rain in flight", "Fog and frost on the windshield", "Heavy rain on the outer surface"]
+  stem: "A light airplane has ducts that blow warm cabin air over the inside of the windshield. Which threat to vision can this system handle?"
+  choices: ["Clear ice from freezing rain in flight", "Fog and frost on the windshield", "Rime ice from flight in stratus clouds"]
   correct_index: 1
   explanation: "Warm air clears condensation and frost, much as in a car. It does not supply enough heat for flight in known icing."
-  choice_explanations: ["A cabin air defroster is not an effective anti-icing system.", null, "Air on the inside cannot remove water from the outside."]
+  choice_explanations: ["A cabin air defroster is not an effective anti-icing system.", null, "Warm cabin air is not approved or adequate for flight in known icing."]
   source_id: am-ii-l-windshield-heat
-  difficulty: 2
+  difficulty: 1

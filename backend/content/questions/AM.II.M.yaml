@@ -85,13 +85,13 @@
   difficulty: 1
 - id: am-ii-m-010
   acs_code: AM.II.M.K4
-  stem: "After a winter flight with cabin heat on, the tan spot on a chemical detector card in a piston single has turned dark gray. What should the mechanic suspect?"
-  choices: ["Unburned fuel vapor is leaking into the cabin", "Exhaust gas is leaking into the cabin air", "The cabin heater is running too hot"]
+  stem: "How does a chemical detector card in the cabin show that carbon monoxide is present?"
+  choices: ["Its blue spot fades to pink or white", "Its tan spot turns gray or black", "Its black spot fades to tan or yellow"]
   correct_index: 1
-  explanation: "A chemical carbon monoxide detector darkens from tan toward gray or black. With an exhaust shroud heater in use, an exhaust leak into the cabin air is the likely source."
-  choice_explanations: ["The card responds to carbon monoxide, a product of combustion.", null, "The color change is a reaction to a gas, not a temperature indication."]
+  explanation: "The chemical is normally tan and darkens through gray to black when exposed to carbon monoxide. The higher the concentration, the faster the color changes."
+  choice_explanations: ["Blue turning pink is how a moisture indicator responds.", null, "The spot starts out tan and gets darker, not lighter."]
   source_id: am-ii-m-carbon-monoxide-detectors
-  difficulty: 3
+  difficulty: 1
 - id: am-ii-m-011
   acs_code: AM.II.M.K4
   stem: "Which cabin heat source presents the least risk of carbon monoxide contamination?"

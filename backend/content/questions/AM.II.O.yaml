@@ -93,7 +93,7 @@
   stem: "In an airplane's water and waste system, what is gray water?"
   choices: ["Drinking water that has been stored too long", "Used water from galleys and lavatory sinks", "The disinfectant charge put in a toilet tank"]
   correct_index: 1
-  explanation: "Potable water becomes gray water once it has been used in a galley or lavatory. It is then collected in a waste water tank or drained away."
+  explanation: "Potable water becomes gray water once it has been used in a galley or a lavatory sink. It is then collected in a waste water tank or drained away."
   choice_explanations: ["Water in the potable tank is not called gray water, whatever its age.", null, "That fluid is the lavatory precharge."]
   source_id: am-ii-o-freeze-protection
   difficulty: 1

@@ -283,8 +283,10 @@
     burnished out if it is within 10 percent of the wall thickness and is outside the heel of a
     bend. A dent under 20 percent of tube diameter is acceptable, again outside the heel of a bend.
     A cracked or deformed flare is rejected. A replacement flexible hose must match the original's
-    type, size, part number and length. Hose is installed without twist and with roughly 5 to 8
-    percent slack, since a hose pulled tight is overstressed and eventually fails.
+    type, size, part number and length. Wire-braided hose is taped tightly and cut through the tape
+    to prevent fraying, and a mandrel keeps the end fitting from cutting the inner tube as it goes
+    in. Hose is installed without twist and with roughly 5 to 8 percent slack, since a hose pulled
+    tight is overstressed and eventually fails.
 
 - id: am-ii-f-pneumatic-components
   title: "FAA-H-8083-31B, Chapter 12"

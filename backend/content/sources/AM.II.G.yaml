@@ -189,8 +189,8 @@
 
 - id: am-ii-g-vapor-cycle
   title: "FAA-H-8083-31B, Chapter 16"
-  section: "Vapor Cycle Air Conditioning System Components (pp. 16-44 to 16-45)"
-  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=955"
+  section: "Theory of Refrigeration; Vapor Cycle Air Conditioning System Components (pp. 16-43 to 16-45)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=954"
   last_reviewed_at: 2027-01-09
   text: >-
     A vapor cycle air conditioner moves cabin heat outside by evaporating and condensing a

@@ -43,7 +43,7 @@
     for changes in atmospheric pressure caused by weather. Indicated altitude is the height above
     mean sea level (MSL) shown when the local altimeter setting is in the window. Pressure altitude
     is the reading obtained with 29.92 inches of mercury in the window. Below 18,000 feet, pilots
-    keep the altimeter set to a nearby reporting station. Above 18,000 feet in United States
+    keep the altimeter set to a nearby reporting station. At and above 18,000 feet in United States
     airspace, every aircraft uses 29.92, which preserves vertical separation even though true
     altitude may differ. Hysteresis is a temporary altimeter error that occurs when the diaphragm
     material takes a set after a long time at one altitude. An altimeter affected by hysteresis lags
@@ -405,15 +405,15 @@
   last_reviewed_at: 2027-01-09
   text: >-
     A static system leak check proves that the static lines and instruments hold a partial vacuum.
-    In the basic check, a tester connected at the static vent lowers the pressure until the
-    altimeter indicates a 1,000-foot rise. The static system is then sealed for 1 minute, and the
-    indication may fall by no more than 100 feet. Most static leaks are at fittings, and a leak is
-    isolated by checking one portion of the system at a time. Pressure and suction are applied and
-    released slowly to protect the instruments. Water in pitot or static lines causes wrong or
-    erratic readings and is removed at low-point drains. Lines without drains are cleared with dry
-    compressed air or nitrogen, after every instrument has been disconnected, by blowing from the
-    instrument end out toward the ports. A leak check must follow the clearing of the lines. All
-    tape, plugs and adapters are removed when the test ends.
+    In the basic check, which applies to unpressurized aircraft, a tester connected at the static
+    vent lowers the pressure until the altimeter indicates a 1,000-foot rise. The static system is
+    then sealed for 1 minute, and the indication may fall by no more than 100 feet. Most static
+    leaks are at fittings, and a leak is isolated by checking one portion of the system at a time.
+    Pressure and suction are applied and released slowly to protect the instruments. Water in pitot
+    or static lines causes wrong or erratic readings and is removed at low-point drains. Lines
+    without drains are cleared with dry compressed air or nitrogen, after every instrument has been
+    disconnected, by blowing from the instrument end out toward the ports. A leak check must follow
+    the clearing of the lines. All tape, plugs and adapters are removed when the test ends.
 - id: am-ii-h-pitot-test-precautions
   title: "AC 43.13-1B, Chapter 12"
   section: "Par. 12-59 Test pitot system; Par. 12-60 Maintenance precautions"

@@ -278,10 +278,11 @@
     doubler is installed to reinforce the skin under the antenna. The mast is drawn down tightly on
     a gasket, or sealed to the fuselage if no gasket is used. Coaxial cable joins the antenna to the
     radio and is secured about every 2 feet. Coaxial cable should not be routed with or tied to
-    other wire bundles. A bend in coaxial cable should have a radius of at least 10 times the cable
-    diameter. Transponders, distance measuring equipment (DME) and other pulse equipment need the
-    cable type and length given in the installation manual. A balun matches the impedance of the
-    line to the antenna for efficient power transfer.
+    other wire bundles. A bend radius of 10 cable diameters or more is good practice for coaxial
+    cable, and AC 43.13-1B sets six diameters as the minimum. Transponders, distance measuring
+    equipment (DME) and other pulse equipment need the cable type and length given in the
+    installation manual. A balun matches the impedance of the line to the antenna for efficient
+    power transfer.
 - id: am-ii-i-avionics-inspection
   title: "AC 43.13-1B, Chapter 12"
   section: "Par. 12-9 Inspection of avionics systems; Par. 12-10 Communication systems"

@@ -109,13 +109,15 @@
     Aircraft fuel lines are rigid tubes or flexible hoses sized for the system's required flow.
     Rigid lines are usually aluminum alloy, with stainless steel in engine compartments, wheel wells
     and other exposed areas. Approved flexible hose is used where parts vibrate relative to each
-    other, and its printed lay line reveals any twist. A leaking fitting must not be overtightened.
-    If correct torque does not stop the leak, the line is depressurized and the fitting is opened
-    and inspected. Fuel lines are kept apart from electrical wiring, and wires are never clamped to
-    them. Where separation is impossible, the fuel line goes below the wiring so that a leak cannot
-    drip on it. Metal lines and components are bonded to the structure to drain the static charge
-    made by flowing fuel. Fittings must align without being drawn together by their threads. A rigid
-    line between two fixed points needs a bend to absorb vibration and thermal expansion.
+    other, and its printed lay line reveals any twist. A fire sleeve, held by steel clamps at the
+    end fittings, protects a line from fire and abrasion. A leaking fitting must not be
+    overtightened. If correct torque does not stop the leak, the line is depressurized and the
+    fitting is opened and inspected. Fuel lines are kept apart from electrical wiring, and wires are
+    never clamped to them. Where separation is impossible, the fuel line goes below the wiring so
+    that a leak cannot drip on it. Metal lines and components are bonded to the structure to drain
+    the static charge made by flowing fuel. Fittings must align without being drawn together by
+    their threads. A rigid line between two fixed points needs a bend to absorb vibration and
+    thermal expansion.
 
 - id: am-ii-j-boost-and-ejector-pumps
   title: "FAA-H-8083-31B, Chapter 14"
@@ -221,7 +223,7 @@
 
 - id: am-ii-j-fuel-contamination
   title: "FAA-H-8083-31B, Chapter 14"
-  section: "Water; Microorganisms; Foreign Fuel Contamination (pp. 14-50 to 14-52)"
+  section: "Water; Surfactants; Microorganisms; Foreign Fuel Contamination (pp. 14-50 to 14-52)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=873"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -231,10 +233,12 @@
     tanks are best filled after flight. Microorganisms in turbine fuel live in free water and feed
     on the fuel. Microbial growth forms a brown, gray, red or black slime that clogs filters, upsets
     quantity indicators and corrodes the tank. The best control is to keep water from accumulating
-    by draining the sumps, helped by biocides. Misfueling must be corrected before flight. If no
-    pump or engine has been run, the tanks are drained, flushed with the correct fuel and refilled.
-    If an engine has run, the entire system is drained and flushed, and the engine gets a
-    compression test, a borescope inspection, an oil and filter check, and a full run-up.
+    by draining the sumps, helped by biocides. Surfactants are soaplike chemicals that keep water
+    and dirt suspended in the fuel and leave a sudsy residue in filters and sumps. Misfueling must
+    be corrected before flight. If no pump or engine has been run, the tanks are drained, flushed
+    with the correct fuel and refilled. If an engine has run, the entire system is drained and
+    flushed, and the engine gets a compression test, a borescope inspection, an oil and filter
+    check, and a full run-up.
 
 - id: am-ii-j-fueling-and-defueling
   title: "FAA-H-8083-31B, Chapter 14"

@@ -398,6 +398,23 @@
     soft solder and rosin flux, because rosin does not corrode them. Silver solder is used for parts
     such as high-pressure oxygen lines that must withstand vibration and heat.
 
+- id: am-ii-k-soldering-semiconductors
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Electrostatic Discharge (ESD) Considerations (p. 12-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=446"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Solid-state components, such as diodes, transistors and integrated circuits, are easily damaged
+    by soldering heat, excessive test voltage and electrostatic discharge (ESD). A diode or
+    transistor is soldered with a low-wattage iron and a heat sink so that as little heat as
+    possible reaches it. Power is removed from a circuit before any component is replaced.
+    Components must not be pried off a circuit board. Test equipment is grounded to the circuit
+    before a signal is injected or monitored, and test voltages stay within the ratings of the
+    components. Transistors should not be tested on an ohmmeter range that passes more than 1
+    milliampere. Where test points are close together, the bare part of each probe is kept short to
+    prevent a short circuit. A technician prevents ESD damage by wearing a grounding wrist strap,
+    touching the chassis of a removed unit first and capping open connectors.
+
 - id: am-ii-k-instrument-panel-installation
   title: "FAA-H-8083-31B, Chapter 10"
   section: "Instrument Panels; Instrument Mounting (pp. 10-77 to 10-79)"

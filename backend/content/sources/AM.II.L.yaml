@@ -183,7 +183,8 @@
     seals. Deep, wet snow is removed with a soft brush or squeegee. Light, dry snow in very cold
     weather is blown off without heat, because melted snow would refreeze. Heavier ice is removed
     with deicing fluid and never by force. Hinges, control gaps, drains and sensing ports are
-    inspected afterward.
+    inspected afterward. A turbine compressor that is frozen and cannot be turned by hand is freed
+    by blowing hot air through the engine.
 
 - id: am-ii-l-rain-control
   title: "FAA-H-8083-31B, Chapter 15"
