@@ -480,13 +480,13 @@
 
 - id: am-i-i-049
   acs_code: AM.I.I.K22
-  stem: "An STC lists its effectivity as serial numbers 1200 through 1850 of a model. An airplane of that model is registered N1500X, and its data plate shows serial number 1912. Does the STC cover it?"
-  choices: ["Yes, because its registration number is within the range", "Yes, because it is the model that the STC names", "No, because its serial number is outside the range"]
+  stem: "An STC gives its effectivity for one airplane model as \"1200 through 1850.\" What should the mechanic compare with that range?"
+  choices: ["The production certificate number on the data plate", "The N-number on the registration certificate", "The serial number on the data plate"]
   correct_index: 2
-  explanation: "Serial number effectivity identifies exactly which products a design change is approved for. Serial number 1912 is above 1850, so this airplane is not covered."
-  choice_explanations: ["Effectivity is stated by the builder's serial number, not the N-number.", "The model must match, but so must the serial number.", null]
+  explanation: "Effectivity lists the serial numbers of the products that a design change is approved for. An airplane of the right model is not covered if its serial number is outside the range."
+  choice_explanations: ["That number identifies the manufacturer's production approval, not an individual airplane.", "A registration number can change and says nothing about how the airplane was built.", null]
   source_id: am-i-i-supplemental-type-certificates
-  difficulty: 3
+  difficulty: 2
 
 - id: am-i-i-050
   acs_code: AM.I.I.K23

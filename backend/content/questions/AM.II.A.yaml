@@ -10,11 +10,11 @@
 
 - id: am-ii-a-002
   acs_code: AM.II.A.K1
-  stem: "Dark streaks trail back from several rivet heads on an aluminum wing skin. What produces these streaks?"
-  choices: ["Slight relative movement between the rivets and the skin", "Galvanic action between the rivets and the primer", "Overheating of the rivets during heat treatment"]
+  stem: "Loose rivets are removed from a skin joint. The holes are slightly elongated but not cracked, and edge distance is ample. How should the joint be restored?"
+  choices: ["Open the holes for rivets one size larger", "Drive longer rivets of the original diameter", "Install the original size in a stronger alloy"]
   correct_index: 0
-  explanation: "Smoking rivets are a sign of fretting. Small relative motion grinds off aluminum oxide, so the area should be cleaned and checked for pits and cracks."
-  choice_explanations: [null, "The residue comes from rubbing, not from a galvanic cell.", "Heat treatment faults do not leave trails on the skin in service."]
+  explanation: "A rivet must fill its hole to carry the load. Drilling for the next larger rivet makes an elongated hole round again."
+  choice_explanations: [null, "Extra length makes a larger shop head but does not correct the shape of the hole.", "A stronger rivet would still move in an elongated hole."]
   source_id: am-ii-a-riveted-joint-inspection
   difficulty: 2
 
@@ -80,11 +80,11 @@
 
 - id: am-ii-a-009
   acs_code: AM.II.A.K3
-  stem: "What is the purpose of the surface layer on Alclad sheet?"
-  choices: ["To increase tensile strength", "To resist scratches and abrasion", "To improve resistance to corrosion"]
+  stem: "How does aluminum alloy 7075 compare with 2024 as a structural material?"
+  choices: ["It is weaker but has higher fracture toughness", "It is stronger and also has higher fracture toughness", "It is stronger but has lower fracture toughness"]
   correct_index: 2
-  explanation: "Strong aluminum alloys corrode more readily than pure aluminum. Alclad protects the alloy core with a layer of aluminum."
-  choice_explanations: ["The aluminum layer is weaker than the alloy core.", "The cladding is soft and scratches easily.", null]
+  explanation: "Alloy 7075 offers higher strength than 2024. The tradeoff is lower fracture toughness, meaning less ability to tolerate a crack."
+  choice_explanations: ["This is reversed, and describes 2024 compared with 7075.", "The added strength of 7075 comes with a loss of toughness.", null]
   source_id: am-ii-a-aluminum-alloys
   difficulty: 1
 
@@ -164,13 +164,13 @@
 
 - id: am-ii-a-017
   acs_code: AM.II.A.K5
-  stem: "What are the dimensions of an MS20470AD5-8 rivet?"
-  choices: ["5/32 inch in diameter and 1/2 inch long", "5/16 inch in diameter and 1/4 inch long", "5/32 inch in diameter and 1/4 inch long"]
+  stem: "A mechanic is choosing the rivet size for a wing skin repair by copying the manufacturer's rivets. Which row should be the guide?"
+  choices: ["The next parallel row inboard", "The next parallel row outboard", "The nearest row along the trailing edge"]
   correct_index: 0
-  explanation: "The first number is the diameter in thirty-seconds and the second is the length in sixteenths. This rivet is 5/32 inch by 8/16, or 1/2, inch."
-  choice_explanations: [null, "This swaps the units of the two numbers.", "Length is given in sixteenths, not thirty-seconds."]
+  explanation: "Repair rivets may be sized from the next parallel row inboard on a wing. On a fuselage, the guide is the next parallel row forward."
+  choice_explanations: [null, "Wing loads decrease toward the tip, so an outboard row may use rivets that are too small.", "Rivets in the light trailing edge structure may be too small for the repair."]
   source_id: am-ii-a-rivet-selection
-  difficulty: 2
+  difficulty: 1
 
 - id: am-ii-a-018
   acs_code: AM.II.A.K5
@@ -194,23 +194,23 @@
 
 - id: am-ii-a-020
   acs_code: AM.II.A.K5
-  stem: "Which rivet should be used to join magnesium alloy parts?"
-  choices: ["Type B, of 5056 alloy", "Type AD, of 2117 alloy", "Type DD, of 2024 alloy"]
+  stem: "A lap splice is made with rivets of the right size, but with fewer than the optimum number. How will the joint fail if it is overloaded?"
+  choices: ["The rivets will shear before the sheet fails", "The sheet will tear between the rivet holes", "The rivet heads will pull off under tension"]
   correct_index: 0
-  explanation: "Magnesium is riveted with 5056 aluminum alloy rivets. That alloy is the one chosen wherever aluminum must touch magnesium, which corrodes easily."
-  choice_explanations: [null, "The AD rivet is the general repair rivet for aluminum structure.", "The DD rivet is a high-strength rivet for aluminum structure."]
-  source_id: am-ii-a-working-magnesium
-  difficulty: 1
+  explanation: "With too few fasteners, each one carries too large a share of the load. Such a joint is critical in shear, so the rivets fail first."
+  choice_explanations: [null, "A torn sheet with intact rivets is typical of a joint with too many fasteners.", "A lap splice loads its rivets across the shanks, in shear."]
+  source_id: am-ii-a-maintaining-original-strength
+  difficulty: 2
 
 - id: am-ii-a-021
   acs_code: AM.II.A.K5
-  stem: "How does a mechanic know that a Hi-Lok fastener has reached the correct torque?"
-  choices: ["The pin's stem snaps off flush with the collar", "The wrenching flats shear off the collar", "A torque wrench on the pin reaches its setting"]
+  stem: "In which structural material is a Hi-Lok pin normally installed in an interference fit hole?"
+  choices: ["Carbon fiber composite", "Aluminum alloy", "Titanium alloy"]
   correct_index: 1
-  explanation: "The collar has a fracture point that breaks at a set preload. This leaves the collar correctly torqued without a separate check."
-  choice_explanations: ["A break-off stem belongs to pull-type lockbolts and blind rivets.", null, "The pin is just held still, and no torque wrench is needed."]
+  explanation: "In aluminum, a Hi-Lok hole may be up to 0.002 inch smaller than the pin. Steel, titanium and composite structures use a clearance fit."
+  choice_explanations: ["Composite structure uses a clearance fit, since a forced pin can damage the plies.", null, "Titanium, like steel, uses a clearance fit."]
   source_id: am-ii-a-hi-lok-fasteners
-  difficulty: 2
+  difficulty: 1
 
 - id: am-ii-a-022
   acs_code: AM.II.A.K6
@@ -468,21 +468,21 @@
 
 - id: am-ii-a-047
   acs_code: AM.II.A.K16
-  stem: "A weld on a steel tube is rough, uneven and pitted. What is the proper correction?"
-  choices: ["File the bead smooth and inspect it again for cracks", "Remove all of the old weld metal and reweld the joint", "Fill the pits with brazing metal and refinish"]
+  stem: "Why is a 1/4-inch-thick 4130 steel fitting preheated to between 300 and 400 °F before it is gas welded?"
+  choices: ["To anneal the whole fitting before the weld is started", "To keep the weld from cooling fast and turning brittle", "To burn excess carbon out of the surface of the steel"]
   correct_index: 1
-  explanation: "A rough, pitted weld is almost always unsound inside. The old weld must be removed completely before the joint is welded again."
-  choice_explanations: ["Filing takes away strength and hides the evidence of a bad weld.", null, "A weld must never be filled with solder or brazing metal."]
+  explanation: "Thick, cold metal draws heat from a weld so quickly that it acts as a quench. Preheating slows the cooling and prevents a brittle structure that cracks beside the bead."
+  choice_explanations: ["Annealing steel takes a far higher temperature than 400 °F.", null, "Preheating does not change the carbon content of the steel."]
   source_id: am-ii-a-weld-quality
   difficulty: 2
 
 - id: am-ii-a-048
   acs_code: AM.II.A.K16
-  stem: "A repairable steel tube axle assembly was heat-treated when it was manufactured. What must follow a weld repair to it?"
-  choices: ["Quenching of the hot weld in cold water", "Peening of the bead to restore hardness", "Heat treatment of the assembly again"]
+  stem: "Which damaged landing gear part may generally be repaired by welding?"
+  choices: ["A flat spring-steel main landing gear leg", "A machined upper oleo strut cylinder", "An axle assembly made of steel tubing"]
   correct_index: 2
-  explanation: "Welding heat destroys the earlier heat treatment around the joint. An assembly that was originally heat-treated must be reheat-treated to regain its strength."
-  choice_explanations: ["Quenching the weld would leave it brittle.", "Peening cannot restore the original heat treatment.", null]
+  explanation: "Axle assemblies that are formed from steel tubing can take standard welded tube repairs. One that was heat-treated originally must be heat-treated again afterward."
+  choice_explanations: ["A spring-steel leg should not be welded, and is replaced when damaged.", "Welding would distort this heat-treated, close-tolerance part.", null]
   source_id: am-ii-a-landing-gear-and-mount-welds
   difficulty: 2
 

@@ -284,12 +284,12 @@
 
 - id: am-ii-b-029
   acs_code: AM.II.B.K18
-  stem: "During a tap test of a thin-skinned honeycomb panel with uniform construction, one area gives a dull thud. What does this suggest?"
-  choices: ["A well-bonded face sheet", "Ultraviolet damage to the paint", "A disbond or delamination"]
+  stem: "A mechanic passes an instrument that measures radio frequency power loss over a honeycomb radome. What does a high loss in one area suggest?"
+  choices: ["A dry disbond under the face sheet", "A ply with the wrong orientation", "Water trapped in the core"]
   correct_index: 2
-  explanation: "A separation under the surface deadens the sound of the tap. Tapping around the area maps the extent of the damage."
-  choice_explanations: ["Well-bonded structure gives a clear, sharp ring.", "Weathered paint does not deaden the sound of the panel.", null]
-  source_id: am-ii-b-tap-testing
+  explanation: "The instrument is a moisture meter. Water absorbs radio frequency energy, so a local rise in power loss reveals wet honeycomb."
+  choice_explanations: ["A dry disbond is found by tap testing or with an ultrasonic bond tester.", "A moisture meter cannot sense the direction of the fibers.", null]
+  source_id: am-ii-b-ultrasonic-and-moisture-inspection
   difficulty: 2
 
 - id: am-ii-b-030
@@ -438,7 +438,7 @@
   choices: ["Acrylic swells as it absorbs rainwater", "Acrylic expands and contracts more than its metal frame", "The frame expands and contracts more than acrylic"]
   correct_index: 1
   explanation: "Temperature changes move the plastic considerably more than the metal around it. Oversize, centered holes keep it from binding and cracking."
-  choice_explanations: ["The movement comes from temperature, not from water.", null, "This is reversed; the plastic moves much more than the metal."]
+  choice_explanations: ["The clearance is there for temperature changes, which move the plastic far more than rain does.", null, "This is reversed; the plastic moves much more than the metal."]
   source_id: am-ii-b-window-care-and-installation
   difficulty: 2
 
@@ -454,13 +454,13 @@
 
 - id: am-ii-b-046
   acs_code: AM.II.B.K26
-  stem: "What should be used to clean a dirty acrylic windshield?"
-  choices: ["Mild soap and plenty of clean water", "Household window cleaning spray", "Alcohol on a soft cloth"]
+  stem: "After a light scratch is buffed out of an acrylic window, objects seen through that spot look wavy. Which error most likely caused this?"
+  choices: ["Holding the wheel too long in one place", "Using a soft, open cotton buffing wheel", "Leaving grit on the surface before buffing"]
   correct_index: 0
-  explanation: "Plenty of water floats off the grit, and mild soap does not attack the plastic. Bare hands or a soft, grit-free cloth avoid scratches."
-  choice_explanations: [null, "Window sprays can soften acrylic and craze it.", "Alcohol is one of the solvents that cause crazing."]
+  explanation: "Acrylic is a thermoplastic. Friction from buffing one spot for too long softens the surface and leaves optical distortion."
+  choice_explanations: [null, "A soft cotton or flannel wheel is the recommended type.", "Grit adds scratches, while waviness comes from a reshaped surface."]
   source_id: am-ii-b-window-care-and-installation
-  difficulty: 1
+  difficulty: 2
 
 - id: am-ii-b-047
   acs_code: AM.II.B.K27

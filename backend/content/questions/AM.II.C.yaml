@@ -1,21 +1,21 @@
 - id: am-ii-c-001
   acs_code: AM.II.C.K11
-  stem: "Which control surface moves an airplane about its lateral axis?"
-  choices: ["Ailerons", "Rudder", "Elevator"]
+  stem: "A transport airplane has a split rudder, with one section above the other. How do the sections respond to the pedals at low speed?"
+  choices: ["They deflect in opposite directions", "One deflects while the other stays centered", "Both deflect in the same direction"]
   correct_index: 2
-  explanation: "The lateral axis runs from wingtip to wingtip. Rotation about it is pitch, which the elevator controls."
-  choice_explanations: ["Ailerons give lateral control, but they do so by rolling the airplane about the longitudinal axis.", "The rudder yaws the airplane about the vertical axis.", null]
+  explanation: "At low speed, the area of both sections is needed for yaw control. At high speed one section is enough, and the other may stop operating."
+  choice_explanations: ["Opposite deflections would cancel each other's yawing force.", "A single section is sufficient at high speed, not at low speed.", null]
   source_id: am-ii-c-primary-controls
-  difficulty: 1
+  difficulty: 2
 
 - id: am-ii-c-002
   acs_code: AM.II.C.K10
-  stem: "After replacing the aileron cables, a mechanic turns the control wheel to the left. Which movement shows correct connection?"
-  choices: ["Left aileron up, right aileron down", "Left aileron down, right aileron up", "Left aileron down, right aileron neutral"]
+  stem: "What is the general sequence for rigging a cable-operated flight control?"
+  choices: ["Lock it in neutral, tension the cables, set the stops", "Set the stops, lock it in neutral, tension the cables", "Tension the cables, set the stops, lock it in neutral"]
   correct_index: 0
-  explanation: "A left roll needs less lift on the left wing and more on the right. The raised left aileron reduces lift, and the lowered right aileron adds it."
-  choice_explanations: [null, "This would roll the airplane right, showing that the cables are reversed.", "Both ailerons should move, and lowering the left one would raise the left wing."]
-  source_id: am-ii-c-primary-controls
+  explanation: "The cables are tensioned while the control, bellcranks and surface are held in neutral. The stops are set last, because travel is measured from that neutral position."
+  choice_explanations: [null, "Travel cannot be set reliably until neutral and cable tension are established.", "Tensioning an unlocked system can pull the surface away from neutral."]
+  source_id: am-ii-c-surface-travel-and-stops
   difficulty: 2
 
 - id: am-ii-c-003
@@ -40,12 +40,12 @@
 
 - id: am-ii-c-005
   acs_code: AM.II.C.K13
-  stem: "Which type of flap increases wing area as well as camber when it extends?"
-  choices: ["Split flap", "Fowler flap", "Plain flap"]
+  stem: "Which tab is inactive in slow flight and helps move its control surface only when control forces become high?"
+  choices: ["Balance tab", "Spring tab", "Antiservo tab"]
   correct_index: 1
-  explanation: "A Fowler flap travels aft on tracks as it lowers. The added area and the added camber both increase lift."
-  choice_explanations: ["A split flap hinges down from under the wing without moving aft.", null, "A plain flap pivots on its hinge and changes camber without adding area."]
-  source_id: am-ii-c-dual-purpose-and-flaps
+  explanation: "A spring in the linkage holds this tab in line with the surface under light loads. High control forces overcome the spring, and the tab then deflects to assist the pilot."
+  choice_explanations: ["A balance tab is linked to deflect whenever the surface moves, at any speed.", null, "An antiservo tab adds control force instead of reducing it."]
+  source_id: am-ii-c-tabs
   difficulty: 1
 
 - id: am-ii-c-006
@@ -94,23 +94,23 @@
 
 - id: am-ii-c-010
   acs_code: AM.II.C.K12
-  stem: "What is the purpose of a row of vortex generators on the upper surface of a wing?"
-  choices: ["To reduce lift for a steeper descent path", "To keep the boundary layer attached", "To weaken the vortices at the wingtips"]
+  stem: "What is the main purpose of a winglet?"
+  choices: ["To keep the boundary layer attached at the flaps", "To reduce the drag caused by the tip vortex", "To provide most of the directional stability"]
   correct_index: 1
-  explanation: "Each small airfoil sheds a vortex that swirls faster air down toward the skin. This keeps the boundary layer flowing over the wing and control surfaces."
-  choice_explanations: ["Spoilers reduce lift, whereas vortex generators help preserve it.", null, "Tip vortex drag is reduced by winglets."]
+  explanation: "Air spilling around a wingtip forms a vortex that creates drag. A winglet is an upturned tip that is shaped to reduce that drag."
+  choice_explanations: ["Vortex generators, not winglets, are used to energize the boundary layer.", null, "A winglet resembles a fin, but the vertical stabilizer provides directional stability."]
   source_id: am-ii-c-wing-features
   difficulty: 1
 
 - id: am-ii-c-011
   acs_code: AM.II.C.K12
-  stem: "A swept wing has a thin fixed plate running chordwise along its upper surface at midspan. What does it do?"
-  choices: ["Stops air from flowing spanwise", "Seals the gap ahead of the aileron", "Increases the camber at low speed"]
+  stem: "An airplane's aileron gap seals are left off after painting. What aerodynamic effect is likely?"
+  choices: ["More drag and weaker roll response", "Less drag and weaker roll response", "More drag and stronger roll response"]
   correct_index: 0
-  explanation: "The plate is a stall fence. It blocks the spanwise drift that is natural on swept wings and so reduces the tendency to stall at low speed."
-  choice_explanations: [null, "A gap seal runs spanwise along the hinge line.", "Camber is increased by flaps and slats."]
+  explanation: "Without the seals, higher-pressure air from below the wing leaks up through the hinge gap. The disturbed airflow adds drag and makes the ailerons less effective."
+  choice_explanations: [null, "Air leaking through the gap becomes turbulent, which adds drag.", "The leak disturbs the flow over the aileron and reduces its effect."]
   source_id: am-ii-c-wing-features
-  difficulty: 1
+  difficulty: 2
 
 - id: am-ii-c-012
   acs_code: AM.II.C.K9
@@ -163,14 +163,14 @@
   difficulty: 3
 
 - id: am-ii-c-017
-  acs_code: AM.II.C.S13
-  stem: "Which FAA document lists the approved control surface movements for an airplane model?"
-  choices: ["Type Certificate Data Sheet", "Standard Airworthiness Certificate", "AC 43.13-1B"]
+  acs_code: AM.II.C.S10
+  stem: "A trim tab has a 3-inch chord and spans 25 percent of its elevator. Under AC 43.13-1B, what is the most total free play allowed at the tab's trailing edge?"
+  choices: ["0.060 inch", "0.030 inch", "0.120 inch"]
   correct_index: 0
-  explanation: "The Type Certificate Data Sheet records the limits under which the model was certificated, including control surface travel. The maintenance manual gives the procedure for setting it."
-  choice_explanations: [null, "The certificate identifies one aircraft and carries no rigging data.", "The advisory circular gives general practices, not the travels of a particular model."]
-  source_id: am-ii-c-rigging-specifications
-  difficulty: 1
+  explanation: "For a tab that spans less than 35 percent of its control surface, free play is limited to 2 percent of the tab chord. That is 3 × 0.02 = 0.060 inch, counting both directions together."
+  choice_explanations: [null, "This is 1 percent, the limit for a tab that spans more than 35 percent of the surface.", "This allows 2 percent in each direction, but the limit applies to the total movement."]
+  source_id: am-ii-c-flutter
+  difficulty: 3
 
 - id: am-ii-c-018
   acs_code: AM.II.C.K1

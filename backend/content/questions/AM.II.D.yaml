@@ -1,40 +1,40 @@
 - id: am-ii-d-001
   acs_code: AM.II.D.K1
-  stem: "An annual inspection is completed and approved on March 8, 2026. What is the last day that the airplane may be flown on that inspection?"
-  choices: ["March 8, 2027", "March 31, 2027", "February 28, 2027"]
+  stem: "An airplane is flown only under VFR, using its transponder and altimeter. Which of these must have been tested within the preceding 24 calendar months?"
+  choices: ["The altimeter", "The transponder", "The static pressure system"]
   correct_index: 1
-  explanation: "An annual inspection is good for 12 calendar months. That period ends on the last day of the same month in the following year."
-  choice_explanations: ["Calendar months run to the end of the month, not to the anniversary date.", null, "The twelfth calendar month after March 2026 is March 2027."]
-  source_id: cfr-91-409
+  explanation: "Section 91.413 prohibits using a transponder that has not been tested within 24 calendar months, under either VFR or IFR. The altimeter and static system tests of § 91.411 apply to IFR flight in controlled airspace."
+  choice_explanations: ["The 24-month altimeter test is required for IFR flight in controlled airspace.", null, "The 24-month static system test is not required for VFR flight."]
+  source_id: cfr-91-411
   difficulty: 2
 
 - id: am-ii-d-002
   acs_code: AM.II.D.K1
-  stem: "A 100-hour inspection is due at 1,450 hours. The airplane is flown to a shop for the inspection, which is done at 1,456 hours. When is the next one due?"
-  choices: ["1,550 hours", "1,556 hours", "1,560 hours"]
+  stem: "Under a progressive program, an airplane's last complete inspection ended in June 2026, and a routine inspection followed in August. The owner drops the program in October 2026. When is the first annual due?"
+  choices: ["By the end of June 2027", "By the end of August 2027", "By the end of October 2027"]
   correct_index: 0
-  explanation: "The 6 excess hours are charged to the next interval, leaving 100 − 6 = 94 hours. The next inspection is due at 1,456 + 94 = 1,550 hours."
-  choice_explanations: [null, "This ignores the rule that overflown time counts toward the next interval.", "The 10-hour allowance is for reaching a shop and does not move the due time."]
-  source_id: cfr-91-409
+  explanation: "After a progressive program is discontinued, the annual is due within 12 calendar months of the last complete inspection. Counting from June 2026 gives the end of June 2027."
+  choice_explanations: [null, "A routine inspection is not a complete inspection and does not restart the period.", "The period runs from the last complete inspection, not from the end of the program."]
+  source_id: cfr-91-409-progressive
   difficulty: 3
 
 - id: am-ii-d-003
   acs_code: AM.II.D.K1
-  stem: "Which use of a small airplane requires 100-hour inspections?"
-  choices: ["Paid flight instruction in an airplane that the instructor provides", "Paid flight instruction in an airplane that the student owns", "Personal flying by the owner for more than 100 hours a year"]
+  stem: "When may a 100-hour inspection take the place of an annual inspection?"
+  choices: ["When someone authorized to do annuals performs it and records it as an annual", "When an A&P performs it and an IA holder reviews and countersigns the record entry", "When an A&P performs it with a checklist that covers all of part 43, appendix D"]
   correct_index: 0
-  explanation: "The 100-hour rule covers carrying people for hire and giving paid instruction in an aircraft supplied by the person who instructs. Other flying needs just the annual inspection."
-  choice_explanations: [null, "The rule applies to instruction only when the person giving it provides the aircraft.", "The number of hours flown does not trigger the requirement."]
+  explanation: "The two inspections have the same scope, but not the same legal standing. The work counts as an annual only if a person with that authority performs it and enters it as an annual."
+  choice_explanations: [null, "The person who is authorized to do annuals must perform the inspection, not just review it.", "Every 100-hour inspection covers appendix D, and that alone does not make it an annual."]
   source_id: cfr-91-409
   difficulty: 2
 
 - id: am-ii-d-004
   acs_code: AM.II.D.K1
-  stem: "Within what period must a progressive inspection schedule cover the complete aircraft?"
-  choices: ["Every 24 calendar months", "Every 12 calendar months", "Every 100 hours in service"]
+  stem: "An owner is applying for a progressive inspection program. Who may be named to supervise or conduct it?"
+  choices: ["Any mechanic with airframe and powerplant ratings", "A mechanic with an inspection authorization", "The owner, if he or she is a commercial pilot"]
   correct_index: 1
-  explanation: "A progressive inspection spreads the work over routine and detailed segments. Together they must cover the whole aircraft in each 12 calendar months."
-  choice_explanations: ["Twenty-four months is the interval for altimeter and transponder tests.", null, "A progressive program replaces the 100-hour inspection with its own schedule."]
+  explanation: "A progressive inspection must be supervised or conducted by an IA holder, a certificated airframe repair station or the aircraft's manufacturer. The owner requests the program in writing from the Flight Standards office."
+  choice_explanations: ["The two ratings are not enough without an inspection authorization.", null, "A pilot certificate allows preventive maintenance, not supervision of inspections."]
   source_id: cfr-91-409-progressive
   difficulty: 1
 
@@ -150,13 +150,13 @@
 
 - id: am-ii-d-016
   acs_code: AM.II.D.K5
-  stem: "Which finding is the most easily detected sign that a landing overloaded an airplane's structure?"
-  choices: ["Flat spots on the tires", "Wrinkled wing skin", "Discolored brake discs"]
+  stem: "An airplane returns soon after takeoff and touches down smoothly, above its maximum design landing weight but below its maximum takeoff weight. Is a special inspection needed?"
+  choices: ["No, because it stayed below its maximum takeoff weight", "Yes, because it landed above its design landing weight", "No, because the crew did not report a hard touchdown"]
   correct_index: 1
-  explanation: "Wrinkles in the wing skin are the most visible evidence of an excessive landing load. Fuel seeping from riveted seams is another sign that is easy to see."
-  choice_explanations: ["Flat spots come from skidding and do not show structural overload.", null, "Discoloration shows brake heat, not an excessive landing load."]
+  explanation: "Landing stress depends on weight as well as on the severity of the impact, which is hard to judge. An overweight landing inspection follows any landing above the maximum design landing weight."
+  choice_explanations: ["The limit that applies to a landing is the design landing weight.", null, "Excess weight calls for the inspection even when the touchdown feels smooth."]
   source_id: am-ii-d-hard-landing
-  difficulty: 1
+  difficulty: 2
 
 - id: am-ii-d-017
   acs_code: AM.II.D.K5
@@ -170,11 +170,11 @@
 
 - id: am-ii-d-018
   acs_code: AM.II.D.K5
-  stem: "Aluminum structure near a brake fire looks undamaged, but overheating is suspected. Which check can show whether it has lost strength?"
-  choices: ["A fluorescent dye penetrant inspection", "A magnetic particle inspection", "An eddy current conductivity test"]
+  stem: "Lightning current has passed through each of these parts. Which is most likely to have serious burn damage?"
+  choices: ["An aluminum wing skin with riveted seams", "A steel engine mount with bonding straps", "A fiberglass fairing with no bonding"]
   correct_index: 2
-  explanation: "Heat can ruin an alloy's heat treatment without leaving a visible mark. A conductivity tester detects that change in aluminum."
-  choice_explanations: ["Penetrant finds surface cracks, not a change in heat treatment.", "Aluminum cannot be magnetized.", null]
+  explanation: "Good conductors carry lightning current with little harm. A nonmetallic part without electrical bonding has no safe path for the current, so its resin can burn or erode."
+  choice_explanations: ["Aluminum conducts well, so its damage is usually minor.", "Bonded steel gives the current a conductive path.", null]
   source_id: am-ii-d-lightning-fire-and-flood
   difficulty: 2
 
@@ -220,12 +220,12 @@
 
 - id: am-ii-d-023
   acs_code: AM.II.D.K8
-  stem: "A mechanic wants to use a checklist of her own design for a 100-hour inspection of an airplane. Is this permitted?"
-  choices: ["Yes, if it covers the scope and detail of part 43, appendix D", "Yes, if the Flight Standards office has approved it in advance", "No, the airplane manufacturer's checklist has to be used"]
+  stem: "An approved repair may have appreciably changed an airplane's flight characteristics, and ground tests cannot rule that out. What is required before passengers are carried?"
+  choices: ["A check flight, logged by a rated pilot with at least a private certificate", "A check flight, logged by a rated pilot with at least a commercial certificate", "A new annual inspection, recorded by the holder of an inspection authorization"]
   correct_index: 0
-  explanation: "A checklist is required for annual and 100-hour inspections, but it may come from any source. It must include everything that appendix D lists."
-  choice_explanations: [null, "A checklist needs no FAA approval.", "The manufacturer's checklist is just one of the permitted sources."]
-  source_id: cfr-43-15
+  explanation: "Section 91.407 allows only crewmembers aboard until the work has been checked in flight. An appropriately rated private pilot may make the flight, and must log it in the aircraft records."
+  choice_explanations: [null, "The rule accepts a private pilot certificate, so a commercial certificate is not required.", "Another ground inspection cannot replace the flight when ground checks are inconclusive."]
+  source_id: cfr-91-407
   difficulty: 2
 
 - id: am-ii-d-024
@@ -250,23 +250,23 @@
 
 - id: am-ii-d-026
   acs_code: AM.II.D.K9
-  stem: "An inspection finds worm-like tracks spreading under the polyurethane paint on an aluminum skin. Which form of corrosion is this?"
-  choices: ["Filiform", "Fretting", "Exfoliation"]
+  stem: "An unpainted stainless steel panel has corroded only under a damp rubber gasket. The spot touches no other metal, and the joint does not move. Which form of corrosion is most likely?"
+  choices: ["Concentration cell", "Dissimilar metal", "Fretting"]
   correct_index: 0
-  explanation: "Filiform corrosion grows in thread-like trails beneath an organic coating. Polyurethane finishes in humid conditions are especially prone to it."
-  choice_explanations: [null, "Fretting comes from slight movement between mating surfaces and leaves dark debris.", "Exfoliation lifts layers of the metal itself."]
+  explanation: "Moisture trapped under the gasket holds less oxygen than moisture on the open surface. The low-oxygen area becomes the anode and corrodes, which is also called crevice corrosion."
+  choice_explanations: [null, "Dissimilar metal corrosion needs contact between two different metals.", "Fretting needs slight movement between the mating surfaces."]
   source_id: am-ii-d-surface-filiform-and-pitting-corrosion
-  difficulty: 2
+  difficulty: 3
 
 - id: am-ii-d-027
   acs_code: AM.II.D.K9
-  stem: "The surface of an extruded aluminum spar cap is swollen and lifting in flaky layers. What does this indicate?"
-  choices: ["Uniform surface corrosion", "Early filiform corrosion", "Advanced intergranular corrosion"]
+  stem: "Which form of corrosion can weaken a 7075 aluminum fitting while leaving no visible sign on its surface?"
+  choices: ["Filiform corrosion", "Uniform surface corrosion", "Intergranular corrosion"]
   correct_index: 2
-  explanation: "This is exfoliation, an advanced form of intergranular corrosion. Corrosion products expand along the grain boundaries and push the surface grains up, most often in extrusions."
-  choice_explanations: ["Surface corrosion roughens or etches the metal without lifting it in layers.", "Filiform corrosion makes narrow tracks under paint.", null]
+  explanation: "Intergranular corrosion follows the grain boundaries inside an alloy. It may stay hidden until it advances far enough to lift the surface as exfoliation."
+  choice_explanations: ["Filiform corrosion shows as worm-like tracks in the paint.", "Surface corrosion roughens or etches the metal and often leaves powder or blisters.", null]
   source_id: am-ii-d-intergranular-and-stress-corrosion
-  difficulty: 2
+  difficulty: 1
 
 - id: am-ii-d-028
   acs_code: AM.II.D.K9
@@ -279,13 +279,13 @@
   difficulty: 2
 
 - id: am-ii-d-029
-  acs_code: AM.II.D.R3
-  stem: "Which precaution is essential while a wing is being X-rayed?"
-  choices: ["Keeping everyone out of the primary beam", "Airing out the wing before anyone touches it", "Wearing tinted goggles to work in the beam"]
+  acs_code: AM.II.D.S2
+  stem: "Besides opening the necessary cowling and access panels, what does part 43, appendix D require before a 100-hour inspection begins?"
+  choices: ["Thoroughly cleaning the aircraft and engine", "Running the engine to check the magnetos", "Placing the aircraft on jacks and leveling it"]
   correct_index: 0
-  explanation: "X-rays destroy living tissue and can cause cancer years later. Personnel must remain outside the primary beam and have adequate protection."
-  choice_explanations: [null, "Ventilation does nothing against radiation, which is a hazard during the exposure.", "Goggles do not protect the body from penetrating radiation."]
-  source_id: am-ii-d-radiation-hazards
+  explanation: "Appendix D has two preparation steps: opening the aircraft and thoroughly cleaning it and its engine. Dirt and oil can hide cracks, corrosion and loose parts."
+  choice_explanations: [null, "The required engine run comes under § 43.15 and precedes approval for return to service.", "Jacking may help with landing gear checks, but appendix D does not list it as preparation."]
+  source_id: cfr-43-appendix-d
   difficulty: 1
 
 - id: am-ii-d-030

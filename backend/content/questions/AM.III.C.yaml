@@ -80,22 +80,22 @@
 
 - id: am-iii-c-009
   acs_code: AM.III.C.K3
-  stem: "First-stage turbine blades have hairline cracks at right angles to their leading edges, and the edges are wavy. What should be suspected?"
-  choices: ["An overtemperature", "Foreign object damage", "Erosion by sand or dust"]
+  stem: "An engine mount shows no bent or cracked tubes after a sudden stoppage. Under AC 43.13-1B, what should be done with the mount bolts?"
+  choices: ["Remove and replace them", "Retorque them in place", "Reuse them if they look straight"]
   correct_index: 0
-  explanation: "Stress rupture cracks and leading edge deformation are signs of excessive temperature. The blades are then checked for stretch, and the disc for stretch and hardness."
-  choice_explanations: [null, "Foreign objects leave nicks and dents, not hairline cracks with waviness.", "Erosion wears the surface and does not cause this crack pattern."]
-  source_id: am-iii-c-turbine-blade-inspection
-  difficulty: 3
+  explanation: "A sudden stoppage sends a severe shock load through the mount and its hardware. The mount bolts and hold-down bolts are replaced as part of the inspection."
+  choice_explanations: [null, "A bolt that was overloaded can still hold its torque.", "An overloaded bolt may show no visible damage."]
+  source_id: am-iii-c-sudden-stoppage
+  difficulty: 2
 
 - id: am-iii-c-010
   acs_code: AM.III.C.K3
-  stem: "During a hot section inspection, a mechanic needs to mark a combustion liner temporarily. Which marker is generally suitable?"
-  choices: ["Chalk", "A graphite pencil", "A wax pencil"]
+  stem: "An overtemperature is suspected in a turbine engine. For which two conditions should the turbine disc be checked?"
+  choices: ["Stretch and a change in hardness", "Residual magnetism and fretting", "Sand erosion and impact pitting"]
   correct_index: 0
-  explanation: "Chalk, light layout dye or a felt-tip marker may be used on parts in the gas path. The engine manufacturer's marking instructions always take priority."
-  choice_explanations: [null, "Carbon marks can cause intergranular attack and cracking when the part gets hot.", "Wax pencils are limited to parts outside the gas path."]
-  source_id: am-iii-c-hot-section-inspection
+  explanation: "Excess heat can soften a disc and let it grow under centrifugal load. The disc is checked for hardness and stretch, and each blade is checked for stretch."
+  choice_explanations: [null, "Neither one shows whether heat has weakened the disc.", "These come from foreign material, not from excess temperature."]
+  source_id: am-iii-c-turbine-blade-inspection
   difficulty: 2
 
 - id: am-iii-c-011
@@ -204,12 +204,12 @@
 
 - id: am-iii-c-021
   acs_code: AM.III.C.K7
-  stem: "During a differential compression test, a cylinder reads low and air rushes from the oil dipstick opening. Where is the leak?"
-  choices: ["Past the exhaust valve", "Past the piston rings", "Past the intake valve"]
+  stem: "A valve leaks during a compression test, and the mechanic will tap its rocker arm with a fiber drift to dislodge debris. Why is the piston first moved away from top dead center?"
+  choices: ["So that the rings can seat on their lower lands", "So that the valve cannot strike the piston", "So that the hydraulic lifter can refill with oil"]
   correct_index: 1
-  explanation: "Air that passes the rings enters the crankcase and escapes through its openings. Listening for where the air comes out identifies the leaking part."
-  choice_explanations: ["A leaking exhaust valve is heard at the exhaust pipe.", null, "A leaking intake valve is heard at the air cleaner or carburetor heat box."]
-  source_id: am-iii-c-compression-test-results
+  explanation: "Tapping the rocker arm drives the valve off its seat and into the combustion chamber. In some engines, the valve could hit a piston that is at top dead center."
+  choice_explanations: ["Ring seating matters while the reading is taken, not while the valve is tapped.", null, "The precaution provides clearance for the valve and is unrelated to the lifter."]
+  source_id: am-iii-c-compression-test-procedure
   difficulty: 2
 
 - id: am-iii-c-022
@@ -224,13 +224,13 @@
 
 - id: am-iii-c-023
   acs_code: AM.III.C.K7
-  stem: "Shiny particles are found on an engine's oil screen. What is the quickest way to learn whether they are ferrous?"
-  choices: ["Hold a magnet near them", "Soak them in clean solvent", "Compare their color with a chart"]
+  stem: "While setting up a differential compression test, a mechanic turns the propeller slightly too far and the piston passes top center. What should be done before the reading is taken?"
+  choices: ["Back up at least half a turn and come forward again", "Ease the propeller backward just to top center", "Turn the crankshaft forward one more revolution"]
   correct_index: 0
-  explanation: "Ferrous particles are attracted to a magnet, while carbon and nonferrous metals are not. Any ferrous metal on the screen is a cause for concern."
-  choice_explanations: [null, "Solvent removes oil but does not tell one metal from another.", "Color is unreliable, and even carbon flakes can look metallic."]
-  source_id: am-iii-c-metal-in-the-oil
-  difficulty: 2
+  explanation: "The piston must reach top dead center in the normal direction of rotation. A fresh approach removes backlash from the valve mechanism and keeps the rings seated on their lower lands."
+  choice_explanations: [null, "Arriving backward can unseat the rings and give a false low reading.", "One revolution later the piston is ending its exhaust stroke, with the valves open."]
+  source_id: am-iii-c-compression-test-procedure
+  difficulty: 3
 
 - id: am-iii-c-024
   acs_code: AM.III.C.K7
@@ -244,21 +244,21 @@
 
 - id: am-iii-c-025
   acs_code: AM.III.C.K7
-  stem: "A turbine engine that operates in dusty, sooty air has gradually developed slow acceleration and high exhaust gas temperature. What is a likely cause?"
-  choices: ["Dirt deposits on the compressor blades", "Worn electrodes on the igniter plugs", "A partly clogged main oil filter element"]
+  stem: "Turbine blades are removed from their disc for a detailed inspection, and all are found serviceable. How should they be reinstalled?"
+  choices: ["Each in the slot that it came from", "Each moved one slot to even out wear", "In order of weight around the disc"]
   correct_index: 0
-  explanation: "Deposits spoil the airfoil shape of the blades and lower compressor efficiency. The result is poor acceleration and a higher exhaust gas temperature."
-  choice_explanations: [null, "Igniters affect starting, not the performance of a running engine.", "An oil filter restriction does not reduce compressor airflow."]
-  source_id: am-iii-c-compressor-inspection
-  difficulty: 3
+  explanation: "Turbine blades are numbered before removal so that each one returns to its own slot. This preserves the balance of the wheel."
+  choice_explanations: [null, "Moving the blades changes the weight distribution of the balanced assembly.", "This would gather the heavy blades on one side and unbalance the wheel."]
+  source_id: am-iii-c-turbine-blade-inspection
+  difficulty: 1
 
 - id: am-iii-c-026
   acs_code: AM.III.C.K7
-  stem: "A compressor blade has a small nick that is within the manufacturer's repair limits. How should it be blended?"
-  choices: ["By hand, filing straight across the blade's edge", "By hand, stoning along the length of the blade", "With a power buffer, over the whole blade"]
+  stem: "Three axial compressor blades each have one smooth dent of the same size. Which dent calls for the most caution?"
+  choices: ["One on the leading edge near the tip", "One on the leading edge near the root", "One on the trailing edge near the tip"]
   correct_index: 1
-  explanation: "Blending is done by hand with stones, files or emery cloth, parallel to the blade's length. The smooth contour removes the stress concentration at the nick."
-  choice_explanations: ["Rework should run parallel to the blade's length wherever possible.", null, "A power tool must not be used to buff the entire blade."]
+  explanation: "The inner half of a blade carries the loads of everything outboard of it, so damage there is the most critical. Well-rounded damage on the outer half is often acceptable within the manufacturer's limits."
+  choice_explanations: ["The tip is less highly stressed, and rounded damage there is often within limits.", null, "Rounded trailing edge damage on the outer half is often acceptable without rework."]
   source_id: am-iii-c-compressor-inspection
   difficulty: 2
 

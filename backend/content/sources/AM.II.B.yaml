@@ -334,6 +334,23 @@
     cannot reveal internal flaws, which need other nondestructive methods. Ultraviolet light weakens
     composites, so they are protected by primer and paint.
 
+- id: am-ii-b-ultrasonic-and-moisture-inspection
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Ultrasonic Inspection and Moisture Detector (p. 7-16)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=353"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Ultrasonic inspection and moisture detection find flaws inside a composite part that cannot be
+    seen from its surface. Pulse echo ultrasonic inspection needs access to just one side, because a
+    single transducer both sends and receives the sound. A change in the strength or the return time
+    of the echo indicates a defect. Pulse echo inspection finds delaminations, cracks, porosity and
+    water, but not a disbond between a laminated skin and honeycomb core. A high-frequency bond
+    tester finds delaminations and voids as small as 0.5 inch across. A low-frequency bond tester
+    also finds skin-to-core disbonds, but misses defects under 1 inch and cannot tell which side of
+    the part is damaged. A moisture meter finds water in a honeycomb sandwich by measuring the loss
+    of radio frequency (RF) power that the water causes. Moisture meters are commonly used on nose
+    radomes.
+
 - id: am-ii-b-prepreg-storage
   title: "FAA-H-8083-31B, Chapter 7"
   section: "Types of Layups: Prepreg (p. 7-25)"

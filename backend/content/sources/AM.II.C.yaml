@@ -12,9 +12,10 @@
     rises, while the raised aileron reduces lift, so its wing drops. Pilot input reaches the
     surfaces through cables, rods, hydraulics, electric signals or a combination. Large aircraft may
     have both inboard and outboard ailerons. At high speed the inboard ailerons alone are enough to
-    roll the aircraft, and the outboard ailerons are locked out or stay still. A typical
-    light-aircraft control surface has ribs and a riveted aluminum skin built on one spar or torque
-    tube, and composite surfaces are also common.
+    roll the aircraft, and the outboard ailerons are locked out or stay still. A split rudder has
+    upper and lower sections that deflect the same way at low speed, while one section is enough at
+    high speed. A typical light-aircraft control surface has ribs and a riveted aluminum skin built
+    on one spar or torque tube, and composite surfaces are also common.
 
 - id: am-ii-c-dual-purpose-and-flaps
   title: "FAA-H-8083-31B, Chapter 1"

@@ -67,7 +67,7 @@
 
 - id: am-ii-d-surface-filiform-and-pitting-corrosion
   title: "FAA-H-8083-30B, Chapter 8"
-  section: "Surface, Filiform, Pitting and Dissimilar Metal Corrosion (p. 8-5)"
+  section: "Surface, Filiform, Pitting, Dissimilar Metal and Concentration Cell Corrosion (p. 8-5)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=329"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -80,7 +80,10 @@
     more than their surface size suggests. Dissimilar metal corrosion occurs where two different
     metals touch in the presence of a conductive liquid, often out of sight inside a joint. Cleaning
     aluminum or magnesium with steel wool or a steel brush embeds steel particles and starts
-    dissimilar metal corrosion.
+    dissimilar metal corrosion. Concentration cell corrosion, or crevice corrosion, forms in joints
+    and under gaskets or deposits, and needs no second metal. In an oxygen concentration cell, the
+    covered area with less oxygen is the anode and corrodes, and stainless steel is especially
+    susceptible.
 
 - id: am-ii-d-intergranular-and-stress-corrosion
   title: "FAA-H-8083-30B, Chapter 8"

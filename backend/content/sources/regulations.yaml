@@ -681,7 +681,9 @@
     as an annual only if someone authorized to do annuals performs it and records it as an annual.
     Aircraft on a progressive or other approved inspection program are exempt from both inspections,
     as are experimental and light-sport category aircraft and those flying on a special flight
-    permit.
+    permit. Light-sport category aircraft instead follow § 91.327, which requires a condition
+    inspection every 12 calendar months and a 100-hour inspection for paid towing or flight
+    training.
 
 - id: cfr-91-409-progressive
   title: "14 CFR Part 91"
@@ -746,7 +748,8 @@
     Aircraft maintenance records are kept by the registered owner or operator. Records of
     maintenance, alterations and inspections must be kept for 1 year, unless later work repeats or
     supersedes them sooner. Permanent records must be kept and handed to the buyer when the aircraft
-    is sold. The permanent records show total time in service for the airframe and for each engine,
+    is sold. The other required records also pass to the buyer, who may let the seller keep custody
+    of them. The permanent records show total time in service for the airframe and for each engine,
     propeller and rotor, the status of life-limited parts, time since overhaul for items with
     required overhauls, and the current inspection status. The permanent records also include the
     status of airworthiness directives (ADs) and the Form 337 for each major alteration. An AD
@@ -852,11 +855,11 @@
     4,800 hours. The applicant takes the evidence to an FAA airworthiness inspector at a Flight
     Standards District Office (FSDO) or International Field Office. Acceptable evidence includes pay
     receipts and a work record signed by one or more certificated mechanics. A personal maintenance
-    log or notarized letter from a certificated repairman can also serve, if it shows the hours, the
-    type of work, and the supervisor's signature, certificate number and job. The experience does
-    not have to match any set number or percentage of subjects in the Airman Certification
-    Standards, although listing a broad range helps. The FAA verifies each applicant's documents
-    case by case.
+    log or notarized letter from a certificated repairman can also serve for work at an air carrier
+    or repair station, if it shows the hours, the type of work, and the supervisor's signature,
+    certificate number and job. The experience does not have to match any set number or percentage
+    of subjects in the Airman Certification Standards, although listing a broad range helps. The FAA
+    verifies each applicant's documents case by case.
 
 - id: ac-65-30b-military-experience
   title: "AC 65-30B"
@@ -939,12 +942,13 @@
     The Airman Knowledge Test Report (AKTR) is the printed score report that an applicant receives
     after finishing a written test. A written test result is valid for 24 calendar months after the
     month in which the test was taken. An applicant whose test report expires before the practical
-    test is finished must take and pass that written test again. The test report lists an Airman
-    Certification Standards (ACS) code for each missed question, and each code points to one element
-    of one subject. The examiner retests the subjects behind those ACS codes during the oral test,
-    so the codes make a good study list. The applicant keeps the original report and shows it to the
-    examiner before the practical test. A lost report for a test taken since January 13, 2020 can be
-    reprinted at no cost from the applicant's PSI account.
+    test is finished must take and pass that written test again, unless the exception in § 65.75(d)
+    applies. The test report lists an Airman Certification Standards (ACS) code for each missed
+    question, and each code points to one element of one subject. The examiner retests the subjects
+    behind those ACS codes during the oral test, so the codes make a good study list. The applicant
+    keeps the original report and shows it to the examiner before the practical test. A lost report
+    for a test taken since January 13, 2020 can be reprinted at no cost from the applicant's PSI
+    account.
 
 - id: faa-oral-and-practical-test
   title: "FAA-G-ACS-1"
@@ -952,14 +956,14 @@
   url: "https://www.faa.gov/training_testing/testing/acs/amt_acs_companion_guide.pdf#page=20"
   last_reviewed_at: 2027-01-09
   text: >-
-    The oral and practical (O&P) tests are the last tests for a mechanic certificate, and are
-    usually given by a Designated Mechanic Examiner (DME) to one applicant at a time. The applicant
-    brings two signed originals of FAA Form 8610-2, the passing written test reports, government
-    photo identification and proof of eligibility. The oral test asks about the subjects missed on
-    the written tests, and an applicant who scored 100 percent still answers a minimum number of
-    random questions. No reference material may be used during the oral test. The practical test
-    consists of hands-on projects with related questions, and reference material is allowed for that
-    part. The examiner supplies all tools, equipment and references, and personal tools are allowed
-    only if the examiner agrees. Projects must meet a return-to-service standard where one applies,
-    or the applicant must explain why the standard cannot be met. Disregarding safety results in
-    failure. The examiner's fee should be agreed before the test.
+    The oral and practical (O&P) tests are normally the last tests for a mechanic certificate, and
+    are usually given by a Designated Mechanic Examiner (DME) to one applicant at a time. The
+    applicant brings two signed originals of FAA Form 8610-2, the passing written test reports,
+    government photo identification and proof of eligibility. The oral test asks about the subjects
+    missed on the written tests, and an applicant who scored 100 percent still answers a minimum
+    number of random questions. No reference material may be used during the oral test. The
+    practical test consists of hands-on projects with related questions, and reference material is
+    allowed for that part. The examiner supplies all tools, equipment and references, and personal
+    tools are allowed only if the examiner agrees. Projects must meet a return-to-service standard
+    where one applies, or the applicant must explain why the standard cannot be met. Disregarding
+    safety results in failure. The examiner's fee should be agreed before the test.
