@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 // Per-function imports: Metro would bundle every function of the date-fns index.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -43,14 +42,43 @@ const DATE_FORMATS = {
 
 const TIMESTAMP_FORMATS = { ...DATE_FORMATS, time: 'h:mm a' } as const;
 
+const WALL_CLOCK_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+} as const;
+
 export type DateFormat = keyof typeof DATE_FORMATS;
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0]?.timeZone ?? 'UTC';
 }
 
-function toZonedDate(timestamp: Timestamp, timeZone = getDeviceTimeZone()): TZDate {
-  return new TZDate(new Date(timestamp), timeZone);
+/**
+ * Returns a `Date` whose local fields are the wall-clock time of `timestamp` in `timeZone`.
+ * It calls `Intl` directly, because `@date-fns/tz` requires the FormatJS polyfills on Hermes.
+ */
+function toZonedDate(timestamp: Timestamp, timeZone?: string): Date {
+  const date = new Date(timestamp);
+  if (timeZone === undefined || timeZone === getDeviceTimeZone()) return date;
+
+  const parts = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone }).formatToParts(
+    date,
+  );
+  const getField = (type: Intl.DateTimeFormatPartTypes) =>
+    Number(parts.find((part) => part.type === type)?.value);
+  // Some engines format midnight as hour 24.
+  const hour = getField('hour') % 24;
+  return new Date(
+    getField('year'),
+    getField('month') - 1,
+    getField('day'),
+    hour,
+    getField('minute'),
+  );
 }
 
 /** Returns the start of `date` in the device's time zone. */

@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { durations, makeStyles, radii, sizes, spacing } from '@/styles';
 
 import { IconButton } from './IconButton';
+import { OverlayBackdrop } from './OverlayBackdrop';
 import { Text } from './Text';
 
 export interface BottomSheetContentProps {
@@ -74,6 +75,7 @@ export function BottomSheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
     >
+      <OverlayBackdrop progress={progress} onPress={onRequestClose} />
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -116,7 +118,7 @@ export function BottomSheetPanel({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, shadows, spacing } from '@/styles';
 
 import { Overlay } from './Overlay';
+import { OverlayBackdrop } from './OverlayBackdrop';
 import { Text } from './Text';
 
 interface DialogContentProps {
@@ -25,7 +26,12 @@ export function Dialog({ visible, onClose, ...contentProps }: DialogProps) {
     <Overlay
       visible={visible}
       onRequestClose={onClose}
-      renderContent={(progress) => <DialogPanel {...contentProps} progress={progress} />}
+      renderContent={(progress) => (
+        <>
+          <OverlayBackdrop progress={progress} onPress={onClose} />
+          <DialogPanel {...contentProps} progress={progress} />
+        </>
+      )}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { durations, makeStyles, radii, spacing } from '@/styles';
 import { playHaptic } from '@/utils/haptics';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -10,9 +11,17 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the native switch only displays `value`. */
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+
+/** The whole row is the control; the track and thumb only display `value`. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.short }) },
+    ],
+  }));
 
   function toggleValue() {
     playHaptic('selection');
@@ -27,18 +36,26 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       onPress={toggleValue}
       showChevron={false}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            thumbColor={colors.onBrand}
-            trackColor={{ false: colors.textDisabled, true: colors.primary }}
-          />
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <Animated.View style={[styles.thumb, slideStyle]} />
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textDisabled,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPrimary,
+  },
+}));

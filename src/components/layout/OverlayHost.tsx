@@ -1,13 +1,7 @@
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/contexts/ThemeContext';
 import { removeOverlay, useOverlayStore, type OverlayEntry } from '@/store/overlayStore';
 import { durations } from '@/styles';
 
@@ -33,9 +27,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
 
 function OverlayLayer({ overlay, isTop }: { overlay: OverlayEntry; isTop: boolean }) {
   const { id, isOpen, renderContent, onRequestClose } = overlay;
-  const { colors } = useTheme();
   const progress = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   useEffect(() => {
     progress.set(
@@ -64,17 +56,6 @@ function OverlayLayer({ overlay, isTop }: { overlay: OverlayEntry; isTop: boolea
       onAccessibilityEscape={onRequestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <Animated.View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
-      >
-        <Pressable
-          testID="overlay-backdrop"
-          accessible={false}
-          onPress={() => onRequestClose()}
-          style={styles.fill}
-        />
-      </Animated.View>
       {renderContent(progress)}
     </View>
   );

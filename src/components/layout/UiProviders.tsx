@@ -8,10 +8,10 @@ import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { PlatformServices } from '@/types/platformServices';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { OverlayHost } from './OverlayHost';
 import { SplashGate } from './SplashGate';
 import { SystemAppearance } from './SystemAppearance';
-import { ErrorBoundary } from './ErrorBoundary';
 
 interface UiProvidersProps {
   services: PlatformServices;

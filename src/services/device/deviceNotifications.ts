@@ -1,5 +1,21 @@
 import { isFuture } from 'date-fns/isFuture';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type {
@@ -12,39 +28,39 @@ const ANDROID_CHANNEL_ID = 'reminders';
 
 async function ensureAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+  await setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Study reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
 }
 
 function toPermissionStatus(
-  permissions: Notifications.NotificationPermissionsStatus,
+  permissions: NotificationPermissionsStatus,
 ): NotificationPermissionStatus {
   if (permissions.granted) return 'granted';
   return permissions.canAskAgain ? 'undetermined' : 'denied';
 }
 
-function getResponseUrl(response: Notifications.NotificationResponse | null): string | null {
+function getResponseUrl(response: NotificationResponse | null): string | null {
   const url = response?.notification.request.content.data?.url;
   return typeof url === 'string' ? url : null;
 }
 
 async function replaceGroup(group: string, reminders: Reminder[]): Promise<void> {
-  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+  for (const request of await getAllScheduledNotificationsAsync()) {
     if (request.content.data?.group === group) {
-      await Notifications.cancelScheduledNotificationAsync(request.identifier);
+      await cancelScheduledNotificationAsync(request.identifier);
     }
   }
 
   await ensureAndroidChannel();
   for (const { id, title, body, fireAt, url } of reminders) {
     if (!isFuture(fireAt)) continue;
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       identifier: `${group}:${id}`,
       content: { title, body, data: { group, url } },
       trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        type: SchedulableTriggerInputTypes.DATE,
         date: fireAt,
         channelId: ANDROID_CHANNEL_ID,
       },
@@ -53,7 +69,7 @@ async function replaceGroup(group: string, reminders: Reminder[]): Promise<void>
 }
 
 export function createDeviceNotifications(): NotificationService {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -71,28 +87,28 @@ export function createDeviceNotifications(): NotificationService {
 
   return {
     async getPermissionStatus() {
-      return toPermissionStatus(await Notifications.getPermissionsAsync());
+      return toPermissionStatus(await getPermissionsAsync());
     },
     async requestPermission() {
       // Android 13 shows the permission prompt only after a channel exists.
       await ensureAndroidChannel();
-      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+      return toPermissionStatus(await requestPermissionsAsync());
     },
     replaceScheduled(group, reminders) {
       return enqueueUpdate(() => replaceGroup(group, reminders));
     },
     cancelAllScheduled() {
-      return enqueueUpdate(() => Notifications.cancelAllScheduledNotificationsAsync());
+      return enqueueUpdate(() => cancelAllScheduledNotificationsAsync());
     },
     async getInitialUrl() {
-      const url = getResponseUrl(Notifications.getLastNotificationResponse());
-      Notifications.clearLastNotificationResponse();
+      const url = getResponseUrl(getLastNotificationResponse());
+      clearLastNotificationResponse();
       return url;
     },
     subscribeToUrl(listener) {
-      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const subscription = addNotificationResponseReceivedListener((response) => {
         const url = getResponseUrl(response);
-        Notifications.clearLastNotificationResponse();
+        clearLastNotificationResponse();
         if (url !== null) listener(url);
       });
       return () => subscription.remove();
