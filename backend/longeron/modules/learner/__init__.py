@@ -1,0 +1,1 @@
+"""The learner model: mastery, ratings, forecasts and review scheduling."""

@@ -1,0 +1,1 @@
+"""Practice sessions, diagnostics and practice tests."""

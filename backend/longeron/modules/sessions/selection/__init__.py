@@ -1,0 +1,1 @@
+"""Question selection: pure functions of the learner state, the time and a random generator."""

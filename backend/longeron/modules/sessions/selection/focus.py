@@ -1,0 +1,81 @@
+"""Drills: sessions aimed at one tile of the knowledge map or at a goal."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from itertools import zip_longest
+from string import ascii_letters
+
+from longeron.modules.sessions.selection.picker import QuestionPicker
+from longeron.modules.sessions.selection.weak_areas import (
+    STANDARD_SESSION_LENGTH,
+    pick_weak_questions,
+    select_weak_area_session,
+)
+
+FREE_DRILL_FOCUS_COUNT = 10
+
+
+@dataclass(frozen=True)
+class QuestionFocus:
+    """What a drill is about. A focus that names no questions gives a weak-area session."""
+
+    subtopics: tuple[str, ...] = ()
+    # The most questions to take from a subtopic. A subtopic without an entry has no limit.
+    subtopic_counts: Mapping[str, int] = field(default_factory=dict)
+    # Puts a subtopic's unseen questions before its due misses, which teach less.
+    prefers_unseen: bool = False
+    question_ids: tuple[str, ...] = ()
+    acs_codes: tuple[str, ...] = ()
+    # The most focus questions in one session. The free plan lowers it to FREE_DRILL_FOCUS_COUNT.
+    question_count: int = STANDARD_SESSION_LENGTH
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.subtopics or self.question_ids or self.acs_codes)
+
+
+def select_drill(picker: QuestionPicker, focus: QuestionFocus, *, is_premium: bool) -> list[str]:
+    """A premium drill stays in `focus`. A free drill is filled to 15 questions from weak areas."""
+    if focus.is_empty:
+        return select_weak_area_session(picker)
+    if is_premium:
+        return picker.interleave_subtopics(_pick_focus(picker, focus, focus.question_count))
+
+    question_ids = _pick_focus(picker, focus, min(focus.question_count, FREE_DRILL_FOCUS_COUNT))
+    for excluded_subtopics in (focus.subtopics, ()):
+        missing_count = STANDARD_SESSION_LENGTH - len(question_ids)
+        if missing_count > 0:
+            question_ids += pick_weak_questions(
+                picker,
+                missing_count,
+                due_limit=missing_count // 3,
+                excluded_subtopics=excluded_subtopics,
+            )
+    return picker.interleave_subtopics(question_ids)
+
+
+def _pick_focus(picker: QuestionPicker, focus: QuestionFocus, count: int) -> list[str]:
+    ids_by_subtopic = picker.bank.question_ids_by_subtopic
+    groups = [picker.order_by_priority(focus.question_ids)]
+    for subtopic in focus.subtopics:
+        ordered_ids = picker.order_by_priority(ids_by_subtopic.get(subtopic, []))
+        if focus.prefers_unseen:
+            ordered_ids.sort(key=lambda question_id: question_id in picker.state.histories)
+        groups.append(ordered_ids[: focus.subtopic_counts.get(subtopic)])
+    groups += [_list_for_acs_code(picker, acs_code) for acs_code in focus.acs_codes]
+    round_robin_ids = [
+        question_id for row in zip_longest(*groups) for question_id in row if question_id
+    ]
+    return picker.pick_first(round_robin_ids, count)
+
+
+def _list_for_acs_code(picker: QuestionPicker, acs_code: str) -> list[str]:
+    """List the questions of `acs_code` and its lettered sub-codes, or else of its subtopic."""
+    subtopic = acs_code.rpartition(".")[0]
+    subtopic_ids = picker.order_by_priority(picker.bank.question_ids_by_subtopic.get(subtopic, []))
+
+    def matches_code(question_id: str) -> bool:
+        question_code = picker.bank.questions[question_id].acs_code
+        return acs_code in (question_code, question_code.rstrip(ascii_letters))
+
+    return list(filter(matches_code, subtopic_ids)) or subtopic_ids

@@ -1,0 +1,79 @@
+from datetime import timedelta
+
+import pytest
+
+from longeron.core.areas import Area
+from longeron.modules.learner.projection import ReadyStatus, project_ready_date, project_scores
+from longeron.modules.learner.standing import (
+    build_area_standings,
+    build_standing,
+    compute_expected_gain,
+)
+from tests.learner.builders import NOW, answer_area, answer_unseen, build_state
+
+GENERAL = Area.GENERAL
+BORDERLINE_RESULTS = [True, False, True]
+
+
+def get_gain(state, subtopic, question_count):
+    return compute_expected_gain(build_standing(state, subtopic, NOW), question_count)
+
+
+def project_after(results, answers_per_day, questions_per_subtopic=30):
+    state = build_state(questions_per_subtopic)
+    answer_area(state, GENERAL, results)
+    forecast = state.compute_forecast(GENERAL, NOW)
+    standings = build_area_standings(state, GENERAL, NOW)
+    return project_ready_date(forecast, standings, answers_per_day, NOW.date())
+
+
+def test_weak_subtopic_gains_more_than_a_strong_one():
+    state = build_state()
+    answer_unseen(state, "AM.I.B", [True, False] * 5)
+    answer_unseen(state, "AM.I.C", [True] * 10)
+
+    assert get_gain(state, "AM.I.B", 10) > get_gain(state, "AM.I.C", 10)
+
+
+def test_gain_is_proportional_to_test_weight():
+    state = build_state()
+
+    assert get_gain(state, "AM.I.A", 10) == pytest.approx(2 * get_gain(state, "AM.I.B", 10))
+
+
+def test_questions_beyond_the_unseen_ones_gain_little():
+    state = build_state()
+    answer_unseen(state, "AM.I.B", [True, False, True, True, False] * 5)
+
+    assert get_gain(state, "AM.I.B", 10) < 1.3 * get_gain(state, "AM.I.B", 5)
+
+
+def test_projection_reaches_the_expected_gain_on_the_last_day():
+    points = project_scores(build_state(), GENERAL, NOW, day_count=4, expected_gain=2)
+
+    gains = [point.score_with_study - point.score_without_study for point in points]
+    assert gains == pytest.approx([0, 0.5, 1, 1.5, 2])
+
+
+def test_faster_pace_gives_an_earlier_ready_date():
+    fast, slow = (project_after(BORDERLINE_RESULTS, pace).ready_date for pace in (20, 5))
+
+    assert NOW.date() < fast < slow < NOW.date() + timedelta(days=90)
+
+
+@pytest.mark.parametrize(
+    ("results", "answers_per_day", "questions_per_subtopic", "expected"),
+    [
+        ([True], 10, 30, ReadyStatus.NOT_MEASURED),
+        ([True] * 5, 10, 30, ReadyStatus.ALREADY_READY),
+        (BORDERLINE_RESULTS, 0, 30, ReadyStatus.NO_RECENT_PRACTICE),
+        (BORDERLINE_RESULTS, 0.1, 30, ReadyStatus.PACE_TOO_LOW),
+        ([False] * 3, 10, 4, ReadyStatus.NOT_ENOUGH_QUESTIONS),
+    ],
+)
+def test_missing_ready_date_has_a_reason(
+    results, answers_per_day, questions_per_subtopic, expected
+):
+    projection = project_after(results, answers_per_day, questions_per_subtopic)
+
+    assert (projection.status, projection.ready_date) == (expected, None)
