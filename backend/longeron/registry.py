@@ -8,14 +8,22 @@ from longeron.modules.auth.sockets import register_socket_authentication
 from longeron.modules.content.commands import content_commands
 from longeron.modules.content.routes import blueprint as content_blueprint
 from longeron.modules.health.routes import blueprint as health_blueprint
+from longeron.modules.milestones.service import record_reopened_achievements
+from longeron.modules.progress.routes import blueprint as progress_blueprint
+from longeron.modules.question_lists.routes import blueprint as question_lists_blueprint
 from longeron.modules.quotas.routes import blueprint as quotas_blueprint
+from longeron.modules.sessions.routes import blueprint as sessions_blueprint
+from longeron.modules.users.signals import passed_areas_changed
 
 BLUEPRINTS = (
     account_blueprint,
     auth_blueprint,
     content_blueprint,
     health_blueprint,
+    progress_blueprint,
+    question_lists_blueprint,
     quotas_blueprint,
+    sessions_blueprint,
 )
 
 
@@ -24,3 +32,4 @@ def register_modules(app: APIFlask) -> None:
         app.register_blueprint(blueprint)
     app.cli.add_command(content_commands)
     register_socket_authentication()
+    passed_areas_changed.connect(record_reopened_achievements)

@@ -10,6 +10,7 @@ from datetime import datetime
 from enum import StrEnum
 
 INITIAL_SCORE = 0.5
+INITIAL_READINESS = 50
 AMBER_THRESHOLD = 0.6
 GREEN_THRESHOLD = 0.8
 MIN_RELIABLE_ATTEMPTS = 3
@@ -75,7 +76,7 @@ def compute_readiness(scores_and_question_counts: Iterable[tuple[float, int]]) -
         weighted_sum += round(score * SCORE_SCALE) * question_count
         total_question_count += question_count
     if total_question_count == 0:
-        return round(100 * INITIAL_SCORE)
+        return INITIAL_READINESS
     return divide_half_up(100 * weighted_sum, SCORE_SCALE * total_question_count)
 
 

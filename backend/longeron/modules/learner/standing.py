@@ -52,7 +52,7 @@ def build_standing(state: LearnerState, subtopic: str, now: datetime) -> Subtopi
         attempt_counts.append(history.attempt_count if history else 0)
         if history and not is_eligible(history.last_correct_at, now):
             ineligible_count += 1
-        elif history and history.review and history.review.due_at <= now:
+        elif history and history.is_due(now):
             due_question_ids.append(question_id)
 
     area = state.bank.area_by_subtopic[subtopic]

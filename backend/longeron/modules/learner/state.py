@@ -69,14 +69,8 @@ class LearnerState(LearnerScores):
         return history is None or is_eligible(history.last_correct_at, now)
 
     def is_due(self, question_id: str, now: datetime) -> bool:
-        """Return whether a missed question is due. The seven-day rule overrides the due date."""
         history = self.histories.get(question_id)
-        return (
-            history is not None
-            and history.review is not None
-            and history.review.due_at <= now
-            and is_eligible(history.last_correct_at, now)
-        )
+        return history is not None and history.is_due(now)
 
 
 def get_study_areas(target_areas: Collection[Area], passed_areas: Collection[Area]) -> list[Area]:

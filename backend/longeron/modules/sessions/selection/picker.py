@@ -101,6 +101,6 @@ class QuestionPicker:
         history = self.state.histories.get(question_id)
         if history is None:
             return _Priority.UNSEEN, self.now
-        if history.review and history.review.due_at <= self.now:
-            return _Priority.DUE_MISS, history.review.due_at
+        if history.due_at and history.due_at <= self.now:
+            return _Priority.DUE_MISS, history.due_at
         return _Priority.SEEN, history.last_seen_at

@@ -1,0 +1,1 @@
+"""SQL of the learner module. Rows are read as tuples and written in bulk, without the ORM."""

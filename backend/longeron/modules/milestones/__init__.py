@@ -1,0 +1,1 @@
+"""Milestones per target area."""

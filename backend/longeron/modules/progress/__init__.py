@@ -1,0 +1,1 @@
+"""Progress Home and the coach report."""

@@ -1,0 +1,1 @@
+"""Missed and saved questions, and problem reports."""

@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+
+from longeron.core.database import db
+from longeron.modules.sessions.models import (
+    EXAM_KINDS,
+    PendingRefresher,
+    SessionKind,
+    SessionStatus,
+    StudySession,
+)
+
+
+def find_session(session_id: UUID) -> StudySession | None:
+    return db.session.get(StudySession, session_id)
+
+
+def insert_session(session: StudySession) -> bool:
+    """Return False when `session.id` is taken. The transaction must then be rolled back."""
+    db.session.add(session)
+    try:
+        db.session.flush()
+    except IntegrityError:
+        return False
+    return True
+
+
+def list_open_sessions(user_id: UUID) -> Sequence[StudySession]:
+    return db.session.scalars(
+        select(StudySession)
+        .where(StudySession.user_id == user_id, StudySession.status == SessionStatus.ACTIVE)
+        .order_by(StudySession.started_at.desc())
+    ).all()
+
+
+def list_completed_exams(user_id: UUID, offset: int, limit: int) -> Sequence[StudySession]:
+    return db.session.scalars(
+        select(StudySession)
+        .where(
+            StudySession.user_id == user_id,
+            StudySession.kind.in_(EXAM_KINDS),
+            StudySession.completed_at.is_not(None),
+        )
+        .order_by(StudySession.completed_at.desc(), StudySession.id)
+        .offset(offset)
+        .limit(limit)
+    ).all()
+
+
+def count_completed_sessions(user_id: UUID, starts_at: datetime, ends_at: datetime) -> int:
+    return db.session.execute(
+        select(func.count()).where(
+            StudySession.user_id == user_id,
+            StudySession.status == SessionStatus.COMPLETED,
+            StudySession.kind != SessionKind.REFRESHER,
+            StudySession.completed_at >= starts_at,
+            StudySession.completed_at < ends_at,
+        )
+    ).scalar_one()
+
+
+def find_last_diagnostic_time(user_id: UUID) -> datetime | None:
+    return db.session.scalar(
+        select(func.max(StudySession.completed_at)).where(
+            StudySession.user_id == user_id, StudySession.kind == SessionKind.DIAGNOSTIC
+        )
+    )
+
+
+def find_pending_refresher(user_id: UUID) -> PendingRefresher | None:
+    return db.session.get(PendingRefresher, user_id)
+
+
+def save_pending_refresher(user_id: UUID, away_day_count: int) -> None:
+    db.session.execute(
+        insert(PendingRefresher)
+        .values(user_id=user_id, away_day_count=away_day_count)
+        .on_conflict_do_update(index_elements=["user_id"], set_={"away_day_count": away_day_count})
+    )
+
+
+def delete_pending_refresher(user_id: UUID) -> bool:
+    """Return whether the user had one."""
+    statement = delete(PendingRefresher).filter_by(user_id=user_id)
+    return db.session.scalar(statement.returning(PendingRefresher.user_id)) is not None
