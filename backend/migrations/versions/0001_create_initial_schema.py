@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -107,6 +108,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "daily_snapshots",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("readiness", sa.Integer(), nullable=False),
+        sa.Column("forecast_score", sa.Double(), nullable=True),
+        sa.Column("total_answer_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_snapshots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "area", "day", name=op.f("pk_daily_snapshots")),
+    )
+    op.create_table(
         "device_logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -131,6 +149,169 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_exam_dates_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_exam_dates")),
+    )
+    op.create_table(
+        "masteries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("last_answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recent_results", sa.ARRAY(sa.Boolean(), dimensions=1), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_masteries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "subtopic", name=op.f("pk_masteries")),
+    )
+    op.create_table(
+        "milestone_achievements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "try_every_subtopic",
+                "answer_questions",
+                "half_green",
+                "all_green",
+                name="milestonekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("achieved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_milestone_achievements_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "area", "kind", name=op.f("pk_milestone_achievements")),
+    )
+    op.create_table(
+        "pending_refreshers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("away_day_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_pending_refreshers_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pending_refreshers")),
+    )
+    op.create_table(
+        "question_histories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("miss_count", sa.Integer(), nullable=False),
+        sa.Column("correct_streak", sa.Integer(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_correct_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("review_stability", sa.Double(), nullable=True),
+        sa.Column("review_difficulty", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_question_histories_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "question_id", name=op.f("pk_question_histories")),
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subtopics", sa.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("mean", sa.LargeBinary(), nullable=False),
+        sa.Column("covariance", sa.LargeBinary(), nullable=False),
+        sa.Column("first_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_session_id", sa.Uuid(), nullable=False),
+        sa.Column("last_question_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ratings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "practice",
+                "drill",
+                "refresher",
+                "diagnostic",
+                "practice_test",
+                name="sessionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "completed",
+                "abandoned",
+                name="sessionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("question_ids", sa.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("skipped_question_ids", sa.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("is_shortened", sa.Boolean(), nullable=False),
+        sa.Column(
+            "area", sa.Enum("G", "A", "P", name="area", native_enum=False, length=40), nullable=True
+        ),
+        sa.Column("subtopic", sa.Text(), nullable=True),
+        sa.Column("goal_id", sa.Uuid(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("week_key", sa.Text(), nullable=False),
+        sa.Column("month_key", sa.Text(), nullable=False),
+        sa.Column("last_answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("elapsed_seconds", sa.Integer(), nullable=True),
+        sa.Column("answer_count", sa.Integer(), nullable=False),
+        sa.Column("correct_count", sa.Integer(), nullable=False),
+        sa.Column("draft_answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("scores_before", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("scores_after", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("readiness_before", sa.Integer(), nullable=True),
+        sa.Column("readiness_after", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(
+        op.f("ix_sessions_user_id_kind_completed_at"),
+        "sessions",
+        ["user_id", "kind", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sessions_user_id_status_completed_at"),
+        "sessions",
+        ["user_id", "status", "completed_at"],
+        unique=False,
     )
     op.create_table(
         "subtopics",
@@ -195,6 +376,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_acs_elements")),
     )
     op.create_table(
+        "answers",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("chosen_index", sa.Integer(), nullable=False),
+        sa.Column("is_correct", sa.Boolean(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subtopic", sa.Text(), nullable=False),
+        sa.Column("acs_code", sa.Text(), nullable=False),
+        sa.Column("difficulty", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_answers_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "question_id", name=op.f("pk_answers")),
+    )
+    op.create_index(
+        op.f("ix_answers_user_id_answered_at"), "answers", ["user_id", "answered_at"], unique=False
+    )
+    op.create_table(
         "questions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("subtopic", sa.Text(), nullable=False),
@@ -250,17 +458,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
     )
     op.create_index(op.f("ix_questions_source_id"), "questions", ["source_id"], unique=False)
+    op.create_table(
+        "question_bookmarks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Text(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["question_id"], ["questions.id"], name=op.f("fk_question_bookmarks_question_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_question_bookmarks_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "question_id", name=op.f("pk_question_bookmarks")),
+    )
+    op.create_table(
+        "question_reports",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "wrong_answer",
+                "unclear",
+                "typo",
+                "figure",
+                "reference",
+                "other",
+                name="questionproblem",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["question_id"], ["questions.id"], name=op.f("fk_question_reports_question_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_question_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_question_reports")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("question_reports")
+    op.drop_table("question_bookmarks")
     op.drop_index(op.f("ix_questions_source_id"), table_name="questions")
     op.drop_table("questions")
+    op.drop_index(op.f("ix_answers_user_id_answered_at"), table_name="answers")
+    op.drop_table("answers")
     op.drop_table("acs_elements")
     op.drop_table("usage_counters")
     op.drop_table("subtopics")
+    op.drop_index(op.f("ix_sessions_user_id_status_completed_at"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_user_id_kind_completed_at"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_table("ratings")
+    op.drop_table("question_histories")
+    op.drop_table("pending_refreshers")
+    op.drop_table("milestone_achievements")
+    op.drop_table("masteries")
     op.drop_table("exam_dates")
     op.drop_index(op.f("ix_device_logins_user_id"), table_name="device_logins")
     op.drop_table("device_logins")
+    op.drop_table("daily_snapshots")
     op.drop_table("users")
     op.drop_table("sources")
     op.drop_table("knowledge_tests")
