@@ -1,6 +1,7 @@
 """One log line per request. Bodies, query strings and tokens are never logged."""
 
 import logging
+import sys
 import time
 
 from flask import Flask, Response, g, request
@@ -9,7 +10,7 @@ logger = logging.getLogger("longeron.request")
 
 
 def configure_logging() -> None:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    logging.basicConfig(stream=sys.stdout, format="%(asctime)s %(levelname)s %(name)s %(message)s")
     logging.getLogger("longeron").setLevel(logging.INFO)
 
 

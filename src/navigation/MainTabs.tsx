@@ -1,0 +1,32 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+
+import { Icon, type IconName } from '@/components/common';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { TabBar } from '@/components/layout/TabBar';
+
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createIconOptions(focusedIcon: IconName, icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, color, size }) => (
+      <Icon name={focused ? focusedIcon : icon} color={color} size={size} />
+    ),
+  };
+}
+
+export function MainTabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createIconOptions('speedometer', 'speedometer-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

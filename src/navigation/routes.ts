@@ -1,0 +1,62 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { Area } from '@/services/api/generated';
+
+export type TabParamList = {
+  Home: undefined;
+  Goals: { section?: 'goals' | 'certification' } | undefined;
+  Assistant: undefined;
+  Log: { filter?: 'missingSupervisor' } | undefined;
+  Insights: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  UnsentChanges: undefined;
+
+  // Account
+  Welcome: undefined;
+  Onboarding: undefined;
+  StudyPlan: undefined;
+  Settings: undefined;
+  /** `limitCode` is the code of the 402 response, or of the limit, that led to the paywall. */
+  Paywall: { limitCode?: string; resetAt?: string } | undefined;
+
+  // Practice
+  PracticeSetup: undefined;
+  DiagnosticIntro: undefined;
+  PracticeTestIntro: { area?: Area } | undefined;
+  QuestionLists: undefined;
+  CoachReport: undefined;
+
+  // Goals
+  Recommendations: undefined;
+  GoalDetail: { goalId: string };
+
+  // Certification
+  ChecklistItem: { itemId: string };
+  TestResultForm: { area: Area; passed?: boolean; resultId?: string };
+
+  // Experience log
+  LogEntryForm: { entryId?: string } | undefined;
+
+  // Assistant
+
+  // Insights
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = StackScreenProps<StackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<StackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { PlatformServices } from '@/types/platformServices';
+
+export function createTestServices(overrides: Partial<PlatformServices> = {}): PlatformServices {
+  return {
+    apiBaseUrl: 'http://localhost',
+    tokenStorage: AsyncStorage,
+    datePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    notifications: {
+      getPermissionStatus: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      replaceScheduled: jest.fn().mockResolvedValue(undefined),
+      cancelAllScheduled: jest.fn().mockResolvedValue(undefined),
+      getInitialUrl: jest.fn().mockResolvedValue(null),
+      subscribeToUrl: jest.fn(() => jest.fn()),
+    },
+    ...overrides,
+  };
+}
