@@ -43,6 +43,16 @@ export type StackParamList = {
   LogEntryForm: { entryId?: string } | undefined;
 
   // Assistant
+  Project: { projectId: string };
+  /**
+   * Without `conversationId`, the first message starts a conversation in `projectId`, which
+   * defaults to the most recent project. `question` is explained as soon as the screen opens.
+   */
+  Chat: {
+    conversationId?: string;
+    projectId?: string;
+    question?: { questionId: string; chosenIndex: number | null };
+  };
 
   // Insights
 };
