@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from dev.seed.onboarding import onboard_free_student, onboard_premium_student
+from dev.seed.study_history import seed_free_study_history, seed_premium_study_history
 from longeron.core.database import commit_transaction
 from longeron.modules.auth.schemas import SignUpRequest
 from longeron.modules.auth.service import register_user
@@ -25,8 +26,14 @@ class DemoAccount:
 
 DEMO_ACCOUNTS = (
     DemoAccount("new@example.com", timedelta(0), []),
-    DemoAccount("student@example.com", timedelta(weeks=6), [onboard_free_student]),
-    DemoAccount("premium@example.com", timedelta(weeks=10), [onboard_premium_student]),
+    DemoAccount(
+        "student@example.com", timedelta(weeks=6), [onboard_free_student, seed_free_study_history]
+    ),
+    DemoAccount(
+        "premium@example.com",
+        timedelta(weeks=10),
+        [onboard_premium_student, seed_premium_study_history],
+    ),
 )
 
 

@@ -1,0 +1,95 @@
+"""Study histories of the demo students, made by running the real services at past times."""
+
+from collections.abc import Collection
+from datetime import UTC, datetime, time, timedelta
+from random import Random
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from longeron.core.areas import Area
+from longeron.modules.content.service import get_catalog
+from longeron.modules.quotas.periods import get_week_period
+from longeron.modules.sessions.answering import complete_session
+from longeron.modules.sessions.models import SessionKind
+from longeron.modules.sessions.requests import (
+    AnswerSubmission,
+    SessionCompletionRequest,
+    SessionStartRequest,
+)
+from longeron.modules.sessions.starting import start_session
+from longeron.modules.users.models import User
+
+SECONDS_PER_ANSWER = 40
+STUDY_TIME = time(18, 30)
+# Each answer closes this share of the gap between a subtopic's accuracy and 100%.
+LEARNING_SHARE = 0.02
+
+
+class DemoStudent:
+    """Answers with an accuracy per subtopic that rises with practice. Seeded by e-mail address."""
+
+    def __init__(self, user: User, initial_accuracies: dict[Area, float]) -> None:
+        self._user = user
+        self._catalog = get_catalog()
+        self._random = Random(user.email)
+        self._accuracies = {
+            code: min(self._random.gauss(initial_accuracies[subtopic.area], 0.16), 0.97)
+            for code, subtopic in self._catalog.subtopics.items()
+        }
+
+    def run_session(self, started_at: datetime, kind: SessionKind, **options: object) -> None:
+        session_id = UUID(int=self._random.getrandbits(128), version=4)
+        request = SessionStartRequest.model_validate({"id": session_id, "kind": kind, **options})
+        session = start_session(self._user, self._catalog, request, started_at)
+        answers = [
+            self._answer_question(key, started_at + timedelta(seconds=number * SECONDS_PER_ANSWER))
+            for number, key in enumerate(session.question_ids, start=1)
+        ]
+        completion = SessionCompletionRequest(
+            answers=answers, elapsed_seconds=len(answers) * SECONDS_PER_ANSWER
+        )
+        complete_session(self._user, self._catalog, session_id, completion, answers[-1].at)
+
+    def _answer_question(self, question_id: str, at: datetime) -> AnswerSubmission:
+        question = self._catalog.questions[question_id]
+        accuracy = self._accuracies[question.subtopic]
+        self._accuracies[question.subtopic] += LEARNING_SHARE * (1 - accuracy)
+        offset = 0 if self._random.random() < accuracy else self._random.choice([1, 2])
+        chosen_index = (question.correct_index + offset) % len(question.choices)
+        return AnswerSubmission(question_id=question_id, chosen_index=chosen_index, at=at)
+
+
+def seed_free_study_history(user: User, now: datetime) -> None:
+    """Take a diagnostic, then three sessions a week. At least one is left in the current week."""
+    student = DemoStudent(user, {Area.GENERAL: 0.7, Area.AIRFRAME: 0.62, Area.POWERPLANT: 0.5})
+    student.run_session(user.created_at, SessionKind.DIAGNOSTIC)
+    study_times = _list_study_times(user, now, iso_weekdays=(1, 3, 6))
+    week_start = get_week_period(now, user.timezone).starts_at
+    earlier_session_count = sum(study_time < week_start for study_time in study_times)
+    for study_time in study_times[: earlier_session_count + 2]:
+        student.run_session(study_time, SessionKind.PRACTICE)
+
+
+def seed_premium_study_history(user: User, now: datetime) -> None:
+    """Study General for three weeks, then Airframe, each with a practice test near its end."""
+    student = DemoStudent(user, {Area.GENERAL: 0.8, Area.AIRFRAME: 0.58, Area.POWERPLANT: 0.55})
+    student.run_session(user.created_at, SessionKind.DIAGNOSTIC)
+    study_times = _list_study_times(user, now, iso_weekdays=(1, 2, 3, 4, 6))
+    for area, times in ((Area.GENERAL, study_times[:15]), (Area.AIRFRAME, study_times[15:])):
+        for study_time in times:
+            if study_time == times[-3]:
+                student.run_session(study_time, SessionKind.PRACTICE_TEST, area=area)
+            else:
+                student.run_session(study_time, SessionKind.PRACTICE, areas=[area])
+
+
+def _list_study_times(user: User, now: datetime, iso_weekdays: Collection[int]) -> list[datetime]:
+    """Return STUDY_TIME of each matching day after the sign-up date and before today."""
+    sign_up_date = user.get_local_date(user.created_at)
+    day_count = (user.get_local_date(now) - sign_up_date).days
+    days = (sign_up_date + timedelta(days=offset) for offset in range(1, day_count))
+    return [
+        datetime.combine(day, STUDY_TIME, ZoneInfo(user.timezone)).astimezone(UTC)
+        for day in days
+        if day.isoweekday() in iso_weekdays
+    ]
