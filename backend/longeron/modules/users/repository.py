@@ -27,6 +27,10 @@ def insert_user(user: User) -> bool:
     return True
 
 
+def delete_user(user_id: UUID) -> None:
+    db.session.execute(delete(User).where(User.id == user_id))
+
+
 def lock_user(user_id: UUID) -> None:
     # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
     db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from datetime import date, datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from longeron.core.areas import Area
 from longeron.core.errors import ConflictError, InvalidInputError
@@ -15,8 +15,21 @@ DEFAULT_WEEKLY_GOAL = 3
 MAX_YEARS_UNTIL_EXAM = 10
 
 
-def create_user(email: str, password_hash: str | None, timezone: str, now: datetime) -> User:
+class EmailTakenError(ConflictError):
+    def __init__(self, email: str) -> None:
+        super().__init__("email_taken", f"email {email} is already registered", field="email")
+
+
+def create_user(
+    email: str,
+    password_hash: str | None,
+    timezone: str,
+    now: datetime,
+    *,
+    user_id: UUID | None = None,
+) -> User:
     user = User(
+        id=user_id or uuid4(),
         email=email,
         password_hash=password_hash,
         timezone=timezone,
@@ -26,8 +39,13 @@ def create_user(email: str, password_hash: str | None, timezone: str, now: datet
         target_areas=list(Area),
     )
     if not repository.insert_user(user):
-        raise ConflictError("email_taken", f"email {email} is already registered", field="email")
+        raise EmailTakenError(email)
     return user
+
+
+def delete_user(user: User) -> None:
+    """Delete `user` and, through cascading foreign keys, every row that the user owns."""
+    repository.delete_user(user.id)
 
 
 def find_user(user_id: UUID) -> User | None:
