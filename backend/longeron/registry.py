@@ -7,6 +7,8 @@ from longeron.modules.auth.routes import blueprint as auth_blueprint
 from longeron.modules.auth.sockets import register_socket_authentication
 from longeron.modules.content.commands import content_commands
 from longeron.modules.content.routes import blueprint as content_blueprint
+from longeron.modules.experience_log.routes import blueprint as experience_log_blueprint
+from longeron.modules.exports.routes import blueprint as exports_blueprint
 from longeron.modules.health.routes import blueprint as health_blueprint
 from longeron.modules.milestones.service import record_reopened_achievements
 from longeron.modules.progress.routes import blueprint as progress_blueprint
@@ -19,6 +21,8 @@ BLUEPRINTS = (
     account_blueprint,
     auth_blueprint,
     content_blueprint,
+    experience_log_blueprint,
+    exports_blueprint,
     health_blueprint,
     progress_blueprint,
     question_lists_blueprint,
