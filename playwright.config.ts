@@ -33,7 +33,7 @@ export default defineConfig({
     {
       command: `poetry -C backend run python -m dev --reset --host 127.0.0.1 --port ${API_PORT}`,
       url: `${API_URL}/health`,
-      env: { DATABASE_URL: getDatabaseUrl() },
+      env: { DATABASE_URL: getDatabaseUrl(), PASSKEY_EXTRA_ORIGINS: JSON.stringify([APP_URL]) },
       timeout: 300_000,
     },
     {

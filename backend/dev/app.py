@@ -6,6 +6,7 @@ from apiflask import APIFlask
 from flask_cors import CORS
 
 import longeron.app
+from dev.console_mail import ConsoleMailSender
 from longeron.core.settings import Settings, load_settings
 from longeron.dependencies import Dependencies
 from longeron.modules.llm.chat_completions import create_language_model
@@ -17,7 +18,9 @@ def load_development_settings() -> Settings:
 
 def create_app() -> APIFlask:
     settings = load_development_settings()
-    dependencies = Dependencies(language_model=create_language_model(settings))
+    dependencies = Dependencies(
+        language_model=create_language_model(settings), mail_sender=ConsoleMailSender()
+    )
     app = longeron.app.create_app(settings, dependencies)
     # The browser preview is served from another port.
     CORS(app, max_age=3600)

@@ -10,7 +10,10 @@ from longeron.modules.content.routes import blueprint as content_blueprint
 from longeron.modules.experience_log.routes import blueprint as experience_log_blueprint
 from longeron.modules.exports.routes import blueprint as exports_blueprint
 from longeron.modules.health.routes import blueprint as health_blueprint
+from longeron.modules.mail.smtp import configure_mail
 from longeron.modules.milestones.service import record_reopened_achievements
+from longeron.modules.passkeys.routes import blueprint as passkeys_blueprint
+from longeron.modules.password_reset.routes import blueprint as password_reset_blueprint
 from longeron.modules.progress.routes import blueprint as progress_blueprint
 from longeron.modules.question_lists.routes import blueprint as question_lists_blueprint
 from longeron.modules.quotas.routes import blueprint as quotas_blueprint
@@ -24,6 +27,8 @@ BLUEPRINTS = (
     experience_log_blueprint,
     exports_blueprint,
     health_blueprint,
+    passkeys_blueprint,
+    password_reset_blueprint,
     progress_blueprint,
     question_lists_blueprint,
     quotas_blueprint,
@@ -35,5 +40,6 @@ def register_modules(app: APIFlask) -> None:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(content_commands)
+    configure_mail(app)
     register_socket_authentication()
     passed_areas_changed.connect(record_reopened_achievements)

@@ -6,7 +6,13 @@ from longeron.core.request_logging import configure_logging
 from longeron.core.settings import load_settings
 from longeron.dependencies import Dependencies
 from longeron.modules.llm.chat_completions import create_language_model
+from longeron.modules.mail.smtp import create_mail_sender
 
 configure_logging()
 settings = load_settings(BACKEND_DIRECTORY / ".env")
-app = create_app(settings, Dependencies(language_model=create_language_model(settings)))
+app = create_app(
+    settings,
+    Dependencies(
+        language_model=create_language_model(settings), mail_sender=create_mail_sender(settings)
+    ),
+)

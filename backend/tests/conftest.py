@@ -21,6 +21,7 @@ from tests.support.api_user import ApiUser
 from tests.support.database import isolate_database
 from tests.support.language_model_stub import LanguageModelStub
 from tests.support.local_server import serve_wsgi_app
+from tests.support.mail_outbox import MailOutbox
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -34,13 +35,14 @@ def settings():
         database_url=database_url.render_as_string(hide_password=False),
         jwt_secret="test-secret-0123456789abcdef0123456789",
         redis_url=None,
+        passkey_domain="longeron.test",
     )
 
 
 @pytest.fixture(scope="session")
 def dependencies():
     """Replace a field for one test with `monkeypatch.setattr(dependencies, name, value)`."""
-    return Dependencies(language_model=None)
+    return Dependencies(language_model=None, mail_sender=MailOutbox())
 
 
 @pytest.fixture(scope="session")

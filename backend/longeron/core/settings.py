@@ -1,12 +1,14 @@
 """Server settings, read from the environment and validated at start-up."""
 
 from pathlib import Path
-from typing import Self
+from typing import Annotated, Self
 
 from flask import current_app
 from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -20,6 +22,19 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     signups_per_hour: int = Field(default=120, ge=1)
 
+    mail_server: str | None = None
+    mail_port: int = Field(default=587, ge=1, le=65535)
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr = SecretStr("")
+    mail_default_sender: str | None = None
+
+    application_id: str = "com.longeron.app"
+    passkey_domain: str | None = Field(default=None, pattern=r"^[a-z0-9.-]+$")
+    passkey_extra_origins: list[str] = []
+    apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
+
     llm_base_url: HttpUrl | None = None
     llm_model: str | None = None
     llm_api_key: SecretStr | None = None
@@ -28,6 +43,12 @@ class Settings(BaseSettings):
     def validate_language_model(self) -> Self:
         if (self.llm_base_url is None) != (self.llm_model is None):
             raise ValueError("LLM_BASE_URL and LLM_MODEL must be set together")
+        return self
+
+    @model_validator(mode="after")
+    def validate_mail(self) -> Self:
+        if (self.mail_server is None) != (self.mail_default_sender is None):
+            raise ValueError("MAIL_SERVER and MAIL_DEFAULT_SENDER must be set together")
         return self
 
     @property

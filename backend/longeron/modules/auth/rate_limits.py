@@ -1,4 +1,4 @@
-"""Rate limits of the public authentication routes.
+"""Rate limits of the routes that create accounts or check passwords.
 
 Only failed sign-ins count, so a class that shares one IP address can sign in together.
 """
@@ -10,25 +10,25 @@ from pydantic import ValidationError
 from werkzeug import Response
 
 from longeron.core.rate_limits import limiter
-from longeron.core.schemas import RequestSchema
 from longeron.core.settings import get_settings
-from longeron.modules.users.schemas import EmailAddress
-
-
-class _EmailBody(RequestSchema):
-    email: EmailAddress
+from longeron.modules.auth.guard import get_current_user
+from longeron.modules.auth.schemas import EmailRequest
 
 
 def get_request_email() -> str:
     """Return the normalized `email` of the JSON body, so that every spelling shares one limit."""
     try:
-        return _EmailBody.model_validate(request.get_json(force=True, silent=True)).email
+        return EmailRequest.model_validate(request.get_json(force=True, silent=True)).email
     except ValidationError:
         return "invalid"
 
 
 def _is_unauthorized(response: Response) -> bool:
     return response.status_code == HTTPStatus.UNAUTHORIZED
+
+
+def _is_invalid_input(response: Response) -> bool:
+    return response.status_code == HTTPStatus.UNPROCESSABLE_ENTITY
 
 
 limit_signups_per_address = limiter.shared_limit(
@@ -38,3 +38,10 @@ limit_failures_per_email = limiter.limit(
     "10 per 15 minutes", key_func=get_request_email, deduct_when=_is_unauthorized
 )
 limit_failures_per_address = limiter.limit("150 per 15 minutes", deduct_when=_is_unauthorized)
+# Apply below `auth_required`, which sets the current user.
+limit_failed_confirmations = limiter.shared_limit(
+    "10 per 15 minutes",
+    scope="identity_confirmation",
+    key_func=lambda: str(get_current_user().id),
+    deduct_when=_is_invalid_input,
+)

@@ -24,3 +24,11 @@ def confirm_generation(login_id: UUID, generation: int) -> None:
 
 def delete_login(login_id: UUID) -> None:
     db.session.execute(delete(DeviceLogin).where(DeviceLogin.id == login_id))
+
+
+def delete_user_logins(user_id: UUID, retained_login_id: UUID | None) -> None:
+    db.session.execute(
+        delete(DeviceLogin).where(
+            DeviceLogin.user_id == user_id, DeviceLogin.id.is_distinct_from(retained_login_id)
+        )
+    )

@@ -9,6 +9,10 @@ Password = Annotated[str, StringConstraints(strip_whitespace=False, min_length=1
 NewPassword = Annotated[Password, StringConstraints(min_length=8)]
 
 
+class EmailRequest(RequestSchema):
+    email: EmailAddress
+
+
 class SignUpRequest(RequestSchema):
     email: EmailAddress
     password: NewPassword

@@ -6,7 +6,7 @@ indicates a copied token and revokes the login.
 """
 
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from longeron.core.database import commit_transaction
 from longeron.core.errors import AuthenticationError
@@ -32,13 +32,20 @@ def verify_credentials(request: SignInRequest) -> User:
     return user
 
 
+def replace_password(user: User, password: str, *, retained_login_id: UUID | None) -> None:
+    """Set `password` and revoke every login of `user` except `retained_login_id`."""
+    user.password_hash = hash_password(password)
+    repository.delete_user_logins(user.id, retained_login_id)
+    evict_user_connections(user.id)
+
+
 def create_login(user: User, now: datetime) -> Authentication:
     login = DeviceLogin(id=uuid4(), user=user, created_at=now, confirmed_generation=0)
     repository.add_login(login)
     return _issue_tokens(login, 0, now)
 
 
-def authenticate_access_token(access_token: str) -> User | None:
+def authenticate_access_token(access_token: str) -> DeviceLogin | None:
     claims = decode_token(TokenType.ACCESS, access_token)
     login = repository.find_login(claims.login_id) if claims else None
     if claims is None or login is None:
@@ -47,7 +54,7 @@ def authenticate_access_token(access_token: str) -> User | None:
         # Commit now: the row lock would otherwise block the device's parallel requests.
         repository.confirm_generation(login.id, claims.generation)
         commit_transaction()
-    return login.user
+    return login
 
 
 def rotate_tokens(refresh_token: str, now: datetime) -> Authentication:

@@ -13,8 +13,8 @@ def register_socket_authentication() -> None:
 def _authenticate_connection(auth: object = None) -> bool:
     """Accept the connection when `auth` is `{"token": <valid access token>}`."""
     token = auth.get("token") if isinstance(auth, dict) else None
-    user = authenticate_access_token(token) if isinstance(token, str) else None
-    if user is None:
+    login = authenticate_access_token(token) if isinstance(token, str) else None
+    if login is None:
         return False
-    join_room(get_user_room(user.id))
+    join_room(get_user_room(login.user_id))
     return True
