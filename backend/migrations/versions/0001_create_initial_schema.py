@@ -119,6 +119,14 @@ def upgrade() -> None:
         sa.Column("readiness", sa.Integer(), nullable=False),
         sa.Column("forecast_score", sa.Double(), nullable=True),
         sa.Column("total_answer_count", sa.Integer(), nullable=False),
+        sa.Column("masteries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subtopics", sa.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("mean", sa.LargeBinary(), nullable=False),
+        sa.Column("covariance", sa.LargeBinary(), nullable=False),
+        sa.Column("first_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_session_id", sa.Uuid(), nullable=False),
+        sa.Column("last_question_id", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_daily_snapshots_user_id"), ondelete="CASCADE"
         ),
@@ -149,6 +157,84 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_exam_dates_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_exam_dates")),
+    )
+    op.create_table(
+        "experience_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "general",
+                "airframe",
+                "powerplant",
+                name="logcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("task", sa.Text(), nullable=False),
+        sa.Column("aircraft", sa.Text(), nullable=True),
+        sa.Column("hours", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.Column("supervisor", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "hours BETWEEN 0.1 AND 24", name=op.f("ck_experience_entries_hours_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_experience_entries_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_experience_entries")),
+    )
+    op.create_index(
+        op.f("ix_experience_entries_user_id_date"),
+        "experience_entries",
+        ["user_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_experience_entries_user_id_revision"),
+        "experience_entries",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "experience_entry_deletions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_experience_entry_deletions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_experience_entry_deletions")),
+    )
+    op.create_index(
+        op.f("ix_experience_entry_deletions_user_id_revision"),
+        "experience_entry_deletions",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "log_exports",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_log_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_log_exports")),
     )
     op.create_table(
         "masteries",
@@ -192,6 +278,70 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", "area", "kind", name=op.f("pk_milestone_achievements")),
+    )
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_up",
+                "sign_in",
+                "add_passkey",
+                "confirm_identity",
+                name="challengepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passkey_challenges_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkey_challenges")),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_expires_at"), "passkey_challenges", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_user_id"), "passkey_challenges", ["user_id"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.Text(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("provider_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_password_reset_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_reset_codes")),
     )
     op.create_table(
         "pending_refreshers",
@@ -523,8 +673,23 @@ def downgrade() -> None:
     op.drop_table("ratings")
     op.drop_table("question_histories")
     op.drop_table("pending_refreshers")
+    op.drop_table("password_reset_codes")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
+    op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
+    op.drop_index(op.f("ix_passkey_challenges_expires_at"), table_name="passkey_challenges")
+    op.drop_table("passkey_challenges")
     op.drop_table("milestone_achievements")
     op.drop_table("masteries")
+    op.drop_table("log_exports")
+    op.drop_index(
+        op.f("ix_experience_entry_deletions_user_id_revision"),
+        table_name="experience_entry_deletions",
+    )
+    op.drop_table("experience_entry_deletions")
+    op.drop_index(op.f("ix_experience_entries_user_id_revision"), table_name="experience_entries")
+    op.drop_index(op.f("ix_experience_entries_user_id_date"), table_name="experience_entries")
+    op.drop_table("experience_entries")
     op.drop_table("exam_dates")
     op.drop_index(op.f("ix_device_logins_user_id"), table_name="device_logins")
     op.drop_table("device_logins")
