@@ -4,7 +4,10 @@ from apiflask import APIFlask
 
 from longeron.modules.account.routes import blueprint as account_blueprint
 from longeron.modules.auth.routes import blueprint as auth_blueprint
+from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.auth.sockets import register_socket_authentication
+from longeron.modules.certification.routes import blueprint as certification_blueprint
+from longeron.modules.certification.service import reopen_expired_areas
 from longeron.modules.content.commands import content_commands
 from longeron.modules.content.routes import blueprint as content_blueprint
 from longeron.modules.experience_log.routes import blueprint as experience_log_blueprint
@@ -23,6 +26,7 @@ from longeron.modules.users.signals import passed_areas_changed
 BLUEPRINTS = (
     account_blueprint,
     auth_blueprint,
+    certification_blueprint,
     content_blueprint,
     experience_log_blueprint,
     exports_blueprint,
@@ -42,4 +46,5 @@ def register_modules(app: APIFlask) -> None:
     app.cli.add_command(content_commands)
     configure_mail(app)
     register_socket_authentication()
+    request_authenticated.connect(reopen_expired_areas)
     passed_areas_changed.connect(record_reopened_achievements)

@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from dev.seed.certification import seed_apprentice_certification, seed_graduate_certification
 from dev.seed.onboarding import onboard_free_student, onboard_premium_student
 from dev.seed.study_history import seed_free_study_history, seed_premium_study_history
 from longeron.core.database import commit_transaction
@@ -27,12 +28,14 @@ class DemoAccount:
 DEMO_ACCOUNTS = (
     DemoAccount("new@example.com", timedelta(0), []),
     DemoAccount(
-        "student@example.com", timedelta(weeks=6), [onboard_free_student, seed_free_study_history]
+        "student@example.com",
+        timedelta(weeks=6),
+        [onboard_free_student, seed_free_study_history, seed_apprentice_certification],
     ),
     DemoAccount(
         "premium@example.com",
         timedelta(weeks=10),
-        [onboard_premium_student, seed_premium_study_history],
+        [onboard_premium_student, seed_premium_study_history, seed_graduate_certification],
     ),
 )
 

@@ -37,6 +37,8 @@ class User(Base):
     weekly_goal: Mapped[int]
     target_areas: Mapped[list[Area]] = mapped_column(ARRAY(create_enum_type(Area)))
     passed_areas: Mapped[list[Area]] = mapped_column(ARRAY(create_enum_type(Area)), default=list)
+    # The last local date before a pass in `passed_areas` can expire.
+    passed_areas_valid_until: Mapped[date | None]
 
     def get_effective_plan(self, now: datetime) -> Plan:
         """Return `plan`, or the free plan once `plan_expires_at` has passed."""

@@ -115,7 +115,10 @@ def set_exam_date(user: User, area: Area, exam_date: date | None, now: datetime)
         repository.save_exam_date(user.id, area, exam_date)
 
 
-def set_passed_areas(user: User, areas: Collection[Area], now: datetime) -> None:
+def set_passed_areas(
+    user: User, areas: Collection[Area], now: datetime, *, valid_until: date | None = None
+) -> None:
+    user.passed_areas_valid_until = valid_until
     if set(areas) != set(user.passed_areas):
         user.passed_areas = _sort_areas(areas)
         passed_areas_changed.send(user, now=now)

@@ -1,0 +1,1 @@
+"""The certification profile, the checklist and written test results."""
