@@ -103,9 +103,80 @@ def upgrade() -> None:
             sa.ARRAY(sa.Enum("G", "A", "P", name="area", native_enum=False, length=40)),
             nullable=False,
         ),
+        sa.Column("passed_areas_valid_until", sa.Date(), nullable=True),
         sa.CheckConstraint("weekly_goal BETWEEN 1 AND 7", name=op.f("ck_users_weekly_goal_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "certification_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "eligibility_basis",
+            sa.Enum(
+                "school",
+                "work_experience",
+                "military",
+                name="eligibilitybasis",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_jsamtcc_certificate", sa.Boolean(), nullable=False),
+        sa.Column(
+            "held_rating",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("prior_experience_months", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "held_rating IN ('A', 'P')", name=op.f("ck_certification_profiles_known_rating")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_certification_profiles_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_certification_profiles")),
+    )
+    op.create_table(
+        "checklist_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "key",
+            sa.Enum(
+                "eligibility",
+                "general_curriculum",
+                "experience",
+                "authorization",
+                "written_general",
+                "written_airframe",
+                "written_powerplant",
+                "oral",
+                "practical",
+                "custom",
+                name="stepkey",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("todo", "in_progress", "done", name="stepstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("done_at", sa.Date(), nullable=True),
+        sa.Column("planned_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_checklist_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_checklist_items")),
     )
     op.create_table(
         "daily_snapshots",
@@ -486,6 +557,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_subtopics")),
     )
     op.create_table(
+        "test_results",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum("G", "A", "P", name="area", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("taken_on", sa.Date(), nullable=False),
+        sa.Column("is_passed", sa.Boolean(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("missed_acs_codes", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cleared_exam_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("score BETWEEN 0 AND 100", name=op.f("ck_test_results_score_range")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_test_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_test_results")),
+    )
+    op.create_table(
         "usage_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("period_key", sa.Text(), nullable=False),
@@ -666,6 +758,7 @@ def downgrade() -> None:
     op.drop_table("answers")
     op.drop_table("acs_elements")
     op.drop_table("usage_counters")
+    op.drop_table("test_results")
     op.drop_table("subtopics")
     op.drop_index(op.f("ix_sessions_user_id_status_completed_at"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_user_id_kind_completed_at"), table_name="sessions")
@@ -694,6 +787,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_logins_user_id"), table_name="device_logins")
     op.drop_table("device_logins")
     op.drop_table("daily_snapshots")
+    op.drop_table("checklist_items")
+    op.drop_table("certification_profiles")
     op.drop_table("users")
     op.drop_table("sources")
     op.drop_table("knowledge_tests")
