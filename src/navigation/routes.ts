@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Area } from '@/services/api/generated';
+import type { Area, QuestionResult } from '@/services/api/generated';
 
 export type TabParamList = {
   Home: undefined;
@@ -26,9 +26,15 @@ export type StackParamList = {
 
   // Practice
   PracticeSetup: undefined;
+  QuestionPlayer: { sessionId: string };
+  SessionSummary: { sessionId: string };
+  AnswerReview: { title: string; results: Pick<QuestionResult, 'questionId' | 'chosenIndex'>[] };
   DiagnosticIntro: undefined;
   PracticeTestIntro: { area?: Area } | undefined;
+  ExamPlayer: { sessionId: string };
+  ExamResults: { sessionId: string };
   QuestionLists: undefined;
+  QuestionDetail: { questionId: string };
   CoachReport: undefined;
 
   // Goals

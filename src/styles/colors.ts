@@ -9,6 +9,9 @@ const fixedColors = {
   onInverseSecondary: '#A9BAD6',
   inverseAccent: '#7AA5FF',
   inverseMuted: 'rgba(255, 255, 255, 0.13)',
+  // Figures are dark line drawings, so they keep a white background in the dark theme.
+  figureBackground: '#FFFFFF',
+  onFigure: '#51607A',
 };
 
 export const lightColors = {

@@ -98,6 +98,15 @@ export function getCalendarDateInZone(timestamp: Timestamp, timeZone?: string): 
   return toCalendarDate(toZonedDate(timestamp, timeZone));
 }
 
+/** Returns the instant at which `date` starts in `timeZone`. */
+export function getDayStartInZone(date: CalendarDate, timeZone: string): Date {
+  const midnight = parseCalendarDate(date).getTime();
+  const correctOffset = (time: number) =>
+    time + midnight - toZonedDate(new Date(time), timeZone).getTime();
+  // The second correction covers a daylight saving change between the two estimates.
+  return new Date(correctOffset(correctOffset(midnight)));
+}
+
 export function getToday(timeZone?: string): CalendarDate {
   return getCalendarDateInZone(new Date(), timeZone);
 }

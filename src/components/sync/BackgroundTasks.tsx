@@ -1,7 +1,9 @@
+import { usePracticeSync } from '@/hooks/practice/usePracticeSync';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 
 /** Runs the hooks that stay active on every signed-in screen. */
 export function BackgroundTasks() {
   useBackgroundSync();
+  usePracticeSync();
   return null;
 }
