@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { deviceDatePicker } from '@/services/device/deviceDatePicker';
+import { deviceFileSharing } from '@/services/device/deviceFileSharing';
 import { createDeviceNotifications } from '@/services/device/deviceNotifications';
 import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { PlatformServices } from '@/types/platformServices';
@@ -16,6 +17,7 @@ const services: PlatformServices = {
   apiBaseUrl,
   tokenStorage: secureTokenStorage,
   datePicker: deviceDatePicker,
+  fileSharing: deviceFileSharing,
   notifications: createDeviceNotifications(),
 };
 

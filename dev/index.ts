@@ -5,12 +5,14 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { deviceDatePicker } from '@/services/device/deviceDatePicker';
+import { deviceFileSharing } from '@/services/device/deviceFileSharing';
 import { createDeviceNotifications } from '@/services/device/deviceNotifications';
 import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { PlatformServices } from '@/types/platformServices';
 
 import { resolveApiBaseUrl } from './apiBaseUrl';
 import { browserDatePicker } from './browserDatePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { fakeNotifications } from './fakeNotifications';
 
 const isBrowser = Platform.OS === 'web';
@@ -19,6 +21,7 @@ const services: PlatformServices = {
   apiBaseUrl: resolveApiBaseUrl(),
   tokenStorage: isBrowser ? AsyncStorage : secureTokenStorage,
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
+  fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
   notifications: isBrowser ? fakeNotifications : createDeviceNotifications(),
 };
 

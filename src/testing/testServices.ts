@@ -7,6 +7,12 @@ export function createTestServices(overrides: Partial<PlatformServices> = {}): P
     apiBaseUrl: 'http://localhost',
     tokenStorage: AsyncStorage,
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    fileSharing: {
+      saveTextFile: jest.fn().mockResolvedValue(undefined),
+      savePdfFile: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      deleteSavedFile: jest.fn().mockResolvedValue(undefined),
+    },
     notifications: {
       getPermissionStatus: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),

@@ -56,10 +56,27 @@ export interface NotificationService {
   subscribeToUrl(listener: (url: string) => void): () => void;
 }
 
+export interface SavedFile {
+  userId: string;
+  name: string;
+  mimeType: string;
+}
+
+/** Keeps one file per user: saving a file deletes that user's previous one. */
+export interface FileSharingService {
+  saveTextFile(file: SavedFile, text: string): Promise<void>;
+  /** Prints `html` to Letter pages. */
+  savePdfFile(file: SavedFile, html: string): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareFile(file: SavedFile): Promise<void>;
+  deleteSavedFile(userId: string): Promise<void>;
+}
+
 /** The device-dependent services that an entry point passes to the app. */
 export interface PlatformServices {
   apiBaseUrl: string;
   tokenStorage: TokenStorage;
   datePicker: DatePickerService;
   notifications: NotificationService;
+  fileSharing: FileSharingService;
 }
