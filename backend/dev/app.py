@@ -7,8 +7,10 @@ from flask_cors import CORS
 
 import longeron.app
 from dev.console_mail import ConsoleMailSender
+from dev.fake_receipt_verifier import FakeReceiptVerifier
 from longeron.core.settings import Settings, load_settings
 from longeron.dependencies import Dependencies
+from longeron.modules.billing.receipts import Store
 from longeron.modules.llm.chat_completions import create_language_model
 
 
@@ -19,7 +21,9 @@ def load_development_settings() -> Settings:
 def create_app() -> APIFlask:
     settings = load_development_settings()
     dependencies = Dependencies(
-        language_model=create_language_model(settings), mail_sender=ConsoleMailSender()
+        language_model=create_language_model(settings),
+        mail_sender=ConsoleMailSender(),
+        receipt_verifiers=dict.fromkeys(Store, FakeReceiptVerifier()),
     )
     app = longeron.app.create_app(settings, dependencies)
     # The browser preview is served from another port.

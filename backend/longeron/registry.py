@@ -6,6 +6,7 @@ from longeron.modules.account.routes import blueprint as account_blueprint
 from longeron.modules.auth.routes import blueprint as auth_blueprint
 from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.auth.sockets import register_socket_authentication
+from longeron.modules.billing.routes import blueprint as billing_blueprint
 from longeron.modules.certification.routes import blueprint as certification_blueprint
 from longeron.modules.certification.service import reopen_expired_areas
 from longeron.modules.content.commands import content_commands
@@ -26,6 +27,7 @@ from longeron.modules.users.signals import passed_areas_changed
 BLUEPRINTS = (
     account_blueprint,
     auth_blueprint,
+    billing_blueprint,
     certification_blueprint,
     content_blueprint,
     experience_log_blueprint,

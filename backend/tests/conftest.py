@@ -42,7 +42,7 @@ def settings():
 @pytest.fixture(scope="session")
 def dependencies():
     """Replace a field for one test with `monkeypatch.setattr(dependencies, name, value)`."""
-    return Dependencies(language_model=None, mail_sender=MailOutbox())
+    return Dependencies(language_model=None, mail_sender=MailOutbox(), receipt_verifiers={})
 
 
 @pytest.fixture(scope="session")

@@ -4,7 +4,15 @@ from pathlib import Path
 from typing import Annotated, Self
 
 from flask import current_app
-from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, ValidationError, model_validator
+from pydantic import (
+    Field,
+    FilePath,
+    HttpUrl,
+    PostgresDsn,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -34,6 +42,11 @@ class Settings(BaseSettings):
     passkey_extra_origins: list[str] = []
     apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
     android_certificate_fingerprints: list[Sha256Fingerprint] = []
+
+    apple_root_certificate_file: FilePath | None = None
+    google_service_account_file: FilePath | None = None
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
+    accept_sandbox_purchases: bool = False
 
     llm_base_url: HttpUrl | None = None
     llm_model: str | None = None
