@@ -535,6 +535,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan_id",
+            sa.Enum(
+                "premium_monthly", "premium_annual", name="planid", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "subtopics",
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column(
@@ -760,6 +786,8 @@ def downgrade() -> None:
     op.drop_table("usage_counters")
     op.drop_table("test_results")
     op.drop_table("subtopics")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sessions_user_id_status_completed_at"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_user_id_kind_completed_at"), table_name="sessions")
     op.drop_table("sessions")
