@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { createDeviceBilling } from '@/services/device/deviceBilling';
 import { deviceDatePicker } from '@/services/device/deviceDatePicker';
 import { deviceFileSharing } from '@/services/device/deviceFileSharing';
 import { createDeviceNotifications } from '@/services/device/deviceNotifications';
@@ -15,6 +16,7 @@ if (!apiBaseUrl) {
 
 const services: PlatformServices = {
   apiBaseUrl,
+  billing: createDeviceBilling(),
   tokenStorage: secureTokenStorage,
   datePicker: deviceDatePicker,
   fileSharing: deviceFileSharing,

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { createBilling } from '@/services/billing/billing';
 import { deviceDatePicker } from '@/services/device/deviceDatePicker';
 import { deviceFileSharing } from '@/services/device/deviceFileSharing';
 import { createDeviceNotifications } from '@/services/device/deviceNotifications';
@@ -11,6 +12,7 @@ import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { PlatformServices } from '@/types/platformServices';
 
 import { resolveApiBaseUrl } from './apiBaseUrl';
+import { fakeStoreClient } from './billing/fakeStoreClient';
 import { browserDatePicker } from './browserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { fakeNotifications } from './fakeNotifications';
@@ -19,6 +21,7 @@ const isBrowser = Platform.OS === 'web';
 
 const services: PlatformServices = {
   apiBaseUrl: resolveApiBaseUrl(),
+  billing: createBilling(fakeStoreClient),
   tokenStorage: isBrowser ? AsyncStorage : secureTokenStorage,
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,

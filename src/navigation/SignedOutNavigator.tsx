@@ -1,4 +1,5 @@
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
+import { LegalDocumentScreen } from '@/components/legal/LegalDocumentScreen';
 
 import { Stack, STACK_OPTIONS } from './stack';
 
@@ -6,6 +7,7 @@ export function SignedOutNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
     </Stack.Navigator>
   );
 }

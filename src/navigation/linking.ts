@@ -23,6 +23,7 @@ export function createLinkingOptions(
             Insights: 'insights',
           },
         },
+        Paywall: 'premium',
         GoalDetail: 'goals/:goalId',
         LogEntryForm: 'log/entry/:entryId?',
       },

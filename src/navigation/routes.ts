@@ -21,6 +21,7 @@ export type StackParamList = {
   Onboarding: undefined;
   StudyPlan: undefined;
   Settings: undefined;
+  LegalDocument: { document: 'terms' | 'privacy' };
   /** `limitCode` is the code of the 402 response, or of the limit, that led to the paywall. */
   Paywall: { limitCode?: string; resetAt?: string } | undefined;
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { unavailableBilling } from '@/services/billing/billing';
 import type { PlatformServices } from '@/types/platformServices';
 
 export function createTestServices(overrides: Partial<PlatformServices> = {}): PlatformServices {
   return {
     apiBaseUrl: 'http://localhost',
+    billing: unavailableBilling,
     tokenStorage: AsyncStorage,
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
     fileSharing: {

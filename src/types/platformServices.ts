@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
+
 /** Storage for secrets. A key may contain only letters, digits, `.`, `-` and `_`. */
 export interface TokenStorage {
   getItem(key: string): Promise<string | null>;
@@ -75,6 +77,7 @@ export interface FileSharingService {
 /** The device-dependent services that an entry point passes to the app. */
 export interface PlatformServices {
   apiBaseUrl: string;
+  billing: Billing;
   tokenStorage: TokenStorage;
   datePicker: DatePickerService;
   notifications: NotificationService;

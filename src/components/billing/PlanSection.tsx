@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Banner, BottomSheet, ListGroup, ListRow, SectionHeader } from '@/components/common';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useBillingActions } from '@/hooks/billing/useBillingActions';
+
+import { CancellationInstructions } from './CancellationInstructions';
+import { PlanStatusCard } from './PlanStatusCard';
+import { UsageCard } from './UsageCard';
+
+export function PlanSection() {
+  const { colors } = useTheme();
+  const { runAction, runningAction, notice } = useBillingActions();
+  const [isCancellationVisible, setIsCancellationVisible] = useState(false);
+  const isRestoring = runningAction === 'restore';
+
+  return (
+    <>
+      <SectionHeader variant="overline" title="Plan" />
+      <PlanStatusCard />
+      <UsageCard />
+      <ListGroup>
+        <ListRow
+          icon="refresh-outline"
+          title="Restore purchases"
+          trailing={isRestoring && <ActivityIndicator color={colors.primary} />}
+          showChevron={false}
+          disabled={isRestoring}
+          onPress={() => runAction({ type: 'restore' })}
+        />
+        <ListRow
+          icon="help-circle-outline"
+          title="How to cancel"
+          onPress={() => setIsCancellationVisible(true)}
+        />
+      </ListGroup>
+      {notice && <Banner {...notice} />}
+      <BottomSheet
+        visible={isCancellationVisible}
+        title="How to cancel"
+        onClose={() => setIsCancellationVisible(false)}
+      >
+        <CancellationInstructions />
+      </BottomSheet>
+    </>
+  );
+}
