@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.longeron.app';
 const BRAND_COLOR = '#1650D8';
+// Must equal the server's PASSKEY_DOMAIN.
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
 
 const config: ExpoConfig = {
   name: 'Longeron',
@@ -15,6 +17,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {

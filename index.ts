@@ -6,6 +6,7 @@ import { createDeviceBilling } from '@/services/device/deviceBilling';
 import { deviceDatePicker } from '@/services/device/deviceDatePicker';
 import { deviceFileSharing } from '@/services/device/deviceFileSharing';
 import { createDeviceNotifications } from '@/services/device/deviceNotifications';
+import { devicePasskeys } from '@/services/device/devicePasskeys';
 import { secureTokenStorage } from '@/services/device/secureTokenStorage';
 import type { PlatformServices } from '@/types/platformServices';
 
@@ -21,6 +22,7 @@ const services: PlatformServices = {
   datePicker: deviceDatePicker,
   fileSharing: deviceFileSharing,
   notifications: createDeviceNotifications(),
+  passkeys: devicePasskeys,
 };
 
 registerRootComponent(() => createElement(App, { services }));

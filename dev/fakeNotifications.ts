@@ -23,6 +23,10 @@ export const fakeNotifications: NotificationService = {
     await AsyncStorage.setItem(PERMISSION_KEY, 'granted');
     return 'granted';
   },
+  // Simulates a user who resets the permission, so that the next request is granted.
+  async openSystemSettings() {
+    await AsyncStorage.removeItem(PERMISSION_KEY);
+  },
   async replaceScheduled(group, reminders) {
     const futureReminders = reminders.filter((reminder) => isFuture(reminder.fireAt));
     await AsyncStorage.setItem(GROUP_KEY_PREFIX + group, JSON.stringify(futureReminders));

@@ -14,8 +14,10 @@ import type { PlatformServices } from '@/types/platformServices';
 import { resolveApiBaseUrl } from './apiBaseUrl';
 import { fakeStoreClient } from './billing/fakeStoreClient';
 import { browserDatePicker } from './browserDatePicker';
+import { browserPasskeys } from './browserPasskeys';
 import { browserFileSharing } from './browserFileSharing';
 import { fakeNotifications } from './fakeNotifications';
+import { phonePasskeys } from './phonePasskeys';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -26,6 +28,7 @@ const services: PlatformServices = {
   datePicker: isBrowser ? browserDatePicker : deviceDatePicker,
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
   notifications: isBrowser ? fakeNotifications : createDeviceNotifications(),
+  passkeys: isBrowser ? browserPasskeys : phonePasskeys,
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -18,9 +18,18 @@ export type StackParamList = {
 
   // Account
   Welcome: undefined;
+  SignUp: { email: string } | undefined;
+  SignIn: { email: string } | undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   Onboarding: undefined;
   StudyPlan: undefined;
   Settings: undefined;
+  Reminders: undefined;
+  TimeZone: undefined;
+  Passkeys: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   LegalDocument: { document: 'terms' | 'privacy' };
   /** `limitCode` is the code of the 402 response, or of the limit, that led to the paywall. */
   Paywall: { limitCode?: string; resetAt?: string } | undefined;

@@ -45,8 +45,13 @@ export async function signOut(): Promise<void> {
   if (!credentials) return;
   // Sign-out also works offline; the discarded token then expires on the server.
   revokeTokens({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);
+  await eraseLogin(credentials.userId);
+}
+
+/** Ends the login and deletes the data of `userId` from the phone, without a server request. */
+export async function eraseLogin(userId: string): Promise<void> {
   await endLogin('signedOut');
-  await getUserStorage(credentials.userId).clear();
+  await getUserStorage(userId).clear();
 }
 
 async function loadUserData(userId: string): Promise<void> {

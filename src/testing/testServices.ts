@@ -18,11 +18,13 @@ export function createTestServices(overrides: Partial<PlatformServices> = {}): P
     notifications: {
       getPermissionStatus: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
       replaceScheduled: jest.fn().mockResolvedValue(undefined),
       cancelAllScheduled: jest.fn().mockResolvedValue(undefined),
       getInitialUrl: jest.fn().mockResolvedValue(null),
       subscribeToUrl: jest.fn(() => jest.fn()),
     },
+    passkeys: { createCredential: jest.fn(), getCredential: jest.fn() },
     ...overrides,
   };
 }

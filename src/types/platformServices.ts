@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
 
+import type {
+  AssertionCredential,
+  AttestationCredential,
+  PasskeyCreationOptions,
+  PasskeyRequestOptions,
+} from '@/services/api/generated';
+
 import type { Billing } from './billing';
 
 /** Storage for secrets. A key may contain only letters, digits, `.`, `-` and `_`. */
@@ -49,6 +56,8 @@ export interface Reminder {
 export interface NotificationService {
   getPermissionStatus(): Promise<NotificationPermissionStatus>;
   requestPermission(): Promise<NotificationPermissionStatus>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings(): Promise<void>;
   /** Replaces the pending reminders of `group`. Skips a reminder whose `fireAt` is in the past. */
   replaceScheduled(group: string, reminders: Reminder[]): Promise<void>;
   cancelAllScheduled(): Promise<void>;
@@ -74,6 +83,12 @@ export interface FileSharingService {
   deleteSavedFile(userId: string): Promise<void>;
 }
 
+/** The two WebAuthn ceremonies. Each rejects with a `PasskeyError`. */
+export interface PasskeyService {
+  createCredential(options: PasskeyCreationOptions): Promise<AttestationCredential>;
+  getCredential(options: PasskeyRequestOptions): Promise<AssertionCredential>;
+}
+
 /** The device-dependent services that an entry point passes to the app. */
 export interface PlatformServices {
   apiBaseUrl: string;
@@ -81,5 +96,6 @@ export interface PlatformServices {
   tokenStorage: TokenStorage;
   datePicker: DatePickerService;
   notifications: NotificationService;
+  passkeys: PasskeyService;
   fileSharing: FileSharingService;
 }

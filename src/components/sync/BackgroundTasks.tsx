@@ -1,5 +1,6 @@
 import { usePurchaseSync } from '@/hooks/billing/usePurchaseSync';
 import { usePracticeSync } from '@/hooks/practice/usePracticeSync';
+import { useStudyReminders } from '@/hooks/reminders/useStudyReminders';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 
 /** Runs the hooks that stay active on every signed-in screen. */
@@ -7,5 +8,6 @@ export function BackgroundTasks() {
   useBackgroundSync();
   usePurchaseSync();
   usePracticeSync();
+  useStudyReminders();
   return null;
 }

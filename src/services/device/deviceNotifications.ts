@@ -16,7 +16,7 @@ import {
   type NotificationPermissionsStatus,
   type NotificationResponse,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   NotificationPermissionStatus,
@@ -93,6 +93,9 @@ export function createDeviceNotifications(): NotificationService {
       // Android 13 shows the permission prompt only after a channel exists.
       await ensureAndroidChannel();
       return toPermissionStatus(await requestPermissionsAsync());
+    },
+    openSystemSettings() {
+      return Linking.openSettings();
     },
     replaceScheduled(group, reminders) {
       return enqueueUpdate(() => replaceGroup(group, reminders));
