@@ -529,6 +529,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_sessions_user_id_started_at"), "sessions", ["user_id", "started_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_sessions_user_id_status_completed_at"),
         "sessions",
         ["user_id", "status", "completed_at"],
@@ -789,6 +792,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sessions_user_id_status_completed_at"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_user_id_started_at"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_user_id_kind_completed_at"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("ratings")
