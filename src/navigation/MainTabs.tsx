@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/common';
+import { GoalsScreen } from '@/components/goals/GoalsScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { TabBar } from '@/components/layout/TabBar';
 
@@ -26,6 +27,11 @@ export function MainTabs() {
         name="Home"
         component={HomeScreen}
         options={createIconOptions('speedometer', 'speedometer-outline')}
+      />
+      <Tab.Screen
+        name="Goals"
+        component={GoalsScreen}
+        options={createIconOptions('flag', 'flag-outline')}
       />
     </Tab.Navigator>
   );

@@ -52,6 +52,8 @@ export type StackParamList = {
   GoalDetail: { goalId: string };
 
   // Certification
+  CertificationProfile: undefined;
+  ChecklistItemForm: undefined;
   ChecklistItem: { itemId: string };
   TestResultForm: { area: Area; passed?: boolean; resultId?: string };
 

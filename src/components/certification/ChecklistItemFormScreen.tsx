@@ -1,0 +1,5 @@
+import { CustomItemForm } from './CustomItemForm';
+
+export function ChecklistItemFormScreen() {
+  return <CustomItemForm />;
+}
