@@ -3,6 +3,7 @@
 from apiflask import APIFlask
 
 from longeron.modules.account.routes import blueprint as account_blueprint
+from longeron.modules.assistant.routes import blueprint as assistant_blueprint
 from longeron.modules.auth.routes import blueprint as auth_blueprint
 from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.auth.sockets import register_socket_authentication
@@ -11,6 +12,7 @@ from longeron.modules.certification.routes import blueprint as certification_blu
 from longeron.modules.certification.service import reopen_expired_areas
 from longeron.modules.content.commands import content_commands
 from longeron.modules.content.routes import blueprint as content_blueprint
+from longeron.modules.conversations.routes import blueprint as conversations_blueprint
 from longeron.modules.experience_log.routes import blueprint as experience_log_blueprint
 from longeron.modules.exports.routes import blueprint as exports_blueprint
 from longeron.modules.health.routes import blueprint as health_blueprint
@@ -26,10 +28,12 @@ from longeron.modules.users.signals import passed_areas_changed
 
 BLUEPRINTS = (
     account_blueprint,
+    assistant_blueprint,
     auth_blueprint,
     billing_blueprint,
     certification_blueprint,
     content_blueprint,
+    conversations_blueprint,
     experience_log_blueprint,
     exports_blueprint,
     health_blueprint,

@@ -1,0 +1,1 @@
+"""The chat: messages, the reply engine and the reply stream."""

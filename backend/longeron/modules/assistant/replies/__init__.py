@@ -1,0 +1,1 @@
+"""The built-in reply engine. It reads no database and no clock."""

@@ -1,0 +1,1 @@
+"""The assistant's projects and their conversations."""

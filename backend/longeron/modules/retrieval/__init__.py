@@ -1,0 +1,1 @@
+"""Finds the sentences of the reference sources that answer a question."""

@@ -1,0 +1,107 @@
+"""Turns the words of a question into weighted concepts."""
+
+import math
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass
+
+import numpy as np
+
+from longeron.core.text import STOP_WORDS, split_words, stem_content_words, stem_word
+from longeron.modules.retrieval.index import PassageIndex, PassageScores, join_terms
+from longeron.modules.retrieval.lexicon import (
+    ALTERNATIVES,
+    GENERIC_TERMS,
+    IGNORED_WORDS,
+    MAX_ENTRY_WORD_COUNT,
+    Phrase,
+)
+
+# A long message usually ends with its question.
+MAX_WORD_COUNT = 60
+CORRECTION_STRENGTH = 0.85
+GENERIC_WEIGHT = 0.3
+# Words that occur in no heading are less often the topic of a question.
+NON_HEADING_WEIGHT = 0.75
+MIN_COMPOUND_PART_LENGTH = 3
+
+
+@dataclass(frozen=True, eq=False)
+class Concept:
+    """One word or term of a question, with every phrase that expresses it."""
+
+    # Keyed by the result of `join_terms`, strongest first.
+    strengths: Mapping[str, float]
+    weight: float
+    is_generic: bool
+    passage_scores: PassageScores
+
+    def match_terms(self, joined_terms: str) -> float:
+        for phrase, strength in self.strengths.items():
+            if phrase in joined_terms:
+                return strength
+        return 0.0
+
+
+def extract_concepts(index: PassageIndex, text: str) -> list[Concept]:
+    phrase_groups = dict(_group_words(index, split_words(text)[-MAX_WORD_COUNT:]))
+    return [
+        _build_concept(index, typed_phrase, {**alternatives, typed_phrase: 1.0})
+        for typed_phrase, alternatives in phrase_groups.items()
+        if typed_phrase
+    ]
+
+
+def _group_words(
+    index: PassageIndex, words: list[str]
+) -> Iterator[tuple[Phrase, Mapping[Phrase, float]]]:
+    """Yield each typed phrase with its alternatives. The longest lexicon entry takes precedence."""
+    while words:
+        stems = tuple(map(stem_word, words[:MAX_ENTRY_WORD_COUNT]))
+        length = next((n for n in range(len(stems), 0, -1) if stems[:n] in ALTERNATIVES), 0)
+        if length < 2 and (compound := _join_compound(index, words[:2])):
+            length = 2
+            yield stems[:2], {(compound,): 1.0}
+        elif length:
+            yield tuple(stem_content_words(words[:length])), ALTERNATIVES[stems[:length]]
+        elif words[0] not in STOP_WORDS and words[0] not in IGNORED_WORDS:
+            yield stems[:1], {} if index.has_term(stems[0]) else _correct_word(index, words[0])
+        words = words[max(length, 1) :]
+
+
+def _join_compound(index: PassageIndex, words: list[str]) -> str | None:
+    """Return the indexed term for a compound typed as two words, such as "turn buckle"."""
+    if len(words) < 2 or any(word in STOP_WORDS or not word.isalpha() for word in words):
+        return None
+    compound = stem_word("".join(words))
+    return compound if index.has_term(compound) and compound != stem_word(words[0]) else None
+
+
+def _correct_word(index: PassageIndex, word: str) -> Mapping[Phrase, float]:
+    if correction := index.spelling_corrector.find_correction(word):
+        phrase = (stem_word(correction),)
+        return dict.fromkeys([phrase, *ALTERNATIVES.get(phrase, {})], CORRECTION_STRENGTH)
+    for offset in range(MIN_COMPOUND_PART_LENGTH, min(len(word), 20) - MIN_COMPOUND_PART_LENGTH):
+        parts = (stem_word(word[:offset]), stem_word(word[offset:]))
+        if all(map(index.has_term, parts)):
+            return {parts: 1.0}
+    return {}
+
+
+def _build_concept(
+    index: PassageIndex, typed_phrase: Phrase, strengths: Mapping[Phrase, float]
+) -> Concept:
+    phrases = sorted(strengths, key=lambda phrase: -strengths[phrase])
+    scores = np.max([index.score_phrase(phrase) * strengths[phrase] for phrase in phrases], axis=0)
+    weight = math.log(1 + len(index.entries) / (np.count_nonzero(scores) + 1))
+    is_generic = all(term in GENERIC_TERMS or _is_operand(term) for term in typed_phrase)
+    if is_generic:
+        weight *= GENERIC_WEIGHT
+    elif scores.any() and not any(index.heading_terms.issuperset(phrase) for phrase in phrases):
+        weight *= NON_HEADING_WEIGHT
+    joined_strengths = {join_terms(phrase): strengths[phrase] for phrase in phrases}
+    return Concept(joined_strengths, weight, is_generic, scores)
+
+
+def _is_operand(term: str) -> bool:
+    """A short number is usually an example value. Longer ones name forms, alloys and rules."""
+    return term.isdigit() and len(term) <= 2

@@ -1,0 +1,31 @@
+# Conversational words, removed from a question.
+ignored: >-
+  actually again ahead anyway anyways appreciate asked asking basically bro btw buddy confused
+  confusing curious define definition describe dude dumb eli5 exactly explain forget forgot gonna
+  gotta guess guy guys heck hell hello help hey hi hmm honestly huh idk instructor's kinda know like
+  lol maybe mean meaning means meant oh plain please pls plz really remember remind said say says
+  simply sorry stuff stupid supposed sure teacher tell thank thanks thing things think tho though
+  thx u um understand ur versus vs wanna want wat wht wondering wtf wut y yeah yo
+  difference differences diff compare stand stands deal
+
+# Words that say little about the topic. They keep a fraction of their weight.
+generic: >-
+  able after aircraft airplane allowed already always apart area around aviation away back bad basic
+  before best better between big both bring call called care case cause check come common consider
+  correct count day determine different done down during easy end engine enough example faa far find
+  first general get getting give go goes going gone good got happen hard high idea important instead
+  job keep kind last later legal legally let list little long look lot made main make matter method
+  more most name need needed never new next normal normally now number off often ok okay once one
+  only other out over own part people per person pick place plane point possible problem proper
+  properly purpose put question quick real reason regular require right rule run same see set short
+  show simple soon sort start step system take taken term time today together try turn type typical
+  under until up use used usually wait way well within without word work wrong yet
+
+# Makes and models. A question that names one is about a specific aircraft, engine or part.
+products: >-
+  aeronca agusta airbus allison atr baron beech beechcraft bellanca boeing bombardier bonanza
+  caravan cessna cfm cfm56 challenger cherokee cirrus citabria citation comanche crj dassault
+  dehavilland dreamliner embraer erj eurocopter falcon garmin garrett ge90 genx grumman gulfstream
+  hartzell hawker honeywell jabiru learjet lycoming continental maule mccauley mooney pilatus piper
+  pratt robinson rolls rotax seminole seneca sensenich sikorsky skyhawk skylane socata tecnam
+  textron trent whitney royce

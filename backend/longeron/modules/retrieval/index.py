@@ -1,0 +1,94 @@
+"""A BM25 index over passages, with each sentence's terms for ranking."""
+
+import re
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date
+
+import bm25s
+import numpy as np
+from numpy.typing import NDArray
+
+from longeron.core.text import split_sentences, split_words, stem_content_words
+from longeron.modules.retrieval.lexicon import Phrase
+from longeron.modules.retrieval.spelling import SpellingCorrector
+
+PassageScores = NDArray[np.float32]
+
+_PAGE_REFERENCE_PATTERN = re.compile(r"\(pp?\. [^)]*\)")
+
+
+def join_terms(terms: Iterable[str]) -> str:
+    """Return a string in which a phrase, joined the same way, is found by substring search."""
+    return f" {' '.join(terms)} "
+
+
+@dataclass(frozen=True)
+class Passage:
+    id: str
+    title: str
+    section: str
+    url: str
+    last_reviewed_at: date
+    text: str
+    # The bank questions that cite the passage. Their wording is searched but never quoted.
+    question_texts: Sequence[str] = ()
+
+
+@dataclass(frozen=True, eq=False)
+class IndexedPassage:
+    """The fields that end in `_terms` hold results of `join_terms`."""
+
+    passage: Passage
+    sentences: Sequence[str]
+    sentence_terms: Sequence[str]
+    heading_terms: str
+    question_terms: Sequence[str]
+
+
+class PassageIndex:
+    def __init__(self, passages: Sequence[Passage]) -> None:
+        """`passages` must not be empty."""
+        self._word_counts: Counter[str] = Counter()
+        self.entries = [self._analyze_passage(passage) for passage in passages]
+        self.entries_by_id = {entry.passage.id: entry for entry in self.entries}
+        self.heading_terms = {
+            term for entry in self.entries for term in entry.heading_terms.split()
+        }
+        self.spelling_corrector = SpellingCorrector(self._word_counts)
+        self._term_ids: dict[str, int] = {}
+        documents = [self._encode_document(entry) for entry in self.entries]
+        self._bm25 = bm25s.BM25(b=0.4)
+        self._bm25.index((documents, self._term_ids), show_progress=False)
+
+    def has_term(self, term: str) -> bool:
+        return term in self._term_ids
+
+    def score_phrase(self, phrase: Phrase) -> PassageScores:
+        """Return each passage's BM25 score, which is 0 unless it has every term of `phrase`."""
+        term_scores = np.array([self._bm25.get_scores([term]) for term in phrase])
+        scores: PassageScores = term_scores.max(axis=0) * term_scores.all(axis=0)
+        return scores
+
+    def _analyze_passage(self, passage: Passage) -> IndexedPassage:
+        sentences = split_sentences(passage.text)
+        heading = f"{_PAGE_REFERENCE_PATTERN.sub('', passage.section)} {passage.title}"
+        return IndexedPassage(
+            passage=passage,
+            sentences=sentences,
+            sentence_terms=[self._analyze_text(sentence) for sentence in sentences],
+            heading_terms=self._analyze_text(heading.partition(", Chapter")[0]),
+            question_terms=[self._analyze_text(text) for text in passage.question_texts],
+        )
+
+    def _analyze_text(self, text: str) -> str:
+        words = split_words(text)
+        self._word_counts.update(words)
+        return join_terms(stem_content_words(words))
+
+    def _encode_document(self, entry: IndexedPassage) -> list[int]:
+        """The heading counts twice, and each term of the bank questions once."""
+        terms = "".join([entry.heading_terms * 2, *entry.sentence_terms]).split()
+        terms += dict.fromkeys("".join(entry.question_terms).split())
+        return [self._term_ids.setdefault(term, len(self._term_ids)) for term in terms]
