@@ -427,6 +427,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pending_refreshers")),
     )
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_projects_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_user_id"), "projects", ["user_id"], unique=False)
+    op.create_table(
         "question_histories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Text(), nullable=False),
@@ -674,6 +686,75 @@ def upgrade() -> None:
         op.f("ix_answers_user_id_answered_at"), "answers", ["user_id", "answered_at"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_conversations_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_project_id"), "conversations", ["project_id"], unique=False
+    )
+    op.create_index(op.f("ix_conversations_user_id"), "conversations", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "streaming", "done", "failed", name="messagestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("question_id", sa.Text(), nullable=True),
+        sa.Column("chosen_index", sa.Integer(), nullable=True),
+        sa.Column("prompt_id", sa.Uuid(), nullable=True),
+        sa.Column("sources", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("follow_ups", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("dialogue_state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("quota_period_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_user_id_status"), "messages", ["user_id", "status"], unique=False
+    )
+    op.create_table(
         "questions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("subtopic", sa.Text(), nullable=False),
@@ -783,6 +864,11 @@ def downgrade() -> None:
     op.drop_table("question_bookmarks")
     op.drop_index(op.f("ix_questions_source_id"), table_name="questions")
     op.drop_table("questions")
+    op.drop_index(op.f("ix_messages_user_id_status"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_conversations_user_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_project_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_answers_user_id_answered_at"), table_name="answers")
     op.drop_table("answers")
     op.drop_table("acs_elements")
@@ -797,6 +883,8 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("ratings")
     op.drop_table("question_histories")
+    op.drop_index(op.f("ix_projects_user_id"), table_name="projects")
+    op.drop_table("projects")
     op.drop_table("pending_refreshers")
     op.drop_table("password_reset_codes")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
