@@ -3,7 +3,17 @@ import { CertificationProfileScreen } from '@/components/certification/Certifica
 import { ChecklistItemFormScreen } from '@/components/certification/ChecklistItemFormScreen';
 import { ChecklistItemScreen } from '@/components/certification/ChecklistItemScreen';
 import { TestResultFormScreen } from '@/components/certification/TestResultFormScreen';
+import { DiagnosticIntroScreen } from '@/components/exams/DiagnosticIntroScreen';
+import { ExamPlayerScreen } from '@/components/exams/ExamPlayerScreen';
+import { ExamResultsScreen } from '@/components/exams/ExamResultsScreen';
+import { PracticeTestIntroScreen } from '@/components/exams/PracticeTestIntroScreen';
 import { LegalDocumentScreen } from '@/components/legal/LegalDocumentScreen';
+import { AnswerReviewScreen } from '@/components/practice/AnswerReviewScreen';
+import { PracticeSetupScreen } from '@/components/practice/PracticeSetupScreen';
+import { QuestionPlayerScreen } from '@/components/practice/QuestionPlayerScreen';
+import { SessionSummaryScreen } from '@/components/practice/SessionSummaryScreen';
+import { QuestionDetailScreen } from '@/components/questions/QuestionDetailScreen';
+import { QuestionListsScreen } from '@/components/questions/QuestionListsScreen';
 import { UnsentChangesScreen } from '@/components/sync/UnsentChangesScreen';
 
 import { MainTabs } from './MainTabs';
@@ -14,6 +24,24 @@ export function SignedInNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
+      <Stack.Screen
+        name="QuestionPlayer"
+        component={QuestionPlayerScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen
+        name="SessionSummary"
+        component={SessionSummaryScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
+      <Stack.Screen name="DiagnosticIntro" component={DiagnosticIntroScreen} />
+      <Stack.Screen name="PracticeTestIntro" component={PracticeTestIntroScreen} />
+      <Stack.Screen name="ExamPlayer" component={ExamPlayerScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="ExamResults" component={ExamResultsScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="QuestionLists" component={QuestionListsScreen} />
+      <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="CertificationProfile" component={CertificationProfileScreen} />

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Area, QuestionResult } from '@/services/api/generated';
+import type { Area } from '@/services/api/generated';
 
 export type TabParamList = {
   Home: undefined;
@@ -38,7 +38,7 @@ export type StackParamList = {
   PracticeSetup: undefined;
   QuestionPlayer: { sessionId: string };
   SessionSummary: { sessionId: string };
-  AnswerReview: { title: string; results: Pick<QuestionResult, 'questionId' | 'chosenIndex'>[] };
+  AnswerReview: { sessionId: string; missesOnly?: boolean; subtopic?: string };
   DiagnosticIntro: undefined;
   PracticeTestIntro: { area?: Area } | undefined;
   ExamPlayer: { sessionId: string };

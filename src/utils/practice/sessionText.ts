@@ -1,4 +1,5 @@
-import type { OpenSession } from '@/types/practice';
+import type { OpenSession, QuestionBank, SessionHeader } from '@/types/practice';
+import { AREA_LABELS } from '@/utils/areas';
 import { pluralize } from '@/utils/pluralize';
 
 export function describeSessionsLeft(remainingCount: number): string {
@@ -8,4 +9,22 @@ export function describeSessionsLeft(remainingCount: number): string {
 
 export function describeAnswerCount({ answerCount, questionIds }: OpenSession): string {
   return `${answerCount} of ${questionIds.length} answered`;
+}
+
+/** Only a practice test has an area. */
+export function getExamTitle({ area }: Pick<SessionHeader, 'area'>): string {
+  return area ? `${AREA_LABELS[area]} practice test` : 'Diagnostic';
+}
+
+export function getSubtopicTitle(bank: QuestionBank, subtopic: string): string {
+  return bank.subtopics.find(({ code }) => code === subtopic)?.shortTitle ?? 'Other';
+}
+
+/** Returns "4:05", or "1:04:05" from one hour. */
+export function formatClock(totalSeconds: number): string {
+  const padValue = (value: number) => String(value).padStart(2, '0');
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const prefix = hours > 0 ? `${hours}:${padValue(minutes)}` : String(minutes);
+  return `${prefix}:${padValue(totalSeconds % 60)}`;
 }

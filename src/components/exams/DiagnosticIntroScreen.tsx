@@ -1,0 +1,52 @@
+import { Banner } from '@/components/common';
+import { useProgress } from '@/hooks/practice/useProgress';
+import { useAccount } from '@/hooks/useAccount';
+import { AREAS } from '@/utils/areas';
+import { formatTimestamp } from '@/utils/dates';
+
+import { ExamIntroLayout } from './ExamIntroLayout';
+import { ExamOverview } from './ExamOverview';
+
+const QUESTIONS_PER_AREA = 20;
+
+const RULES = [
+  {
+    icon: 'time-outline',
+    text: 'There’s no time limit. Leave whenever you like, and the timer pauses.',
+  },
+  { icon: 'flag-outline', text: 'Skip, flag and change answers until you submit.' },
+  { icon: 'reader-outline', text: 'Scores and every explanation come at the end.' },
+] as const;
+
+export function DiagnosticIntroScreen() {
+  const { timezone } = useAccount();
+  const { progress } = useProgress();
+  const resetAt = progress?.diagnosticQuota.resetAt;
+
+  return (
+    <ExamIntroLayout
+      kind="diagnostic"
+      area={null}
+      limitNotice={
+        resetAt && (
+          <Banner
+            icon="lock-closed-outline"
+            title={`Next free diagnostic: ${formatTimestamp(resetAt, 'longWeekdayMonthDay', timezone)}`}
+            message="You’ve used this month’s. Premium has no limit."
+          />
+        )
+      }
+    >
+      <ExamOverview
+        title="Find out where you stand"
+        description="It covers every subject, fills in your knowledge map and gives your coach a starting point."
+        figures={[
+          { value: String(QUESTIONS_PER_AREA * AREAS.length), label: 'questions' },
+          { value: String(QUESTIONS_PER_AREA), label: 'per area' },
+          { value: String(progress?.mastery.length), label: 'subjects' },
+        ]}
+        rules={RULES}
+      />
+    </ExamIntroLayout>
+  );
+}

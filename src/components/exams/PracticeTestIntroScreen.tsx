@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import { Banner, SegmentedControl } from '@/components/common';
+import { OverviewSkeleton } from '@/components/practice/OverviewSkeleton';
+import { QueryFallback } from '@/components/sync/QueryFallback';
+import { useProgress } from '@/hooks/practice/useProgress';
+import { useQuestionBank } from '@/hooks/practice/useQuestionBank';
+import { useAccount } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/routes';
+import { AREA_LABELS, AREAS } from '@/utils/areas';
+import { getStudyAreas } from '@/utils/practice/mastery';
+
+import { ExamIntroLayout } from './ExamIntroLayout';
+import { ExamOverview } from './ExamOverview';
+
+const AREA_OPTIONS = AREAS.map((area) => ({ value: area, label: AREA_LABELS[area] }));
+
+const RULES = [
+  {
+    icon: 'timer-outline',
+    text: 'The clock pauses if you leave. When it runs out, your answers are submitted.',
+  },
+  { icon: 'flag-outline', text: 'Skip, flag and change answers. A blank counts as wrong.' },
+  { icon: 'reader-outline', text: 'Your score and every explanation come at the end.' },
+] as const;
+
+export function PracticeTestIntroScreen({ route }: ScreenProps<'PracticeTestIntro'>) {
+  const { targetAreas, passedAreas } = useAccount();
+  const { progress } = useProgress();
+  const { bank, query } = useQuestionBank();
+  const [chosenArea, setChosenArea] = useState(route.params?.area);
+  const openTest = progress?.openSessions.find(({ kind }) => kind === 'practice_test');
+  const area = chosenArea ?? openTest?.area ?? getStudyAreas(targetAreas, passedAreas)[0] ?? 'G';
+  const test = bank?.tests.find((item) => item.area === area);
+
+  return (
+    <ExamIntroLayout
+      kind="practice_test"
+      area={area}
+      limitNotice={
+        <Banner
+          tone="primary"
+          icon="lock-closed-outline"
+          message="Practice tests are part of Premium."
+        />
+      }
+    >
+      <SegmentedControl label="Test" options={AREA_OPTIONS} value={area} onChange={setChosenArea} />
+      {test ? (
+        <ExamOverview
+          title={`Rehearse the ${AREA_LABELS[area]} test`}
+          description="Full length, with each subject weighted as the FAA’s test blueprint lists it."
+          figures={[
+            { value: String(test.questionCount), label: 'questions' },
+            { value: String(test.durationMinutes), label: 'minutes' },
+            { value: `${test.passPercent}%`, label: 'to pass' },
+          ]}
+          rules={RULES}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<OverviewSkeleton />} compact />
+      )}
+    </ExamIntroLayout>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { Card, SegmentedProgress, Text } from '@/components/common';
+import { useAccount } from '@/hooks/useAccount';
+import type { MergedProgress } from '@/types/practice';
+import { formatTimestamp } from '@/utils/dates';
+import { listWeakestFirst } from '@/utils/practice/mastery';
+import { isQuotaExhausted, STANDARD_SESSION_LENGTH } from '@/utils/practice/sessionRules';
+import { describeSessionsLeft } from '@/utils/practice/sessionText';
+
+import { MasteryRow } from './ScoreRow';
+
+const WEAKEST_SUBTOPIC_COUNT = 4;
+
+export function FreePracticeOverview({ progress }: { progress: MergedProgress }) {
+  const { timezone } = useAccount();
+  const { limit, remainingCount, resetAt } = progress.sessionQuota;
+  const isExhausted = isQuotaExhausted(progress.sessionQuota);
+  const resetDate = formatTimestamp(resetAt, 'longWeekdayMonthDay', timezone);
+  const weakestSubtopics = listWeakestFirst(progress)
+    .filter(({ attempts, band }) => attempts > 0 && band !== 'green')
+    .slice(0, WEAKEST_SUBTOPIC_COUNT);
+
+  return (
+    <>
+      <Card variant="navy">
+        <View>
+          <Text role="heading" variant="headline">
+            {isExhausted ? 'That’s this week’s practice' : 'Weak-area session'}
+          </Text>
+          <Text tone="secondary">
+            {isExhausted
+              ? 'Go over your misses in the meantime, or practice without limits on Premium.'
+              : `${STANDARD_SESSION_LENGTH} questions, aimed at the subjects where you have the most to gain.`}
+          </Text>
+        </View>
+        {limit !== null && remainingCount !== null && (
+          <>
+            <SegmentedProgress label="Free sessions left" value={remainingCount} max={limit} />
+            <View>
+              <Text variant="label">{describeSessionsLeft(remainingCount)}</Text>
+              <Text variant="secondary" tone="secondary">
+                Resets {resetDate} at {formatTimestamp(resetAt, 'time', timezone)}
+              </Text>
+            </View>
+          </>
+        )}
+      </Card>
+      <Card>
+        <Text role="heading" variant="section">
+          Your weakest subjects
+        </Text>
+        {weakestSubtopics.map((mastery) => (
+          <MasteryRow key={mastery.subtopic} title={mastery.shortTitle} mastery={mastery} />
+        ))}
+        {weakestSubtopics.length === 0 && (
+          <Text tone="secondary">
+            None found so far. Every answer sharpens the aim of your next session.
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { Button, ListGroup, ListRow } from '@/components/common';
+import type { OpenSession } from '@/types/practice';
+import { SESSION_KIND_LABELS } from '@/utils/practice/sessionRules';
+import { describeAnswerCount } from '@/utils/practice/sessionText';
+
+interface ResumeSessionCardProps {
+  session: OpenSession;
+  onResume: () => void;
+}
+
+export function ResumeSessionCard({ session, onResume }: ResumeSessionCardProps) {
+  return (
+    <ListGroup>
+      <ListRow
+        title={SESSION_KIND_LABELS[session.kind]}
+        subtitle={describeAnswerCount(session)}
+        action={<Button label="Resume" variant="tonal" size="pill" onPress={onResume} />}
+      />
+    </ListGroup>
+  );
+}
