@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/common';
 import { GoalsScreen } from '@/components/goals/GoalsScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { TabBar } from '@/components/layout/TabBar';
+import { LogScreen } from '@/components/log/LogScreen';
 
 import type { TabParamList } from './routes';
 
@@ -32,6 +33,11 @@ export function MainTabs() {
         name="Goals"
         component={GoalsScreen}
         options={createIconOptions('flag', 'flag-outline')}
+      />
+      <Tab.Screen
+        name="Log"
+        component={LogScreen}
+        options={createIconOptions('construct', 'construct-outline')}
       />
     </Tab.Navigator>
   );

@@ -8,6 +8,7 @@ import { ExamPlayerScreen } from '@/components/exams/ExamPlayerScreen';
 import { ExamResultsScreen } from '@/components/exams/ExamResultsScreen';
 import { PracticeTestIntroScreen } from '@/components/exams/PracticeTestIntroScreen';
 import { LegalDocumentScreen } from '@/components/legal/LegalDocumentScreen';
+import { LogEntryFormScreen } from '@/components/log/LogEntryFormScreen';
 import { AnswerReviewScreen } from '@/components/practice/AnswerReviewScreen';
 import { PracticeSetupScreen } from '@/components/practice/PracticeSetupScreen';
 import { QuestionPlayerScreen } from '@/components/practice/QuestionPlayerScreen';
@@ -23,6 +24,7 @@ export function SignedInNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="LogEntryForm" component={LogEntryFormScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
       <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
       <Stack.Screen

@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Area } from '@/services/api/generated';
+import type { Area, LogCategory } from '@/services/api/generated';
 
 export type TabParamList = {
   Home: undefined;
   Goals: { section?: 'goals' | 'certification' } | undefined;
   Assistant: undefined;
-  Log: { filter?: 'missingSupervisor' } | undefined;
+  Log: { filter?: 'missingSupervisor'; category?: LogCategory } | undefined;
   Insights: undefined;
 };
 
@@ -58,7 +58,8 @@ export type StackParamList = {
   TestResultForm: { area: Area; passed?: boolean; resultId?: string };
 
   // Experience log
-  LogEntryForm: { entryId?: string } | undefined;
+  LogEntryForm:
+    { entryId?: string; duplicatedEntryId?: string; category?: LogCategory } | undefined;
 
   // Assistant
   Project: { projectId: string };

@@ -1,4 +1,5 @@
 import { usePurchaseSync } from '@/hooks/billing/usePurchaseSync';
+import { useLogSync } from '@/hooks/log/useLogSync';
 import { usePracticeSync } from '@/hooks/practice/usePracticeSync';
 import { useStudyReminders } from '@/hooks/reminders/useStudyReminders';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
@@ -9,5 +10,6 @@ export function BackgroundTasks() {
   usePurchaseSync();
   usePracticeSync();
   useStudyReminders();
+  useLogSync();
   return null;
 }

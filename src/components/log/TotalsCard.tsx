@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, ProgressBar, Row, Text } from '@/components/common';
+import { useExperienceEstimate } from '@/hooks/log/useExperienceEstimate';
+import type { LogEntry } from '@/services/api/generated';
+import { CATEGORY_OPTIONS, sumHoursByCategory } from '@/utils/log/categories';
+import { formatHours, sumHours } from '@/utils/log/hours';
+
+import { EstimateLink } from './EstimateLink';
+
+export function TotalsCard({ entries }: { entries: LogEntry[] }) {
+  const hoursByCategory = sumHoursByCategory(entries);
+  const estimate = useExperienceEstimate(hoursByCategory);
+
+  return (
+    <Card variant="navy" testID="log-totals">
+      <Row wrap align="flex-end" justify="space-between">
+        <View accessible>
+          <Text variant="overline" tone="secondary">
+            Total logged
+          </Text>
+          <Text variant="display">
+            {formatHours(sumHours(entries))}
+            <Text variant="section" tone="secondary">
+              {' h'}
+            </Text>
+          </Text>
+        </View>
+        {estimate && (
+          <Text variant="secondary" tone="secondary" align="right">
+            {`About ${estimate.earnedMonths} of\n${estimate.requiredMonths} months`}
+          </Text>
+        )}
+      </Row>
+      {estimate && (
+        <ProgressBar
+          label="Estimated months of experience"
+          value={estimate.earnedMonths}
+          max={estimate.requiredMonths}
+          tone={estimate.isMet ? 'success' : 'primary'}
+        />
+      )}
+      <Row wrap>
+        {CATEGORY_OPTIONS.map(({ value, label }) => (
+          <View key={value} accessible style={styles.category}>
+            <Text variant="section" weight="condensedBold">
+              {formatHours(hoursByCategory[value])}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      {estimate !== undefined && <EstimateLink estimate={estimate} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ category: { flexGrow: 1, minWidth: '30%' } });
