@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from dev.seed.certification import seed_apprentice_certification, seed_graduate_certification
+from dev.seed.experience_log import seed_apprentice_log
 from dev.seed.onboarding import onboard_free_student, onboard_premium_student
 from dev.seed.study_history import seed_free_study_history, seed_premium_study_history
 from longeron.core.database import commit_transaction
@@ -27,6 +28,7 @@ class DemoAccount:
 
 DEMO_ACCOUNTS = (
     DemoAccount("new@example.com", timedelta(0), []),
+    DemoAccount("apprentice@example.com", timedelta(weeks=52), [seed_apprentice_log]),
     DemoAccount(
         "student@example.com",
         timedelta(weeks=6),
