@@ -10,15 +10,16 @@ from longeron.modules.auth.service import authenticate_access_token
 from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.users.models import User
 
-token_auth = HTTPTokenAuth()
 
-
-@token_auth.verify_token
 def _authenticate_request(access_token: str) -> DeviceLogin | None:
     login = authenticate_access_token(access_token)
     if login is not None:
         request_authenticated.send(login.user, now=get_current_time())
     return login
+
+
+token_auth = HTTPTokenAuth()
+token_auth.verify_token(_authenticate_request)
 
 
 def get_current_login() -> DeviceLogin:

@@ -73,7 +73,7 @@ def _resolve_entry(
 ) -> ChecklistEntry:
     key = requirement.key
     default_entry = ChecklistEntry(key.value, key, requirement.default_status)
-    if requirement.area in valid_pass_dates:
+    if requirement.area and requirement.area in valid_pass_dates:
         passed_on = valid_pass_dates[requirement.area]
         return replace(default_entry, status=StepStatus.DONE, done_at=passed_on)
     return next((entry for entry in entries if entry.key is key), default_entry)
@@ -88,6 +88,9 @@ def _list_met_keys(
         # The testing center checked the prerequisites of a written test that was attempted.
         if requirement.area in attempted_areas:
             met_keys.update(requirement.prerequisite_keys)
+        # An authorization that a test depends on is signed by an inspector who checked experience.
+        if StepKey.AUTHORIZATION in done_keys.intersection(requirement.prerequisite_keys):
+            met_keys.add(StepKey.EXPERIENCE)
     if StepKey.EXPERIENCE in met_keys:
         met_keys.add(StepKey.GENERAL_CURRICULUM)
     return met_keys
