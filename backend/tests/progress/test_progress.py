@@ -66,3 +66,13 @@ def test_countdowns_use_the_local_date_and_skip_passed_areas(create_user, set_ti
     countdowns = [(item["area"], item["daysLeft"]) for item in get_progress(user)["countdowns"]]
 
     assert countdowns == [("P", -1), ("A", 23)]
+
+
+def test_recent_sessions_report_the_answers_included(user, catalog):
+    completed = answer_session(user, catalog, start_session(user))
+    active = start_session(user)
+
+    assert get_progress(user)["recentSessions"] == [
+        {"id": active["id"], "status": "active", "answerCount": 0},
+        {"id": completed["id"], "status": "completed", "answerCount": 15},
+    ]

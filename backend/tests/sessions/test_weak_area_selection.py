@@ -55,6 +55,15 @@ def test_takes_the_lowest_scores_when_no_subtopic_is_weak():
     assert sum(subtopic in lowest_subtopics for subtopic in select_subtopics(state)) == 11
 
 
+def test_two_sessions_reach_every_subtopic_of_an_area():
+    state = build_state()
+    for _ in range(2):
+        for question_id in select_weak_area_session(create_picker(state)):
+            state.apply_answer(state.bank.questions[question_id], True, NOW)
+
+    assert len(state.masteries) == 12
+
+
 def test_interleaves_subtopics():
     assert all(first != second for first, second in pairwise(select_subtopics(build_state())))
 

@@ -1,7 +1,9 @@
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Boolean, ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longeron.core.areas import Area
@@ -41,11 +43,7 @@ class MasteryRow(Base):
     recent_results: Mapped[list[bool]] = mapped_column(ARRAY(Boolean, dimensions=1))
 
 
-class RatingRow(Base):
-    __tablename__ = "ratings"
-
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    area: Mapped[Area] = mapped_column(primary_key=True)
+class RatingColumns:
     subtopics: Mapped[list[str]] = mapped_column(ARRAY(Text, dimensions=1))
     # Little-endian float64 values; the covariance matrix is in row-major order.
     mean: Mapped[bytes]
@@ -55,6 +53,13 @@ class RatingRow(Base):
     last_answered_at: Mapped[datetime]
     last_session_id: Mapped[UUID]
     last_question_id: Mapped[str]
+
+
+class RatingRow(RatingColumns, Base):
+    __tablename__ = "ratings"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    area: Mapped[Area] = mapped_column(primary_key=True)
 
 
 class QuestionHistoryRow(Base):
@@ -72,7 +77,7 @@ class QuestionHistoryRow(Base):
     review_difficulty: Mapped[float | None]
 
 
-class DailySnapshotRow(Base):
+class DailySnapshotRow(RatingColumns, Base):
     """An area's state after the last answer of a day in the user's time zone."""
 
     __tablename__ = "daily_snapshots"
@@ -83,3 +88,5 @@ class DailySnapshotRow(Base):
     readiness: Mapped[int]
     forecast_score: Mapped[float | None]
     total_answer_count: Mapped[int]
+    # With the rating columns, the checkpoint from which a replay starts.
+    masteries: Mapped[dict[str, Any]] = mapped_column(JSONB)

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from longeron.core.areas import Area
 from longeron.modules.content.catalog import Catalog, CatalogQuestion
-from longeron.modules.learner.answers import AnswerSortKey, GradedAnswer, apply_area_answers
+from longeron.modules.learner.answers import GradedAnswer
 from longeron.modules.learner.bank import Blueprint, QuestionBank, QuestionMetadata
 from longeron.modules.learner.history import QuestionHistory
 from longeron.modules.learner.repository import answers as answer_repository
@@ -17,6 +17,7 @@ from longeron.modules.learner.repository import scores as score_repository
 from longeron.modules.learner.repository import snapshots as snapshot_repository
 from longeron.modules.learner.state import LearnerScores, LearnerState
 from longeron.modules.learner.trend import DailySnapshot, build_trend, take_snapshot
+from longeron.modules.learner.updating import update_area
 from longeron.modules.users.models import User
 
 
@@ -83,39 +84,8 @@ def record_answers(user: User, catalog: Catalog, answers: Sequence[GradedAnswer]
     for area in Area:
         area_answers = [answer for answer in new_answers if answer.question.area is area]
         if area_answers:
-            _update_area(user, after, area, area_answers, last_sort_keys.get(area))
+            update_area(user, after, area, area_answers, last_sort_keys.get(area))
     return LearnerUpdate(new_answers, before, after)
-
-
-def _update_area(
-    user: User,
-    scores: LearnerScores,
-    area: Area,
-    new_answers: Sequence[GradedAnswer],
-    last_sort_key: AnswerSortKey | None,
-) -> None:
-    """Apply `new_answers` to `scores` and save the result. A late answer replays the area."""
-    question_ids = [answer.question.id for answer in new_answers]
-    subtopics = {answer.question.subtopic for answer in new_answers}
-    if last_sort_key is None or all(answer.sort_key > last_sort_key for answer in new_answers):
-        histories = history_repository.load_question_histories(user.id, question_ids)
-        state = LearnerState(scores.bank, dict(scores.masteries), dict(scores.ratings), histories)
-        answers = new_answers
-    else:
-        state = LearnerState(scores.bank)
-        answers = answer_repository.list_area_answers(user.id, area)
-        snapshot_repository.delete_snapshots(user.id, area)
-    snapshots = apply_area_answers(state, area, answers, user.get_local_date)
-
-    masteries = {subtopic: state.masteries[subtopic] for subtopic in subtopics}
-    scores.masteries.update(masteries)
-    scores.ratings[area] = state.ratings[area]
-    score_repository.save_masteries(user.id, masteries)
-    score_repository.save_rating(
-        user.id, area, state.ratings[area], max(answer.sort_key for answer in answers)
-    )
-    history_repository.save_histories(user.id, {key: state.histories[key] for key in question_ids})
-    snapshot_repository.save_snapshots(user.id, snapshots)
 
 
 @lru_cache(maxsize=1)

@@ -8,7 +8,7 @@ from longeron.modules.learner.projection import ReadyStatus
 from longeron.modules.learner.schemas import AreaForecast, SubtopicMastery
 from longeron.modules.milestones.schemas import AreaMilestone
 from longeron.modules.quotas.schemas import QuotaUsage
-from longeron.modules.sessions.schemas import RefresherOffer, SessionOverview
+from longeron.modules.sessions.schemas import RecentSession, RefresherOffer, SessionOverview
 from longeron.modules.users.models import Plan
 
 
@@ -41,6 +41,9 @@ class Progress(ResponseSchema):
     diagnostic_quota: QuotaUsage
     last_diagnostic_at: datetime | None
     open_sessions: list[SessionOverview]
+    recent_sessions: list[RecentSession] = Field(
+        description="The 10 latest. They tell the phone which of its writes this reply includes."
+    )
     refresher: RefresherOffer | None
     milestones: list[AreaMilestone] = Field(description="Empty when every target area is passed.")
 

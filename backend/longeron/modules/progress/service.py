@@ -21,6 +21,8 @@ from longeron.modules.users.models import User
 
 
 def build_progress(user: User, now: datetime) -> Progress:
+    # No write can commit between the queries, so `recent_sessions` agrees with the scores.
+    users.lock_user(user)
     refresher.record_activity(user, now)
     catalog = get_catalog()
     scores = learner.load_scores(user, catalog)
@@ -46,6 +48,7 @@ def build_progress(user: User, now: datetime) -> Progress:
         open_sessions=[
             SessionOverview.model_validate(session) for session in sessions.list_open_sessions(user)
         ],
+        recent_sessions=sessions.list_recent_sessions(user),
         refresher=refresher.find_offer(user),
         milestones=milestones.list_milestones(user, scores),
     )

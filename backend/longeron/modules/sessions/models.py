@@ -34,6 +34,7 @@ class StudySession(Base):
     __tablename__ = "sessions"
     __table_args__ = (
         Index(None, "user_id", "status", "completed_at"),
+        Index(None, "user_id", "started_at"),
         Index(None, "user_id", "kind", "completed_at"),
     )
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Row, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -13,6 +13,18 @@ from longeron.modules.sessions.models import (
     SessionKind,
     SessionStatus,
     StudySession,
+)
+
+_SELECT_OPEN_SESSIONS = (
+    select(StudySession)
+    .filter_by(user_id=bindparam("user_id"), status=SessionStatus.ACTIVE)
+    .order_by(StudySession.started_at.desc())
+)
+_SELECT_RECENT_SESSIONS = (
+    select(StudySession.id, StudySession.status, StudySession.answer_count)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(StudySession.started_at.desc())
+    .limit(bindparam("limit"))
 )
 
 
@@ -31,11 +43,11 @@ def insert_session(session: StudySession) -> bool:
 
 
 def list_open_sessions(user_id: UUID) -> Sequence[StudySession]:
-    return db.session.scalars(
-        select(StudySession)
-        .where(StudySession.user_id == user_id, StudySession.status == SessionStatus.ACTIVE)
-        .order_by(StudySession.started_at.desc())
-    ).all()
+    return db.session.scalars(_SELECT_OPEN_SESSIONS, {"user_id": user_id}).all()
+
+
+def list_recent_sessions(user_id: UUID, limit: int) -> Sequence[Row[UUID, SessionStatus, int]]:
+    return db.session.execute(_SELECT_RECENT_SESSIONS, {"user_id": user_id, "limit": limit}).all()
 
 
 def list_completed_exams(user_id: UUID, offset: int, limit: int) -> Sequence[StudySession]:

@@ -17,12 +17,15 @@ class SessionAnswer(ResponseSchema):
     at: datetime
 
 
-class SessionOverview(ResponseSchema):
+class RecentSession(ResponseSchema):
     id: UUID
-    kind: SessionKind
     status: SessionStatus
-    question_ids: list[str]
     answer_count: int
+
+
+class SessionOverview(RecentSession):
+    kind: SessionKind
+    question_ids: list[str]
     is_shortened: bool = Field(description="True when too few eligible questions remained.")
     area: Area | None
     subtopic: str | None

@@ -11,6 +11,7 @@ from longeron.modules.sessions import repository
 from longeron.modules.sessions.models import StudySession
 from longeron.modules.sessions.schemas import (
     ExamHistory,
+    RecentSession,
     SessionAnswer,
     SessionDetail,
     SessionOverview,
@@ -20,6 +21,7 @@ from longeron.modules.sessions.summary import build_result, build_summary
 from longeron.modules.users.models import User
 
 EXAM_PAGE_SIZE = 30
+RECENT_SESSION_COUNT = 10
 
 
 def get_session(user: User, session_id: UUID) -> StudySession:
@@ -32,6 +34,11 @@ def get_session(user: User, session_id: UUID) -> StudySession:
 def list_open_sessions(user: User) -> Sequence[StudySession]:
     """Return at most one exam and one other session, latest first."""
     return repository.list_open_sessions(user.id)
+
+
+def list_recent_sessions(user: User) -> list[RecentSession]:
+    rows = repository.list_recent_sessions(user.id, RECENT_SESSION_COUNT)
+    return [RecentSession.model_validate(row) for row in rows]
 
 
 def load_detail(catalog: Catalog, session: StudySession) -> SessionDetail:

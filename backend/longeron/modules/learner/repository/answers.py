@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -41,8 +41,20 @@ def list_session_answers(session_id: UUID) -> list[GradedAnswer]:
     return _list_answers(AnswerRow.session_id == session_id)
 
 
-def list_area_answers(user_id: UUID, area: Area) -> list[GradedAnswer]:
-    return _list_answers(AnswerRow.user_id == user_id, AnswerRow.area == area)
+def list_area_answers_after(user_id: UUID, area: Area, after: datetime) -> list[GradedAnswer]:
+    return _list_answers(
+        AnswerRow.user_id == user_id, AnswerRow.area == area, AnswerRow.answered_at > after
+    )
+
+
+def list_question_answers_until(
+    user_id: UUID, question_ids: Collection[str], until: datetime
+) -> list[GradedAnswer]:
+    return _list_answers(
+        AnswerRow.user_id == user_id,
+        AnswerRow.question_id.in_(question_ids),
+        AnswerRow.answered_at <= until,
+    )
 
 
 def list_answers_since(user_id: UUID, since: datetime) -> list[GradedAnswer]:

@@ -1,18 +1,21 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-import numpy as np
 from sqlalchemy import bindparam, select
 
 from longeron.core.areas import Area
 from longeron.core.database import db
-from longeron.modules.learner.answers import AnswerSortKey
+from longeron.modules.learner.answers import AnswerSortKey, Checkpoint
 from longeron.modules.learner.mastery import Mastery
 from longeron.modules.learner.models import MasteryRow, RatingRow
 from longeron.modules.learner.ratings import AreaRating
+from longeron.modules.learner.repository.rating_columns import (
+    decode_last_sort_key,
+    decode_rating,
+    encode_rating,
+)
 from longeron.modules.learner.repository.upsert import upsert_rows
 
-_FLOAT_FORMAT = "<f8"
 _SELECT_MASTERIES = select(
     MasteryRow.subtopic,
     MasteryRow.score,
@@ -38,32 +41,10 @@ def save_masteries(user_id: UUID, masteries: Mapping[str, Mastery]) -> None:
 
 def load_ratings(user_id: UUID) -> tuple[dict[Area, AreaRating], dict[Area, AnswerSortKey]]:
     """Return each area's rating, and the sort key of the latest answer that it includes."""
-    ratings, last_sort_keys = {}, {}
-    for row in db.session.connection().execute(_SELECT_RATINGS, {"user_id": user_id}).all():
-        mean = np.frombuffer(row.mean, _FLOAT_FORMAT)
-        ratings[row.area] = AreaRating(
-            subtopics=tuple(row.subtopics),
-            mean=mean,
-            covariance=np.frombuffer(row.covariance, _FLOAT_FORMAT).reshape(len(mean), len(mean)),
-            first_attempt_count=row.first_attempt_count,
-            last_answered_at=row.last_answered_at,
-        )
-        last_sort_keys[row.area] = (row.last_answered_at, row.last_session_id, row.last_question_id)
-    return ratings, last_sort_keys
+    rows = db.session.connection().execute(_SELECT_RATINGS, {"user_id": user_id}).all()
+    ratings = {row.area: decode_rating(row) for row in rows}
+    return ratings, {row.area: decode_last_sort_key(row) for row in rows}
 
 
-def save_rating(
-    user_id: UUID, area: Area, rating: AreaRating, last_sort_key: AnswerSortKey
-) -> None:
-    last_answered_at, last_session_id, last_question_id = last_sort_key
-    row = {
-        "area": area,
-        "subtopics": rating.subtopics,
-        "mean": rating.mean.astype(_FLOAT_FORMAT).tobytes(),
-        "covariance": rating.covariance.astype(_FLOAT_FORMAT).tobytes(),
-        "first_attempt_count": rating.first_attempt_count,
-        "last_answered_at": last_answered_at,
-        "last_session_id": last_session_id,
-        "last_question_id": last_question_id,
-    }
-    upsert_rows(RatingRow, user_id, [row])
+def save_rating(user_id: UUID, area: Area, checkpoint: Checkpoint) -> None:
+    upsert_rows(RatingRow, user_id, [{"area": area, **encode_rating(checkpoint)}])

@@ -1,20 +1,32 @@
 from collections.abc import Iterable
-from datetime import date
+from dataclasses import fields
+from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import delete, select, union_all
 
 from longeron.core.areas import Area
 from longeron.core.database import db
+from longeron.modules.learner.answers import Checkpoint
+from longeron.modules.learner.mastery import Mastery
 from longeron.modules.learner.models import DailySnapshotRow
+from longeron.modules.learner.repository.rating_columns import (
+    decode_last_sort_key,
+    decode_rating,
+    encode_rating,
+)
 from longeron.modules.learner.repository.upsert import upsert_rows
 from longeron.modules.learner.trend import TREND_DAY_COUNT, DailySnapshot
+
+_MASTERIES_ADAPTER = TypeAdapter(dict[str, Mastery])
+_SNAPSHOT_COLUMNS = [getattr(DailySnapshotRow, field.name) for field in fields(DailySnapshot)]
 
 
 def list_recent_snapshots(user_id: UUID, today: date) -> list[DailySnapshot]:
     """Return each area's last TREND_DAY_COUNT snapshots before `today`, oldest first."""
     area_statements = (
-        select(DailySnapshotRow)
+        select(*_SNAPSHOT_COLUMNS)
         .filter_by(user_id=user_id, area=area)
         .where(DailySnapshotRow.day < today)
         .order_by(DailySnapshotRow.day.desc())
@@ -22,15 +34,41 @@ def list_recent_snapshots(user_id: UUID, today: date) -> list[DailySnapshot]:
         for area in Area
     )
     rows = db.session.connection().execute(union_all(*area_statements).order_by("day")).all()
-    return [
-        DailySnapshot(row.area, row.day, row.readiness, row.forecast_score, row.total_answer_count)
-        for row in rows
-    ]
+    return [DailySnapshot(*row) for row in rows]
 
 
-def save_snapshots(user_id: UUID, snapshots: Iterable[DailySnapshot]) -> None:
-    upsert_rows(DailySnapshotRow, user_id, (vars(snapshot) for snapshot in snapshots))
+def save_snapshots(
+    user_id: UUID, daily_results: Iterable[tuple[DailySnapshot, Checkpoint]]
+) -> None:
+    rows = (
+        {
+            **vars(snapshot),
+            **encode_rating(checkpoint),
+            "masteries": _MASTERIES_ADAPTER.dump_python(checkpoint.masteries, mode="json"),
+        }
+        for snapshot, checkpoint in daily_results
+    )
+    upsert_rows(DailySnapshotRow, user_id, rows)
 
 
-def delete_snapshots(user_id: UUID, area: Area) -> None:
-    db.session.execute(delete(DailySnapshotRow).filter_by(user_id=user_id, area=area))
+def delete_snapshots_since(user_id: UUID, area: Area, since: datetime) -> None:
+    db.session.execute(
+        delete(DailySnapshotRow)
+        .filter_by(user_id=user_id, area=area)
+        .where(DailySnapshotRow.last_answered_at >= since)
+    )
+
+
+def find_latest_checkpoint(user_id: UUID, area: Area) -> Checkpoint | None:
+    # After a change of time zone, `day` is not always in the order of the answers.
+    statement = (
+        select(DailySnapshotRow)
+        .filter_by(user_id=user_id, area=area)
+        .order_by(DailySnapshotRow.total_answer_count.desc())
+        .limit(1)
+    )
+    row = db.session.connection().execute(statement).first()
+    if row is None:
+        return None
+    masteries = _MASTERIES_ADAPTER.validate_python(row.masteries)
+    return Checkpoint(decode_rating(row), masteries, decode_last_sort_key(row))

@@ -4,7 +4,7 @@ import math
 from collections.abc import Collection, Iterable
 from datetime import UTC, datetime
 
-from longeron.modules.learner.mastery import divide_half_up
+from longeron.modules.learner.mastery import MIN_RELIABLE_ATTEMPTS, Mastery, divide_half_up
 from longeron.modules.learner.standing import build_standing, compute_marginal_gain
 from longeron.modules.sessions.selection.picker import QuestionPicker
 
@@ -25,11 +25,11 @@ def select_weak_area_session(
     other_subtopics = _rank_by_staleness(
         picker, (code for code in picker.study_subtopics if code not in focus_subtopics)
     )
-    strong_subtopics = [
-        code for code in other_subtopics if not picker.state.get_mastery(code).is_weak
+    review_subtopics = [
+        code for code in other_subtopics if not _is_measured_weak(picker.state.get_mastery(code))
     ]
     # Each pool is wider than the one before, and is used only if that one runs short.
-    for subtopics in (strong_subtopics, other_subtopics, picker.study_subtopics):
+    for subtopics in (review_subtopics, other_subtopics, picker.study_subtopics):
         question_ids += picker.pick_from_subtopics(
             subtopics, length - len(question_ids), due_limit - picker.count_due(question_ids)
         )
@@ -75,6 +75,10 @@ def rank_by_gain(picker: QuestionPicker, subtopics: Iterable[str]) -> list[str]:
     shuffled_subtopics = list(subtopics)
     picker.random.shuffle(shuffled_subtopics)
     return sorted(shuffled_subtopics, key=compute_gain, reverse=True)
+
+
+def _is_measured_weak(mastery: Mastery) -> bool:
+    return mastery.is_weak and mastery.attempts >= MIN_RELIABLE_ATTEMPTS
 
 
 def _rank_by_staleness(picker: QuestionPicker, subtopics: Iterable[str]) -> list[str]:
