@@ -2,5 +2,6 @@
 
 from dev.app import create_app
 from longeron.core.task_queue import create_celery_app
+from longeron.registry import TASK_SCHEDULES
 
-celery_app = create_celery_app(create_app())
+celery_app = create_celery_app(create_app(), TASK_SCHEDULES)

@@ -1,6 +1,7 @@
 """Connects the feature modules to the application."""
 
 from apiflask import APIFlask
+from celery.schedules import crontab
 
 from longeron.modules.account.routes import blueprint as account_blueprint
 from longeron.modules.assistant.routes import blueprint as assistant_blueprint
@@ -8,6 +9,7 @@ from longeron.modules.auth.routes import blueprint as auth_blueprint
 from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.auth.sockets import register_socket_authentication
 from longeron.modules.billing.routes import blueprint as billing_blueprint
+from longeron.modules.billing.tasks import refresh_google_subscriptions
 from longeron.modules.certification.routes import blueprint as certification_blueprint
 from longeron.modules.certification.service import reopen_expired_areas
 from longeron.modules.content.commands import content_commands
@@ -44,6 +46,11 @@ BLUEPRINTS = (
     quotas_blueprint,
     sessions_blueprint,
 )
+
+# Celery beat schedules by task name, in UTC.
+TASK_SCHEDULES = {
+    refresh_google_subscriptions.name: crontab(hour=8, minute=0),
+}
 
 
 def register_modules(app: APIFlask) -> None:

@@ -1,14 +1,16 @@
 """The Celery application. Tasks run inside the Flask application context."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 
 from longeron.core.settings import Settings
 
 
-def create_celery_app(app: Flask) -> Celery:
+def create_celery_app(app: Flask, task_schedules: Mapping[str, crontab]) -> Celery:
     class ApplicationContextTask(Task):  # type: ignore[type-arg]  # Generic only in the stubs.
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
@@ -22,5 +24,8 @@ def create_celery_app(app: Flask) -> Celery:
         broker=settings.redis_url or database_broker_url,
     )
     celery_app.conf.task_ignore_result = True
+    celery_app.conf.beat_schedule = {
+        name: {"task": name, "schedule": schedule} for name, schedule in task_schedules.items()
+    }
     celery_app.set_default()
     return celery_app

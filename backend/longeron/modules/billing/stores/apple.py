@@ -81,7 +81,7 @@ class AppleReceiptVerifier:
             transaction = _Transaction.model_validate(token["payload"])
             # A phone keeps a transaction for longer than its certificate is valid.
             signing_key = self._verify_chain(header.x5c, transaction.signed_date)
-            jwt.decode(receipt, signing_key, algorithms=["ES256"])
+            jwt.decode(receipt, jwt.Key.load(signing_key, "ES256"), algorithms=["ES256"])
         except ValidationError as error:
             raise InvalidReceiptError(describe_validation_error(error)) from error
         except (

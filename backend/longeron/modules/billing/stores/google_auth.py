@@ -28,6 +28,7 @@ class _TokenResponse(BaseModel):
 class AccessTokenCache:
     def __init__(self, key: ServiceAccountKey, client: httpx.Client) -> None:
         self._key = key
+        self._signing_key = jwt.Key.load(key.private_key.get_secret_value(), "RS256")
         self._client = client
         self._access_token = ""
         self._renew_at: datetime | None = None
@@ -47,7 +48,7 @@ class AccessTokenCache:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self._key.private_key.get_secret_value(), algorithm="RS256")
+        assertion = jwt.encode(claims, self._signing_key, algorithm="RS256")
         response = self._client.post(
             self._key.token_uri, data={"grant_type": JWT_BEARER_GRANT_TYPE, "assertion": assertion}
         )
