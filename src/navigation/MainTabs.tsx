@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 
+import { AssistantScreen } from '@/components/assistant/AssistantScreen';
 import { Icon, type IconName } from '@/components/common';
 import { GoalsScreen } from '@/components/goals/GoalsScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
@@ -33,6 +34,11 @@ export function MainTabs() {
         name="Goals"
         component={GoalsScreen}
         options={createIconOptions('flag', 'flag-outline')}
+      />
+      <Tab.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        options={createIconOptions('chatbubbles', 'chatbubbles-outline')}
       />
       <Tab.Screen
         name="Log"

@@ -1,3 +1,5 @@
+import { ChatScreen } from '@/components/assistant/ChatScreen';
+import { ProjectScreen } from '@/components/assistant/ProjectScreen';
 import { PaywallScreen } from '@/components/billing/PaywallScreen';
 import { CertificationProfileScreen } from '@/components/certification/CertificationProfileScreen';
 import { ChecklistItemFormScreen } from '@/components/certification/ChecklistItemFormScreen';
@@ -44,6 +46,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="ExamResults" component={ExamResultsScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="QuestionLists" component={QuestionListsScreen} />
       <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
+      <Stack.Screen name="Project" component={ProjectScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="CertificationProfile" component={CertificationProfileScreen} />

@@ -1,3 +1,4 @@
+import { useRemoteReplies } from '@/hooks/assistant/useRemoteReplies';
 import { usePurchaseSync } from '@/hooks/billing/usePurchaseSync';
 import { useLogSync } from '@/hooks/log/useLogSync';
 import { usePracticeSync } from '@/hooks/practice/usePracticeSync';
@@ -11,5 +12,6 @@ export function BackgroundTasks() {
   usePracticeSync();
   useStudyReminders();
   useLogSync();
+  useRemoteReplies();
   return null;
 }

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
+
+import { IconButton, Row } from '@/components/common';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { zMessageRequest } from '@/services/api/generated/zod.gen';
+import { makeStyles, MAX_FONT_SCALE, sizes, spacing, typography } from '@/styles';
+import { playHaptic } from '@/utils/haptics';
+
+interface ComposerProps {
+  placeholder: string;
+  isEditable: boolean;
+  canSend: boolean;
+  onSend: (text: string) => void;
+}
+
+const MAX_MESSAGE_LENGTH = zMessageRequest.shape.text.maxLength ?? undefined;
+const MAX_INPUT_HEIGHT = 132;
+
+export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerProps) {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  const { discardDialog } = useDiscardGuard(text !== '');
+
+  function sendDraft() {
+    playHaptic('selection');
+    // The keyboard would cover most of the reply.
+    Keyboard.dismiss();
+    setDraft('');
+    onSend(text);
+  }
+
+  return (
+    <Row align="flex-end">
+      <TextInput
+        aria-label="Message"
+        aria-disabled={!isEditable}
+        value={draft}
+        onChangeText={setDraft}
+        editable={isEditable}
+        multiline
+        rows={draft ? undefined : 1}
+        maxLength={MAX_MESSAGE_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholder={placeholder}
+        placeholderTextColor={isEditable ? colors.textSecondary : colors.textDisabled}
+        cursorColor={colors.primary}
+        keyboardAppearance={colorScheme}
+        style={[styles.input, !isEditable && styles.disabledInput]}
+      />
+      <IconButton
+        icon="arrow-up"
+        label="Send"
+        variant="primary"
+        size="large"
+        disabled={!canSend || text === ''}
+        onPress={sendDraft}
+      />
+      {discardDialog}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.lg - 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: sizes.button / 2,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: typography.bodyLarge.fontFamily,
+    fontSize: typography.bodyLarge.fontSize,
+    outlineColor: colors.primary,
+  },
+  disabledInput: { backgroundColor: colors.surfaceMuted },
+}));

@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { spacing } from '@/styles';
+import type { ChatTurn, Prompt } from '@/utils/assistant/turns';
+
+import { PromptChips } from './PromptChips';
+import { TurnView } from './TurnView';
+
+interface TurnListProps {
+  /** In chronological order. */
+  turns: ChatTurn[];
+  canSend: boolean;
+  isLoadingEarlier: boolean;
+  onLoadEarlier: () => void;
+  onSend: (text: string) => void;
+  onRetry: (prompt: Prompt) => void;
+}
+
+export function TurnList({
+  turns,
+  canSend,
+  isLoadingEarlier,
+  onLoadEarlier,
+  onSend,
+  onRetry,
+}: TurnListProps) {
+  const { colors } = useTheme();
+  const listRef = useRef<FlatList<ChatTurn>>(null);
+  const newestFirstTurns = useMemo(() => [...turns].reverse(), [turns]);
+  const latestId = newestFirstTurns[0]?.prompt.id;
+  const [listHeight, setListHeight] = useState(0);
+  const [latestTurnHeight, setLatestTurnHeight] = useState(0);
+  const [draggedTurnId, setDraggedTurnId] = useState<string>();
+
+  // Keeps the start of a reply that is taller than the list in view, until the user scrolls.
+  useEffect(() => {
+    if (draggedTurnId === latestId || listHeight === 0) return;
+    const offset = Math.max(latestTurnHeight - listHeight, 0);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [draggedTurnId, latestId, latestTurnHeight, listHeight]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={newestFirstTurns}
+      keyExtractor={(turn) => turn.prompt.id}
+      initialNumToRender={4}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+      onScrollBeginDrag={() => setDraggedTurnId(latestId)}
+      onEndReached={onLoadEarlier}
+      ListFooterComponent={isLoadingEarlier ? <ActivityIndicator color={colors.primary} /> : null}
+      renderItem={({ item: { prompt, reply }, index }) => (
+        <View
+          onLayout={(event) => index === 0 && setLatestTurnHeight(event.nativeEvent.layout.height)}
+          style={styles.turn}
+        >
+          <TurnView prompt={prompt} reply={reply} canRetry={canSend} onRetry={onRetry} />
+          {index === 0 && (
+            <PromptChips prompts={reply.followUps} canSend={canSend} onSend={onSend} />
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list is inverted, so its end is the top of the screen.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
+  turn: { gap: spacing.sm },
+});
