@@ -17,6 +17,12 @@ import { QuestionPlayerScreen } from '@/components/practice/QuestionPlayerScreen
 import { SessionSummaryScreen } from '@/components/practice/SessionSummaryScreen';
 import { QuestionDetailScreen } from '@/components/questions/QuestionDetailScreen';
 import { QuestionListsScreen } from '@/components/questions/QuestionListsScreen';
+import { ChangePasswordScreen } from '@/components/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/components/settings/DeleteAccountScreen';
+import { PasskeysScreen } from '@/components/settings/PasskeysScreen';
+import { RemindersScreen } from '@/components/settings/RemindersScreen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { TimeZoneScreen } from '@/components/settings/TimeZoneScreen';
 import { UnsentChangesScreen } from '@/components/sync/UnsentChangesScreen';
 
 import { MainTabs } from './MainTabs';
@@ -28,6 +34,12 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="LogEntryForm" component={LogEntryFormScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
       <Stack.Screen
         name="QuestionPlayer"

@@ -28,6 +28,7 @@ export function createLinkingOptions(
         DiagnosticIntro: 'diagnostic',
         PracticeTestIntro: 'practice-test',
         QuestionLists: 'questions',
+        Settings: 'settings',
         GoalDetail: 'goals/:goalId',
         LogEntryForm: 'log/entry/:entryId?',
       },

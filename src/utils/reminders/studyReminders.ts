@@ -59,6 +59,12 @@ export function buildStudyReminders(
   return reminders.sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
 }
 
+export function hasEnabledReminder(preferences: ReminderPreferences): boolean {
+  return (
+    preferences.isStudyDayEnabled || preferences.isExamEnabled || preferences.isInactivityEnabled
+  );
+}
+
 /** Returns the exam dates of the target areas that are not passed yet. */
 export function getPendingExams({
   examDates,

@@ -9,6 +9,7 @@ from longeron.modules.account.schemas import TimeZoneList, TimeZoneOption
 
 
 def list_time_zones(now: datetime) -> TimeZoneList:
+    """Return the zones in the alphabetical order of their cities."""
     country_names = {row[0]: row[1] for row in _read_table("iso3166.tab")}
     items = [
         TimeZoneOption(
@@ -19,6 +20,7 @@ def list_time_zones(now: datetime) -> TimeZoneList:
         )
         for country_code, _coordinates, name, *comments in _read_table("zone.tab")
     ]
+    items.sort(key=lambda option: option.name.rpartition("/")[2])
     return TimeZoneList(items=items, next_cursor=None)
 
 
