@@ -297,6 +297,127 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "goal_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("study_days", sa.ARRAY(sa.Integer(), as_tuple=True), nullable=False),
+        sa.Column("minutes_per_day", sa.Integer(), nullable=False),
+        sa.Column(
+            "muted_kinds",
+            sa.ARRAY(
+                sa.Enum(
+                    "take_diagnostic",
+                    "practice_subtopic",
+                    "review_missed_questions",
+                    "assess_undersampled_subtopics",
+                    "complete_sessions",
+                    "take_practice_test",
+                    "schedule_exam",
+                    "reschedule_exam",
+                    "review_test_report",
+                    "complete_checklist_item",
+                    "log_experience",
+                    "complete_log_entries",
+                    name="goalkind",
+                    native_enum=False,
+                    length=40,
+                ),
+                as_tuple=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("was_prompted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_goal_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_goal_preferences")),
+    )
+    op.create_table(
+        "goals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "done", "dismissed", name="goalstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "reminder", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("target_value", sa.Integer(), nullable=False),
+        sa.Column("progress_value", sa.Double(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "take_diagnostic",
+                "practice_subtopic",
+                "review_missed_questions",
+                "assess_undersampled_subtopics",
+                "complete_sessions",
+                "take_practice_test",
+                "schedule_exam",
+                "reschedule_exam",
+                "review_test_report",
+                "complete_checklist_item",
+                "log_experience",
+                "complete_log_entries",
+                name="goalkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("scope", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("texts_by_target", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("credits_by_session", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=True),
+        sa.Column("start_progress_value", sa.Double(), nullable=False),
+        sa.Column(
+            "dismiss_reason",
+            sa.Enum(
+                "deferred",
+                "too_large",
+                "already_mastered",
+                "not_relevant",
+                name="dismissreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "close_reason",
+            sa.Enum(
+                "area_passed",
+                "area_not_targeted",
+                "exam_date_passed",
+                "forecast_improved",
+                "not_eligible_to_test",
+                "premium_ended",
+                "test_result_changed",
+                "oral_test_done",
+                "step_removed",
+                "experience_not_needed",
+                "entries_deleted",
+                name="closereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_goals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_goals")),
+    )
+    op.create_index(
+        op.f("ix_goals_user_id_closed_at"), "goals", ["user_id", "closed_at"], unique=False
+    )
+    op.create_index(op.f("ix_goals_user_id_status"), "goals", ["user_id", "status"], unique=False)
+    op.create_table(
         "log_exports",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -477,6 +598,22 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_ratings_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "recommendation_sets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("is_model_worded", sa.Boolean(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("superseded_ids", sa.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_recommendation_sets_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_recommendation_sets")),
     )
     op.create_table(
         "sessions",
@@ -881,6 +1018,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id_started_at"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_user_id_kind_completed_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_table("recommendation_sets")
     op.drop_table("ratings")
     op.drop_table("question_histories")
     op.drop_index(op.f("ix_projects_user_id"), table_name="projects")
@@ -895,6 +1033,10 @@ def downgrade() -> None:
     op.drop_table("milestone_achievements")
     op.drop_table("masteries")
     op.drop_table("log_exports")
+    op.drop_index(op.f("ix_goals_user_id_status"), table_name="goals")
+    op.drop_index(op.f("ix_goals_user_id_closed_at"), table_name="goals")
+    op.drop_table("goals")
+    op.drop_table("goal_preferences")
     op.drop_index(
         op.f("ix_experience_entry_deletions_user_id_revision"),
         table_name="experience_entry_deletions",
