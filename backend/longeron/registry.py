@@ -17,6 +17,9 @@ from longeron.modules.content.routes import blueprint as content_blueprint
 from longeron.modules.conversations.routes import blueprint as conversations_blueprint
 from longeron.modules.experience_log.routes import blueprint as experience_log_blueprint
 from longeron.modules.exports.routes import blueprint as exports_blueprint
+from longeron.modules.goals.recommendations.routes import blueprint as recommendations_blueprint
+from longeron.modules.goals.routes import blueprint as goals_blueprint
+from longeron.modules.goals.tracking import register_goal_tracking
 from longeron.modules.health.routes import blueprint as health_blueprint
 from longeron.modules.mail.smtp import configure_mail
 from longeron.modules.milestones.service import record_reopened_achievements
@@ -38,12 +41,14 @@ BLUEPRINTS = (
     conversations_blueprint,
     experience_log_blueprint,
     exports_blueprint,
+    goals_blueprint,
     health_blueprint,
     passkeys_blueprint,
     password_reset_blueprint,
     progress_blueprint,
     question_lists_blueprint,
     quotas_blueprint,
+    recommendations_blueprint,
     sessions_blueprint,
 )
 
@@ -59,5 +64,6 @@ def register_modules(app: APIFlask) -> None:
     app.cli.add_command(content_commands)
     configure_mail(app)
     register_socket_authentication()
+    register_goal_tracking(app)
     request_authenticated.connect(reopen_expired_areas)
     passed_areas_changed.connect(record_reopened_achievements)

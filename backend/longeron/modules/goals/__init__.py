@@ -1,0 +1,1 @@
+"""Goals, their automatic progress, and the recommendations that propose them."""

@@ -1,0 +1,1 @@
+"""The pure stages that turn a `LearnerSnapshot` into recommendations."""

@@ -1,0 +1,1 @@
+"""Generating, storing, accepting and dismissing recommendations."""
