@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Banner, BottomSheet, ListGroup, ListRow, SectionHeader } from '@/components/common';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CancellationInstructions } from './CancellationInstructions';
 import { PlanStatusCard } from './PlanStatusCard';
@@ -13,6 +14,7 @@ export function PlanSection() {
   const { colors } = useTheme();
   const { runAction, runningAction, notice } = useBillingActions();
   const [isCancellationVisible, setIsCancellationVisible] = useState(false);
+  const isOnline = useIsOnline();
   const isRestoring = runningAction === 'restore';
 
   return (
@@ -24,9 +26,10 @@ export function PlanSection() {
         <ListRow
           icon="refresh-outline"
           title="Restore purchases"
+          subtitle={isOnline ? undefined : 'Needs a connection'}
           trailing={isRestoring && <ActivityIndicator color={colors.primary} />}
           showChevron={false}
-          disabled={isRestoring}
+          disabled={isRestoring || !isOnline}
           onPress={() => runAction({ type: 'restore' })}
         />
         <ListRow

@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -70,7 +70,7 @@ export function describeLimit(context: LimitContext): LimitText | null {
     return {
       icon: 'folder-outline',
       title: usage ? `Your plan holds ${usage.projectLimit} projects` : 'Your projects are full',
-      detail: 'Delete a project to make room for a new one.',
+      detail: 'Delete a project to make room.',
     };
   }
 
@@ -89,6 +89,7 @@ export function describeLimit(context: LimitContext): LimitText | null {
 function describeReset(resetAt: string | undefined, timeZone: string, withTime: boolean): string {
   // A deep link can pass any text as `resetAt`.
   if (!resetAt || Number.isNaN(Date.parse(resetAt))) return 'soon';
-  const date = formatTimestamp(resetAt, 'longWeekdayMonthDay', timeZone);
-  return withTime ? `${date} at ${formatTimestamp(resetAt, 'time', timeZone)}` : date;
+  if (!withTime) return formatTimestamp(resetAt, 'longWeekdayMonthDay', timeZone);
+  const weekday = formatTimestamp(resetAt, 'longWeekday', timeZone);
+  return `${weekday} at ${formatTimestamp(resetAt, 'time', timeZone)}`;
 }

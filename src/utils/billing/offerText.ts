@@ -26,5 +26,5 @@ export function describeOffer({ planId, price, currencyCode, trialPeriod }: Offe
 
 export function describeRenewal({ planId, formattedPrice, trialPeriod }: Offer): string {
   const rate = `${formattedPrice} a ${PLAN_LABELS[planId].period}`;
-  return `${trialPeriod ? 'Then renews' : 'Renews'} at ${rate} until you cancel in the store.`;
+  return `${trialPeriod ? 'Then' : 'Renews at'} ${rate} until you cancel in the store.`;
 }

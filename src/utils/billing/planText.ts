@@ -23,6 +23,6 @@ export function describePlan(
   const period = `${isTrial ? 'Free trial' : 'Paid'} through ${endDate}`;
   return {
     title: `Premium ${PLAN_LABELS[planId].name}`,
-    detail: `${period}. Renews unless you cancel in ${STORE_NAMES[store]}.`,
+    detail: `${period}. Renews unless canceled in ${STORE_NAMES[store]}.`,
   };
 }
