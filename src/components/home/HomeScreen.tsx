@@ -1,6 +1,11 @@
+import { DidYouPassCard } from '@/components/certification/DidYouPassCard';
 import { Logo } from '@/components/common';
 import { Screen, TabHeader } from '@/components/layout';
 
 export function HomeScreen() {
-  return <Screen header={<TabHeader title="Longeron" leading={<Logo />} />}>{null}</Screen>;
+  return (
+    <Screen header={<TabHeader title="Longeron" leading={<Logo />} />}>
+      <DidYouPassCard />
+    </Screen>
+  );
 }
