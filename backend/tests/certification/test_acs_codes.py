@@ -43,7 +43,13 @@ def test_check_classifies_each_code(user, catalog):
     body = {"area": "G", "text": "am.i.a.k7A AM.II.A.K1 AM.I.Z.K1"}
 
     assert user.post("/acs-codes/check", json=body).json == {
-        "validCodes": [{"code": "AM.I.A.K7a", "subtopicTitle": catalog.subtopics["AM.I.A"].title}],
+        "validCodes": [
+            {
+                "code": "AM.I.A.K7a",
+                "subtopic": "AM.I.A",
+                "subtopicTitle": catalog.subtopics["AM.I.A"].title,
+            }
+        ],
         "otherTestCodes": ["AM.II.A.K1"],
         "unknownCodes": ["AM.I.Z.K1"],
     }

@@ -12,7 +12,7 @@ import { describeItem } from '@/utils/certification/checklistText';
 import { listOralReviewCodes } from '@/utils/certification/writtenTests';
 
 import { ItemProgressFields } from './ItemProgressFields';
-import { MissedCodeList } from './MissedCodeList';
+import { MissedCodeDrills } from './MissedCodeDrills';
 import { PrerequisiteList } from './PrerequisiteList';
 import { WrittenTestPanel } from './WrittenTestPanel';
 
@@ -55,7 +55,7 @@ export function BuiltInItemDetail({ item, certification }: BuiltInItemDetailProp
         <>
           <PrerequisiteList item={item} certification={certification} />
           {item.key === 'oral' && (
-            <MissedCodeList title="Codes to review" codes={listOralReviewCodes(certification)} />
+            <MissedCodeDrills title="Codes to review" codes={listOralReviewCodes(certification)} />
           )}
         </>
       )}

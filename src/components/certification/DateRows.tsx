@@ -6,14 +6,15 @@ interface UpcomingDateRowProps {
   label: string;
   value: CalendarDate | null;
   onChange: (date: CalendarDate | null) => void;
+  hint?: string;
   disabled?: boolean;
 }
 
 /** An optional date that is today or later. */
-export function UpcomingDateRow(props: UpcomingDateRowProps) {
+export function UpcomingDateRow({ hint, ...props }: UpcomingDateRowProps) {
   const today = useToday();
   const field = <DateField {...props} minimumDate={today} onClear={() => props.onChange(null)} />;
-  return <ListRow title={props.label} action={field} />;
+  return <ListRow title={props.label} subtitle={hint} action={field} />;
 }
 
 interface PastDateRowProps {

@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { ListGroup, ListRow, SectionHeader } from '@/components/common';
 import type { WrittenTestResult } from '@/services/api/generated';
-import { describeResult } from '@/utils/certification/checklistText';
+import { describeOutcome } from '@/utils/certification/checklistText';
+import { formatDate } from '@/utils/dates';
 
 /** Each row opens its result for correction. */
 export function ResultList({ title, results }: { title: string; results: WrittenTestResult[] }) {
@@ -22,10 +23,9 @@ export function ResultList({ title, results }: { title: string; results: Written
             key={result.id}
             icon={result.isPassed ? 'checkmark' : 'close'}
             iconTone={result.isPassed ? 'success' : 'danger'}
-            title={describeResult(result)}
-            subtitle={
-              result.score === null ? 'Add your score and missed codes' : 'Correct or delete'
-            }
+            title={formatDate(result.takenOn, 'monthDayYear')}
+            subtitle={describeOutcome(result)}
+            value="Edit"
             onPress={() => openResult(result)}
           />
         ))}

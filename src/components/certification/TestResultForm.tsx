@@ -9,7 +9,7 @@ import { removeTestResult } from '@/services/certificationService';
 import { AREA_LABELS } from '@/utils/areas';
 import { describeCodeProblems } from '@/utils/certification/resultForm';
 import { getWrittenTest, listAreaResults } from '@/utils/certification/writtenTests';
-import { addCalendarDays } from '@/utils/dates';
+import { addCalendarDays, formatShortDate } from '@/utils/dates';
 import { playHaptic } from '@/utils/haptics';
 
 import { CertificationFormLayout } from './CertificationFormLayout';
@@ -58,6 +58,7 @@ export function TestResultForm({
   const { discardDialog, closeForm } = useFormExit(form);
   const { isPassed, takenOn, missedAcsCodes, nextExamDate } = form.values;
   const otherResults = listAreaResults(certification, area).filter(({ id }) => id !== result?.id);
+  const retestOn = addCalendarDays(takenOn, certification.retestWaitDayCount + 1);
   const needsRetest = !isPassed && otherResults.every((other) => other.takenOn <= takenOn);
 
   return (
@@ -91,17 +92,12 @@ export function TestResultForm({
         {needsRetest && (
           <UpcomingDateRow
             label="New test date"
+            hint={`From ${formatShortDate(retestOn)}, or sooner with a sign-off`}
             value={nextExamDate}
             onChange={(date) => form.setFieldValue('nextExamDate', date)}
           />
         )}
       </ListGroup>
-      {needsRetest && (
-        <RetestCard
-          retestOn={addCalendarDays(takenOn, certification.retestWaitDayCount + 1)}
-          examDate={nextExamDate}
-        />
-      )}
       <FormTextField
         form={form}
         name="score"
@@ -122,6 +118,7 @@ export function TestResultForm({
         onChangeText={(text) => form.setFieldValue('missedAcsCodes', text)}
         onBlur={checkCodes}
       />
+      {needsRetest && <RetestCard retestOn={retestOn} examDate={nextExamDate} />}
       <MissedCodeList title="Codes found" codes={codeCheck?.validCodes ?? []} />
       <ResultList title={`Other ${AREA_LABELS[area]} results`} results={otherResults} />
       {discardDialog}

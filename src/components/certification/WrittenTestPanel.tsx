@@ -7,7 +7,7 @@ import { getWrittenTest, listAreaResults } from '@/utils/certification/writtenTe
 import { formatDate, type CalendarDate } from '@/utils/dates';
 
 import { UpcomingDateRow } from './DateRows';
-import { MissedCodeList } from './MissedCodeList';
+import { MissedCodeDrills } from './MissedCodeDrills';
 import { ResultList } from './ResultList';
 import { RetestCard } from './RetestCard';
 
@@ -55,7 +55,7 @@ export function WrittenTestPanel(props: WrittenTestPanelProps) {
         </>
       )}
       <ResultList title="Results" results={results} />
-      <MissedCodeList title="Missed codes" codes={latestResult?.missedAcsCodes ?? []} />
+      <MissedCodeDrills title="Missed codes" codes={latestResult?.missedAcsCodes ?? []} />
     </>
   );
 }

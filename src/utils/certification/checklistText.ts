@@ -36,7 +36,14 @@ function joinParts(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function describeResult({ isPassed, takenOn, score }: WrittenTestResult): string {
+export function describeOutcome({ isPassed, score }: WrittenTestResult): string {
+  return joinParts(
+    isPassed ? 'Passed' : 'Not passed',
+    score === null ? 'no score yet' : `${score}%`,
+  );
+}
+
+function describeResult({ isPassed, takenOn, score }: WrittenTestResult): string {
   const outcome = `${isPassed ? 'Passed' : 'Not passed'} ${formatDate(takenOn, 'monthDayYear')}`;
   return joinParts(outcome, score !== null && `${score}%`);
 }

@@ -30,10 +30,10 @@ export function createResultSchema(passPercent: number) {
       score: z
         .string()
         .transform(parseScore)
-        .refine(
-          (score) => fieldSchemas.score.safeParse(score).success,
-          'Enter a whole number from 0 to 100.',
-        ),
+        .refine((score) => fieldSchemas.score.safeParse(score).success, {
+          message: 'Enter a whole number from 0 to 100.',
+          abort: true,
+        }),
       missedAcsCodes: z
         .string()
         .refine(

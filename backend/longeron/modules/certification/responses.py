@@ -71,7 +71,11 @@ def build_code_check(request: AcsCodeCheckRequest, catalog: Catalog) -> schemas.
 
 def _build_code(code: str, catalog: Catalog) -> schemas.MissedAcsCode:
     subtopic = find_subtopic(code, catalog)
-    return schemas.MissedAcsCode(code=code, subtopic_title=subtopic.title if subtopic else None)
+    return schemas.MissedAcsCode(
+        code=code,
+        subtopic=subtopic.code if subtopic else None,
+        subtopic_title=subtopic.title if subtopic else None,
+    )
 
 
 def _build_items(user: User, steps: Iterable[Step]) -> list[schemas.ChecklistItem]:

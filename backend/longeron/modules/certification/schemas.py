@@ -43,9 +43,10 @@ class ChecklistItemList(ResponseSchema):
 
 
 class MissedAcsCode(ResponseSchema):
-    """`subtopicTitle` is null for a code that was removed from the ACS after it was recorded."""
+    """The subtopic is null for a code that was removed from the ACS after it was recorded."""
 
     code: str
+    subtopic: str | None
     subtopic_title: str | None
 
 

@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+
+import { executeSql } from './support/database';
+import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
+import { createUser, openApp, type TestUser } from './support/users';
+
+async function openChecklist(page: Page, user: TestUser) {
+  await openApp(page, user, '/goals?section=certification');
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('marking Airframe as passed ends its milestones', async ({ page }) => {
+  const user = await createUser();
+  await openChecklist(page, user);
+
+  await page.getByRole('checkbox', { name: 'Airframe written test' }).click();
+
+  await expect(page.getByText(/to keep your Airframe result/)).toBeVisible();
+  const { milestones } = await user.callApi('GET', '/progress');
+  const airframeMilestones = milestones.filter((milestone) => milestone.area === 'A');
+  expect(airframeMilestones.map(({ status }) => status)).toEqual(['ended', 'ended', 'ended']);
+});
+
+test('Undo reopens a step that was checked off', async ({ page }) => {
+  await openChecklist(page, await createUser());
+  await page.getByRole('checkbox', { name: 'Eligibility' }).click();
+  await expect(page.getByText('1 of 8')).toBeVisible();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByText('0 of 8')).toBeVisible();
+});
+
+test('the checklist of a mechanic adding a rating has no General test', async ({ page }) => {
+  await openChecklist(page, await createUser());
+
+  await getButton(page, 'Choose your path').click();
+  await page.getByRole('radio', { name: 'Work experience' }).click();
+  await page.getByRole('radio', { name: 'Airframe' }).click();
+  await getButton(page, 'Save path').click();
+
+  await expect(page.getByRole('heading', { name: 'Powerplant rating' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'General written test' })).toBeHidden();
+});
+
+test('a result is saved after its unknown code is corrected', async ({ page }) => {
+  await openChecklist(page, await createUser());
+  await getButton(page, /^General written test/).click();
+  await getButton(page, 'Record a result').click();
+  await page.getByLabel('Score in percent').fill('88');
+  await page.getByLabel('Missed ACS codes').fill('am.i.a.k1,\nAM.I.C.K99');
+  await getButton(page, 'Save result').click();
+  await expect(page.getByRole('alert')).toContainText('Not an ACS code: AM.I.C.K99.');
+
+  await page.getByLabel('Missed ACS codes').fill('am.i.a.k1,\nAM.I.C.K9');
+  await getButton(page, 'Save result').click();
+
+  await expect(getButton(page, /Passed · 88%/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Missed codes · 2' })).toBeVisible();
+});
+
+test('deleting a result reopens its test', async ({ page }) => {
+  const user = await createUser();
+  await user.callApi('PATCH', '/checklist/written_general', { status: 'done' });
+  await openChecklist(page, user);
+  await getButton(page, /^General written test/).click();
+  await getButton(page, /no score yet/).click();
+
+  await getButton(page, 'Delete result').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getButton(page, 'Record a result')).toBeVisible();
+});
+
+test('a custom step can be added, renamed and deleted', async ({ page }) => {
+  await openChecklist(page, await createUser());
+  await getButton(page, /Add your own step/).click();
+  await page.getByRole('textbox', { name: 'Step name' }).fill('Call the FSDO');
+  await getButton(page, 'Add step').click();
+
+  await getButton(page, /^Call the FSDO/).click();
+  await page.getByRole('textbox', { name: 'Step name' }).fill('Visit the FSDO');
+  await getButton(page, 'Save step').click();
+
+  await getButton(page, /^Visit the FSDO/).click();
+  await getButton(page, 'Delete step').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByRole('checkbox')).toHaveCount(8);
+});
+
+test('the checklist is read-only offline', async ({ page }) => {
+  await openChecklist(page, await createUser());
+  await expect(page.getByRole('checkbox', { name: 'Eligibility' })).toBeEnabled();
+
+  await disconnectNetwork(page);
+
+  await expect(page.getByText('Connect to change your checklist.')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Eligibility' })).toBeDisabled();
+});
+
+test('a fail after the exam date shows the retest rule and ends the prompt', async ({ page }) => {
+  const user = await createUser();
+  await executeSql(
+    `INSERT INTO exam_dates (user_id, area, date) VALUES ($1, 'G', current_date - 3)`,
+    [user.id],
+  );
+  await openApp(page, user);
+
+  await getButton(page, 'Not this time').click();
+  await expect(page.getByRole('link', { name: '14 CFR 65.19' })).toBeVisible();
+  await getButton(page, 'Save result').click();
+
+  await expect(page.getByText('Result saved')).toBeVisible();
+  await expect(page.getByTestId('did-you-pass')).toHaveCount(0);
+});
