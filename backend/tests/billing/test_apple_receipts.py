@@ -30,6 +30,7 @@ def test_expired_or_revoked_transaction_grants_nothing(user, app_store, date_fie
         {"environment": "Sandbox"},
         {"environment": "Xcode"},
         {"expiresDate": None},
+        {"signedDate": "0001-01-01T00:00:00+14:00"},
     ],
 )
 def test_transaction_with_unexpected_field_is_rejected(user, app_store, fields):

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Banner, BottomSheet, ListGroup, ListRow, SectionHeader } from '@/components/common';
+import {
+  BottomSheet,
+  Button,
+  Dialog,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+} from '@/components/common';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -38,7 +45,11 @@ export function PlanSection() {
           onPress={() => setIsCancellationVisible(true)}
         />
       </ListGroup>
-      {notice && <Banner {...notice} />}
+      {notice && (
+        <Dialog visible title={notice.title} message={notice.message} onClose={dismissNotice}>
+          <Button label="OK" onPress={dismissNotice} />
+        </Dialog>
+      )}
       <BottomSheet
         visible={isCancellationVisible}
         title="How to cancel"

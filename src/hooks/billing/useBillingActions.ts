@@ -17,12 +17,13 @@ export interface BillingActions {
   isAwaitingConfirmation: boolean;
   /** Describes the result of the last action. */
   notice: BillingNotice | null;
+  dismissNotice: () => void;
 }
 
 export function useBillingActions(): BillingActions {
   const { billing } = usePlatformServices();
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
-  const { mutate, isPending, variables, error } = useMutation({
+  const { mutate, reset, isPending, variables, error } = useMutation({
     mutationFn: (action: BillingAction) =>
       action.type === 'purchase' ? billing.purchase(action.planId) : billing[action.type](),
     onMutate({ type }) {
@@ -43,5 +44,9 @@ export function useBillingActions(): BillingActions {
     notice: error
       ? { tone: 'danger', title: 'You weren’t charged', message: getErrorMessage(error) }
       : outcome && OUTCOME_NOTICES[outcome],
+    dismissNotice() {
+      reset();
+      setOutcome(null);
+    },
   };
 }

@@ -6,8 +6,14 @@ import { queryClient } from '@/services/queryClient';
 import { useAccountStore } from '@/store/accountStore';
 import type { Billing } from '@/types/billing';
 
+const ENTITLEMENT_QUERY_KEY = ['entitlement'];
+
 export function createEntitlementQuery(billing: Billing) {
-  return queryOptions({ queryKey: ['entitlement'], queryFn: () => billing.getEntitlement() });
+  return queryOptions({
+    queryKey: ENTITLEMENT_QUERY_KEY,
+    queryFn: () => billing.getEntitlement(),
+    staleTime: 0,
+  });
 }
 
 export function createOffersQuery(billing: Billing) {
@@ -21,7 +27,9 @@ export function createOffersQuery(billing: Billing) {
 }
 
 /** Applies a changed plan to the account at once, and reloads everything that depends on it. */
-export async function storeEntitlement({ plan, expiresAt }: Entitlement): Promise<void> {
+export async function storeEntitlement(entitlement: Entitlement): Promise<void> {
+  queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement);
+  const { plan, expiresAt } = entitlement;
   const { account } = useAccountStore.getState();
   if (!account || (account.plan === plan && account.planExpiresAt === expiresAt)) return;
   // A response that is in flight may still have the previous plan.

@@ -88,6 +88,7 @@ class AppleReceiptVerifier:
             jwt.PyJWTError,
             verification.VerificationError,
             x509.InvalidVersion,
+            OverflowError,
             ValueError,
         ) as error:
             raise InvalidReceiptError(f"signed transaction is invalid: {error}") from error
