@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Text } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
@@ -31,6 +32,9 @@ export function AuthFormScreen({
   headerAction,
   children,
 }: AuthFormScreenProps) {
+  // The footer rides above the keyboard, where the banner would cover the field being corrected.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   return (
     <Screen
       header={
@@ -42,7 +46,7 @@ export function AuthFormScreen({
       footer={
         <>
           <AuthErrorBanner
-            error={request.error}
+            error={isKeyboardVisible ? null : request.error}
             onRetry={onSubmit}
             rateLimitMessage={rateLimitMessage}
             action={errorAction}

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View, type TextInputInstance } from 'react-native';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import type { z } from 'zod';
 
 import { Banner, FormTextField, SegmentedControl, Text } from '@/components/common';
@@ -43,7 +43,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   return (
     <AuthFormScreen
       title="Create your account"
-      description="It’s free, and keeps your progress and log on any phone."
+      description="It’s free, and it saves your progress."
       submitLabel="Create account"
       onSubmit={form.submitForm}
       request={request}
@@ -84,7 +84,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
           message="You’ll sign in the way you unlock this phone: face, fingerprint or screen lock."
         />
       )}
-      <View>
+      <View style={styles.terms}>
         <Text variant="caption" tone="secondary" align="center">
           Creating an account means you accept the terms.
         </Text>
@@ -93,3 +93,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
     </AuthFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { marginTop: 'auto' },
+});

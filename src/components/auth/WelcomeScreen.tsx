@@ -44,9 +44,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View style={styles.actions}>
         {isLoginExpired && (
           <Banner
-            tone="primary"
+            icon="log-out-outline"
             title="You were signed out"
-            message="Sign in again to continue. Your unsent work is still on this phone."
+            message="Sign in again to continue. Any unsent work is still on this phone."
           />
         )}
         <AuthErrorBanner error={passkeyRequest.error} onRetry={passkeyRequest.sendRequest} />

@@ -62,7 +62,6 @@ export function DeleteAccountScreen() {
         title={account.plan === 'premium' ? 'Cancel Premium first' : 'If you have a subscription'}
       />
       <Card>
-        <Text weight="semibold">Deleting your account doesn’t cancel a subscription.</Text>
         <CancellationInstructions />
       </Card>
       <ExportSheet visible={openSheet === 'export'} onClose={closeSheet} />

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import {
   Banner,
   FieldError,
   ListGroup,
   ListRow,
+  SectionHeader,
   SwitchRow,
   Text,
   TimeField,
@@ -14,7 +13,6 @@ import { Screen, StackHeader } from '@/components/layout';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import { useAccount } from '@/hooks/useAccount';
 import { useReminderStore } from '@/store/reminderStore';
-import { spacing } from '@/styles';
 import { formatTimestamp } from '@/utils/dates';
 import {
   buildStudyReminders,
@@ -51,28 +49,18 @@ export function RemindersScreen() {
         />
       )}
       <ListGroup>
-        <View>
-          <SwitchRow
-            icon="book-outline"
-            title="Study days"
-            subtitle="On the days you choose"
-            {...getSwitchProps('isStudyDayEnabled')}
-          />
-          {preferences.isStudyDayEnabled && (
-            <View style={styles.weekdays}>
-              <WeekdayPicker
-                label="Days to study"
-                value={preferences.weekdays}
-                onChange={(weekdays) => useReminderStore.setState({ weekdays })}
-              />
-              {preferences.weekdays.length === 0 && <FieldError message="Pick at least one day." />}
-            </View>
-          )}
-        </View>
+        <SwitchRow
+          icon="book-outline"
+          title="Study days"
+          subtitle="On the days you choose"
+          {...getSwitchProps('isStudyDayEnabled')}
+        />
         <SwitchRow
           icon="calendar-outline"
           title="Test coming up"
-          subtitle={hasExamDate ? '7, 3 and 1 days before' : 'Starts when you add an exam date'}
+          subtitle={
+            hasExamDate ? 'A week, 3 days and a day before' : 'Starts when you add an exam date'
+          }
           {...getSwitchProps('isExamEnabled')}
         />
         <SwitchRow
@@ -82,6 +70,19 @@ export function RemindersScreen() {
           {...getSwitchProps('isInactivityEnabled')}
         />
       </ListGroup>
+      <SectionHeader variant="overline" title="When" />
+      {preferences.isStudyDayEnabled && (
+        <>
+          <WeekdayPicker
+            label="Days to study"
+            value={preferences.weekdays}
+            onChange={(weekdays) => useReminderStore.setState({ weekdays })}
+          />
+          {preferences.weekdays.length === 0 && (
+            <FieldError message="Pick at least one study day." />
+          )}
+        </>
+      )}
       <ListGroup>
         <ListRow
           icon="time-outline"
@@ -111,7 +112,3 @@ export function RemindersScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { gap: spacing.sm, paddingBottom: spacing.md },
-});

@@ -52,7 +52,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>) {
           hideLabel
           icon="search"
           placeholder="City, country or zone"
-          hint="Your days, weeks and plan limits start at midnight in this zone."
+          hint="Your week and plan limits follow this zone."
           autoCorrect={false}
           returnKeyType="search"
           value={searchText}

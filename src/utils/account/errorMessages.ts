@@ -30,13 +30,14 @@ const MESSAGES_BY_CODE = {
 /** Returns the text that the user reads for `error`, or null when the user cancelled. */
 export function getAuthErrorMessage(error: unknown, rateLimitMessage?: string): string | null {
   if (error instanceof PasskeyError) return PASSKEY_FAILURE_MESSAGES[error.failure];
-  return getErrorMessage(error, {
-    ...MESSAGES_BY_CODE,
-    too_many_requests: rateLimitMessage,
-    invalid_input: toApiError(error).fieldErrors?.email
-      ? 'That e-mail address can’t receive mail. Check it for typos.'
-      : undefined,
-  });
+  const { code, fieldErrors } = toApiError(error);
+  if (code === 'invalid_input' && fieldErrors?.email) {
+    return 'That e-mail address can’t receive mail. Check it for typos.';
+  }
+  if (fieldErrors?.timezone) {
+    return 'Your phone’s time zone isn’t recognized. Set it to a city, then try again.';
+  }
+  return getErrorMessage(error, { ...MESSAGES_BY_CODE, too_many_requests: rateLimitMessage });
 }
 
 /** True when the same input can succeed on another attempt. */

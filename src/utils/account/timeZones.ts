@@ -18,7 +18,7 @@ export function getTimeZoneCity(timeZone: string): string {
 }
 
 export function describeTimeZone({ country, region }: TimeZoneOption): string {
-  return region ? `${country} · ${region}` : country;
+  return region ? `${country} · ${region.replace(' (most areas)', '')}` : country;
 }
 
 /** False for a zone that is newer than the phone's time zone database. */
