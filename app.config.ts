@@ -1,9 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.longeron.app';
 const BRAND_COLOR = '#1650D8';
 // Must equal the server's PASSKEY_DOMAIN.
 const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
+// The default of 6 MB cannot hold the question bank together with a long experience log.
+const ANDROID_STORAGE_SIZE_MB = '100';
 
 const config: ExpoConfig = {
   name: 'Longeron',
@@ -44,4 +47,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    ANDROID_STORAGE_SIZE_MB,
+  );
+  return gradleConfig;
+});
