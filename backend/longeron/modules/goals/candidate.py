@@ -66,5 +66,9 @@ class Candidate:
     priority: Priority | None = None
     gain_weight: float = 1
 
+    @property
+    def is_deadline(self) -> bool:
+        return self.priority is Priority.DEADLINE
+
     def find_size(self, target_value: int) -> Size | None:
         return next((size for size in self.sizes if size.target_value == target_value), None)

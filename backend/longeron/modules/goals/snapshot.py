@@ -22,6 +22,7 @@ from longeron.modules.learner.trend import DailySnapshot
 NEAR_EXAM_DAY_COUNT = 14
 FINAL_WEEK_DAY_COUNT = 7
 CLOSING_WINDOW_DAY_COUNT = 183
+MIN_GAP_DAY_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -113,6 +114,10 @@ class LearnerSnapshot:
         answer_times = (rating.last_answered_at for rating in self.state.ratings.values())
         last_answered_at = max(filter(None, answer_times), default=None)
         return (self.now - last_answered_at).days if last_answered_at else None
+
+    @property
+    def is_back_after_gap(self) -> bool:
+        return (self.idle_day_count or 0) >= MIN_GAP_DAY_COUNT
 
     @property
     def next_monday(self) -> date:

@@ -10,6 +10,7 @@ from longeron.modules.goals.candidate import DEFAULT_DURATION_DAYS, Priority
 from longeron.modules.goals.snapshot import LearnerSnapshot
 from longeron.modules.goals.wording import format_count, format_date
 
+NEW_USER_DAY_COUNT = 14
 BLOCKED_EXAM_DAY_COUNT = 45
 INSPECTOR_APPOINTMENT_DAYS = 14
 EXAMINER_APPOINTMENT_DAYS = 45
@@ -38,7 +39,9 @@ def find_step_task(snapshot: LearnerSnapshot, step: Step) -> StepTask | None:
 
 def _plan_eligibility(snapshot: LearnerSnapshot) -> StepTask | None:
     status = snapshot.certification
-    if status.results or snapshot.exam_dates or any(step.is_done for step in status.steps):
+    is_new_user = (snapshot.today - snapshot.signed_up_on).days <= NEW_USER_DAY_COUNT
+    has_progress = status.results or any(step.is_done for step in status.steps)
+    if not is_new_user or has_progress or snapshot.exam_dates:
         return None
     return StepTask(
         "Check the age and English requirements",
@@ -75,19 +78,19 @@ def _plan_experience(snapshot: LearnerSnapshot) -> StepTask | None:
         EligibilityBasis.MILITARY: "Gather your military experience records",
         None: "Confirm your school or work experience",
     }[basis]
-    reason = f"You can’t take {area.label} without proof, and your checklist doesn’t show it yet."
+    reason = f"You need proof of it to take {area.label}, and your checklist doesn’t show it yet."
     return StepTask(text, reason, Priority.HIGH if basis else Priority.MEDIUM)
 
 
 def _plan_authorization(snapshot: LearnerSnapshot) -> StepTask | None:
     status = snapshot.certification
     if not status.profile.needs_inspector_signature:
-        if status.is_oral_done:
+        if snapshot.study_areas or status.is_oral_done:
             return None
         return StepTask(
             "Fill in Form 8610-2",
             "Your examiner needs it for the oral and practical. You need no inspector’s signature.",
-            Priority.MINIMAL if snapshot.study_areas else Priority.MEDIUM,
+            Priority.LOW,
         )
     if status.results:
         return None

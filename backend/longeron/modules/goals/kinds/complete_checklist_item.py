@@ -21,6 +21,7 @@ class CompleteChecklistItem(KindRules):
     label = "Certification steps"
     action_type = GoalActionType.OPEN_CHECKLIST_ITEM
     action_label = "Open step"
+    max_recommendation_count = 2
 
     def generate_candidates(self, snapshot: LearnerSnapshot) -> Iterator[Candidate]:
         for step in snapshot.certification.steps:

@@ -16,7 +16,6 @@ from longeron.modules.goals.wording import format_count
 from longeron.modules.sessions.models import SessionKind
 from longeron.modules.sessions.selection.weak_areas import STANDARD_SESSION_LENGTH
 
-MIN_GAP_DAYS = 8
 STARTING_TARGET = 2
 MIN_ANSWERED_SHARE = 0.5
 
@@ -33,7 +32,7 @@ class CompleteSessions(StudyKindRules):
         target = min(STARTING_TARGET, snapshot.weekly_goal)
         if snapshot.idle_day_count is None:
             yield self._build_candidate(snapshot, _explain_start(snapshot), target, Priority.LOW)
-        elif snapshot.idle_day_count >= MIN_GAP_DAYS:
+        elif snapshot.is_back_after_gap:
             yield self._build_candidate(snapshot, _explain_gap(snapshot), target, Priority.HIGH)
         elif (deficit := _count_expected_sessions(snapshot) - snapshot.week_session_count) > 0:
             target = snapshot.weekly_goal - snapshot.week_session_count

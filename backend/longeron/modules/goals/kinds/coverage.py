@@ -34,7 +34,7 @@ def get_remaining_counts(
     """Return the answers still needed in each of the groups that reach `target_value` soonest."""
     remaining_counts = Counter(scope.required_counts) - credits
     groups = sorted(remaining_counts, key=lambda group: (remaining_counts[group], group))
-    group_count = target_value - len(list_covered_groups(scope, credits))
+    group_count = max(target_value - len(list_covered_groups(scope, credits)), 0)
     return {group: remaining_counts[group] for group in groups[:group_count]}
 
 

@@ -96,14 +96,12 @@ def _write_reason(snapshot: LearnerSnapshot, lagging_category: LogCategory | Non
         amount = f"only {format_hours(hours)}" if hours else "none"
         return (
             f"Your log has {total_hours}, with {amount} in {lagging_category}. "
-            "That rating needs its own experience, so ask for that work."
+            "You need more for that rating, so ask your shop for those jobs."
         )
     idle_day_count = (snapshot.today - totals.last_entry_date).days
     if idle_day_count < STOPPED_DAY_COUNT:
         return None
-    return (
-        f"Your last entry was {idle_day_count} days ago. Write it up while you remember the jobs."
-    )
+    return f"Your last entry was {idle_day_count} days ago. Catch up while the jobs are fresh."
 
 
 def _explain_hours(snapshot: LearnerSnapshot, reason: str) -> Explanation:

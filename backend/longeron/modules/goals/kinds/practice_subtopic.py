@@ -26,8 +26,6 @@ CHECK_PASS_COUNT = 4
 CANDIDATES_PER_AREA = 4
 # Below this many attempts, one drill shows whether a second is worth its time.
 MIN_ATTEMPTS_FOR_LARGER_TARGET = 5
-# Until an area is measured, a recorded miss is better evidence than the ratings are.
-NO_MISS_GAIN_WEIGHT = 0.4
 
 
 class PracticeSubtopic(StudyKindRules):
@@ -58,13 +56,17 @@ class PracticeSubtopic(StudyKindRules):
         )
 
     def _generate_for_area(self, snapshot: LearnerSnapshot, area: Area) -> Iterator[Candidate]:
+        def compute_value(standing: SubtopicStanding) -> float:
+            gain = compute_expected_gain(standing, TARGETS[0])
+            return gain * _compute_gain_weight(snapshot, standing)
+
         standings = [item for item in snapshot.standings[area] if item.mastery.attempts > 0]
-        standings.sort(key=lambda item: compute_expected_gain(item, TARGETS[0]), reverse=True)
-        for standing in standings:
+        is_first = True
+        for standing in sorted(standings, key=compute_value, reverse=True):
             scope = self._find_scope(snapshot, standing)
             if scope and not is_hidden(snapshot, scope):
-                is_largest_gain = standing is standings[0] and area is snapshot.next_area
-                yield self._build_candidate(snapshot, scope, standing, is_largest_gain)
+                yield self._build_candidate(snapshot, scope, standing, is_first)
+                is_first = False
 
     def _find_scope(
         self, snapshot: LearnerSnapshot, standing: SubtopicStanding
@@ -89,7 +91,7 @@ class PracticeSubtopic(StudyKindRules):
         snapshot: LearnerSnapshot,
         scope: GoalScope,
         standing: SubtopicStanding,
-        is_largest_gain: bool,
+        is_first: bool,
     ) -> Candidate:
         subtopic, mastery = snapshot.subtopics[standing.subtopic], standing.mastery
         sizes = [
@@ -102,23 +104,31 @@ class PracticeSubtopic(StudyKindRules):
             )
             for target in _list_targets(snapshot, scope)
         ]
-        is_measured = snapshot.forecasts[standing.area].is_measured
         supports_larger_target = (
-            is_measured
+            snapshot.forecasts[standing.area].is_measured
+            and not snapshot.is_back_after_gap
             and mastery.attempts >= MIN_ATTEMPTS_FOR_LARGER_TARGET
             and standing.unseen_count >= TARGETS[1]
         )
-        has_evidence = is_measured or not all(mastery.recent_results)
         return Candidate(
             scope=scope,
             explanation=explain_subtopic(
-                snapshot, standing, is_check=scope.is_check, is_largest_gain=is_largest_gain
+                snapshot, standing, is_check=scope.is_check, is_first=is_first
             ),
             sizes=sizes,
             preferred_target=TARGETS[1] if supports_larger_target else TARGETS[0],
             deadline=self.get_deadline(snapshot, scope),
-            gain_weight=1 if has_evidence else NO_MISS_GAIN_WEIGHT,
+            gain_weight=_compute_gain_weight(snapshot, standing),
         )
+
+
+def _compute_gain_weight(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> float:
+    """Return the subtopic's expected miss rate relative to its area's.
+
+    Gains differ little between subtopics, and a weak one costs more than its points: the oral test
+    returns to every topic that was missed on the written.
+    """
+    return (100 - standing.expected_score) / (100 - snapshot.forecasts[standing.area].score)
 
 
 def _list_targets(snapshot: LearnerSnapshot, scope: GoalScope) -> Sequence[int]:

@@ -10,9 +10,11 @@ from longeron.modules.learner.mastery import (
     MasteryBand,
     compute_readiness,
 )
-from longeron.modules.learner.standing import SubtopicStanding
+from longeron.modules.learner.standing import SubtopicStanding, compute_expected_gain
 
 HIGH_ACCURACY = 0.8
+# Subtopics are compared by the gain of one drill.
+COMPARED_QUESTION_COUNT = 10
 
 
 def format_task(subtopic: CatalogSubtopic, question_count: int, *, is_check: bool) -> str:
@@ -22,49 +24,65 @@ def format_task(subtopic: CatalogSubtopic, question_count: int, *, is_check: boo
 
 
 def explain_subtopic(
-    snapshot: LearnerSnapshot, standing: SubtopicStanding, *, is_check: bool, is_largest_gain: bool
+    snapshot: LearnerSnapshot, standing: SubtopicStanding, *, is_check: bool, is_first: bool
 ) -> Explanation:
-    title = snapshot.subtopics[standing.subtopic].title
+    """`is_first` marks an area's best candidate. The others are worded differently from it."""
+    title, area = snapshot.subtopics[standing.subtopic].title, standing.area
     subject = title.lower().replace("&", "and")
-    reason = _write_reason(snapshot, standing)
+    reason = _write_first_reason(snapshot, standing) if is_first else _write_other_reason(standing)
     if is_check:
         headline, advice = "Quick check", f"A short check will settle {subject}."
         reason = (
             f"{_describe_results(standing.mastery)}, but you say you know this subject. "
             "Show it, and your coach moves on."
         )
-    elif not snapshot.forecasts[standing.area].is_measured:
+    elif not snapshot.forecasts[area].is_measured:
         headline, advice = "From your first answers", f"Start with {subject}."
-    elif is_largest_gain:
+    elif area is snapshot.next_area and _has_largest_gain(snapshot, standing):
         headline, advice = "Biggest gain", f"Your quickest points are in {subject}."
     else:
-        headline = f"{standing.area.label} points"
-        advice = f"Put your time into {subject}, for the {standing.area.label} test."
+        headline = "Weak spot" if standing.mastery.band is MasteryBand.RED else "Points to gain"
+        advice = f"Put your {area.label} time into {subject}."
     return Explanation(headline, title, reason, advice, _list_evidence(standing))
 
 
-def _write_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> str:
-    mastery, area = standing.mastery, standing.area
-    results = _describe_results(mastery)
+def _write_first_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> str:
+    mastery, results = standing.mastery, _describe_results(standing.mastery)
     seen_count = standing.question_count - standing.unseen_count
-    coverage = (
-        f"you’ve seen only {seen_count} of this subject’s {standing.question_count} questions"
-    )
-    test_share = f"this subject is about {_format_share(standing)} of the {area.label} test"
-    is_mostly_unseen = standing.unseen_count > seen_count
-
-    if is_mostly_unseen and mastery.band is MasteryBand.GREEN and mastery.attempts > 2 * seen_count:
-        return f"Your mastery of {_format_score(mastery)} comes mostly from repeats: {coverage}."
-    if sum(mastery.recent_results) >= HIGH_ACCURACY * len(mastery.recent_results):
-        if is_mostly_unseen:
-            return f"{results}, but {coverage}."
-        return f"{results}. Keep it sharp: {test_share}."
+    if standing.unseen_count > seen_count and _is_accurate(mastery):
+        coverage = f"you’ve seen only {seen_count} of the {standing.question_count} questions here"
+        if mastery.attempts > 2 * seen_count:
+            return f"Your mastery of {_format_score(mastery)} is mostly from repeats: {coverage}."
+        return f"{results}, but {coverage}."
+    if _is_accurate(mastery):
+        return f"{results}. Keep it sharp: this subject is {_describe_share(standing)}."
     if _is_weakest(snapshot, standing):
-        return f"{results}, and it’s your weakest {area.label} subject."
-    is_above_average_share = standing.test_weight * len(snapshot.standings[area]) > 1
-    if is_mostly_unseen and not is_above_average_share:
-        return f"{results}, and {standing.unseen_count} questions here are still new to you."
-    return f"{results}, and {test_share}."
+        return f"{results}, and it’s your weakest {standing.area.label} subject."
+    return f"{results}, and this subject is {_describe_share(standing)}."
+
+
+def _write_other_reason(standing: SubtopicStanding) -> str:
+    share, results = _describe_share(standing), _describe_results(standing.mastery)
+    unseen = f"{standing.unseen_count} questions here are still new to you"
+    if standing.unseen_count < COMPARED_QUESTION_COUNT:
+        return f"This subject is {share}. {results}."
+    if _is_accurate(standing.mastery):
+        return f"This subject is {share}, and {unseen}."
+    return f"{results}, and {unseen}."
+
+
+def _is_accurate(mastery: Mastery) -> bool:
+    return sum(mastery.recent_results) >= HIGH_ACCURACY * len(mastery.recent_results)
+
+
+def _has_largest_gain(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
+    gain = compute_expected_gain(standing, COMPARED_QUESTION_COUNT)
+    others = snapshot.standings[standing.area]
+    return all(compute_expected_gain(other, COMPARED_QUESTION_COUNT) <= gain for other in others)
+
+
+def _describe_share(standing: SubtopicStanding) -> str:
+    return f"about {_format_share(standing)} of the {standing.area.label} test"
 
 
 def _describe_results(mastery: Mastery) -> str:

@@ -20,6 +20,8 @@ RULES_BY_KIND: dict[GoalKind, KindRules] = {
     for rules in (
         RescheduleExam(),
         ScheduleExam(),
+        LogExperience(),
+        CompleteLogEntries(),
         TakeDiagnostic(),
         ReviewTestReport(),
         CompleteSessions(),
@@ -28,7 +30,5 @@ RULES_BY_KIND: dict[GoalKind, KindRules] = {
         PracticeSubtopic(),
         ReviewMissedQuestions(),
         AssessUndersampledSubtopics(),
-        LogExperience(),
-        CompleteLogEntries(),
     )
 }

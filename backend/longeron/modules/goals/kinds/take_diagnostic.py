@@ -36,12 +36,13 @@ class TakeDiagnostic(StudyKindRules):
         is_stale = (snapshot.idle_day_count or 0) >= STALE_EVIDENCE_DAYS
         if is_stale or not snapshot.forecasts[area].is_measured:
             scope = GoalScope(kind=self.kind)
+            has_forecast = any(forecast.is_measured for forecast in snapshot.forecasts.values())
             yield Candidate(
                 scope=scope,
                 explanation=_explain_diagnostic(snapshot, area),
                 sizes=[self.build_size(snapshot, scope, "Take the diagnostic")],
                 deadline=self.get_deadline(snapshot, scope),
-                priority=Priority.HIGH,
+                priority=Priority.MEDIUM if has_forecast else Priority.HIGH,
             )
 
     def estimate_cost(
@@ -68,8 +69,10 @@ def _explain_diagnostic(snapshot: LearnerSnapshot, area: Area) -> Explanation:
     elif forecast.first_attempt_count:
         tried = format_count(forecast.first_attempt_count, f"{area.label} question")
         reason = f"{benefit}. You’ve tried {tried}, and a forecast needs {MIN_FIRST_ATTEMPTS}."
-    else:
+    elif snapshot.idle_day_count is None:
         reason = f"{benefit}, and gives you a forecast for each test."
+    else:
+        reason = f"{benefit}, and gives you your first {area.label} forecast."
     latest_date = format_date(latest.completed_on, snapshot.today) if latest else "None yet"
     return Explanation(
         headline="Find your level",

@@ -4,7 +4,7 @@ import calendar
 import json
 from collections.abc import Sequence
 
-from longeron.modules.goals.candidate import Candidate, Priority
+from longeron.modules.goals.candidate import Candidate
 from longeron.modules.goals.language_model.output_schema import MAX_TEXT_LENGTH
 from longeron.modules.goals.pipeline.capacity import list_open_commitments
 from longeron.modules.goals.pipeline.rendering import Advice
@@ -80,7 +80,7 @@ def _describe_student(snapshot: LearnerSnapshot) -> dict[str, object]:
 def _describe_candidate(candidate: Candidate) -> dict[str, object]:
     return {
         "candidateId": candidate.scope.key,
-        "isDeadline": candidate.priority is Priority.DEADLINE,
+        "isDeadline": candidate.is_deadline,
         "reason": candidate.explanation.reason,
         "evidence": {row.label: row.value for row in candidate.explanation.evidence},
         "sizes": [

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from longeron.modules.goals.candidate import Candidate, Priority
+from longeron.modules.goals.candidate import Candidate
 from longeron.modules.goals.language_model.output_schema import ModelChoice, ModelOutput
 from longeron.modules.goals.pipeline.rendering import Advice
 from longeron.modules.goals.pipeline.selection import PlannedGoal, schedule_goal
@@ -45,7 +45,7 @@ def validate_output(
 
     for goal in default.plan:
         key = goal.candidate.scope.key
-        if goal.candidate.priority is Priority.DEADLINE and key in unused_candidates:
+        if goal.candidate.is_deadline and key in unused_candidates:
             raise InvalidModelOutputError(f"goals omits the deadline candidate {key}")
 
     facts = [_list_facts(goal) for goal in plan]

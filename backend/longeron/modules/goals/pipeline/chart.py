@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import cache
 
 from longeron.core.areas import Area
 from longeron.modules.goals.pipeline.feasibility import get_latest_due_date

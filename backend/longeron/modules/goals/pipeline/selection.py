@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
-from longeron.modules.goals.candidate import Candidate, Priority, Size
+from longeron.modules.goals.candidate import Candidate, Size
 from longeron.modules.goals.enums import GoalKind
 from longeron.modules.goals.feedback import compute_target_limit
 from longeron.modules.goals.kinds.registry import RULES_BY_KIND
@@ -81,7 +81,7 @@ def _has_free_slot(
     return (
         len(plan) < MAX_RECOMMENDATION_COUNT
         and kind_count < RULES_BY_KIND[kind].max_recommendation_count
-        and (due_count < FULL_WEEK_GOAL_COUNT or candidate.priority is Priority.DEADLINE)
+        and (due_count < FULL_WEEK_GOAL_COUNT or candidate.is_deadline)
     )
 
 

@@ -2,7 +2,6 @@
 
 from longeron.core.areas import Area
 from longeron.modules.certification.records import EligibilityBasis, StepKey
-from longeron.modules.goals.kinds.complete_sessions import MIN_GAP_DAYS
 from longeron.modules.goals.snapshot import NEAR_EXAM_DAY_COUNT, LearnerSnapshot
 from longeron.modules.goals.wording import format_count, format_date, format_days_until
 from longeron.modules.learner.forecast import READY_SCORE, ForecastLabel
@@ -21,7 +20,7 @@ def describe_situation(snapshot: LearnerSnapshot) -> str:
         _describe_closing_window(snapshot)
         or _describe_unrecorded_result(snapshot)
         or _describe_retest(snapshot, area)
-        or _describe_gap(snapshot)
+        or _describe_gap(snapshot, area)
         or _describe_memorization(snapshot, area)
         or _describe_missing_experience(snapshot, area)
         or _describe_unbooked_pass(snapshot)
@@ -63,8 +62,13 @@ def _describe_retest(snapshot: LearnerSnapshot, area: Area) -> str | None:
     )
 
 
-def _describe_gap(snapshot: LearnerSnapshot) -> str | None:
-    return "Welcome back." if (snapshot.idle_day_count or 0) >= MIN_GAP_DAYS else None
+def _describe_gap(snapshot: LearnerSnapshot, area: Area) -> str | None:
+    forecast = snapshot.forecasts[area]
+    if not snapshot.is_back_after_gap:
+        return None
+    if not forecast.is_measured:
+        return "Welcome back."
+    return f"Welcome back: you’re picking {area.label} up at about {round(forecast.score)}%."
 
 
 def _describe_memorization(snapshot: LearnerSnapshot, area: Area) -> str | None:

@@ -20,8 +20,11 @@ def write_summary(snapshot: LearnerSnapshot, plan: Sequence[PlannedGoal]) -> str
 
 def _write_advice(snapshot: LearnerSnapshot, plan: Sequence[PlannedGoal]) -> str:
     if plan:
-        must_wait = snapshot.is_session_quota_used and plan[0].size.cost.session_count > 0
-        return _QUOTA_ADVICE if must_wait else plan[0].candidate.explanation.advice
+        best = plan[0].candidate
+        needs_sessions = any(goal.size.cost.session_count for goal in plan)
+        if needs_sessions and snapshot.is_session_quota_used and not best.is_deadline:
+            return _QUOTA_ADVICE
+        return best.explanation.advice
     if snapshot.open_goals:
         return _advise_on_open_goals(snapshot)
     if snapshot.is_exam_within(snapshot.next_area, 1):
