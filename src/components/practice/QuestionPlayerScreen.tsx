@@ -50,6 +50,11 @@ function QuestionPlayer({ session, question, bank }: PlayerProps) {
     AccessibilityInfo.announceForAccessibility(newAnswer.correct ? 'Correct' : 'Not quite');
   }
 
+  function showNextQuestion(): void {
+    const nextIndex = questionIds.findIndex((questionId) => !findAnswer(session, questionId));
+    setCurrentIndex(sessionId, nextIndex);
+  }
+
   function showSummary(): void {
     navigation.dispatch(StackActions.replace('SessionSummary', { sessionId }));
   }
@@ -59,10 +64,7 @@ function QuestionPlayer({ session, question, bank }: PlayerProps) {
       {completedAt ? (
         <Button label="See summary" onPress={showSummary} />
       ) : (
-        <Button
-          label="Next question"
-          onPress={() => setCurrentIndex(sessionId, currentIndex + 1)}
-        />
+        <Button label="Next question" onPress={showNextQuestion} />
       )}
     </DoubleTapGuard>
   ) : (
