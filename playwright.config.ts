@@ -31,9 +31,10 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `poetry -C backend run python -m dev --reset --host 127.0.0.1 --port ${API_PORT}`,
+      command: `poetry -C backend run python -m dev --reset --no-seed --host 127.0.0.1 --port ${API_PORT}`,
       url: `${API_URL}/health`,
       env: { DATABASE_URL: getDatabaseUrl(), PASSKEY_EXTRA_ORIGINS: JSON.stringify([APP_URL]) },
+      reuseExistingServer: !process.env.CI,
       timeout: 300_000,
     },
     {

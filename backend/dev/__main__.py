@@ -16,7 +16,8 @@ from longeron.core.request_logging import configure_logging
 @click.option("--host", default="0.0.0.0", help="The default accepts phones on the same network.")
 @click.option("--port", default=8000)
 @click.option("--reset", is_flag=True, help="Drop the database first.")
-def serve_api(host: str, port: int, reset: bool) -> None:
+@click.option("--seed/--no-seed", default=True, help="Create the demo accounts.")
+def serve_api(host: str, port: int, reset: bool, seed: bool) -> None:
     configure_logging()
     # The application logs each request itself.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
@@ -24,8 +25,9 @@ def serve_api(host: str, port: int, reset: bool) -> None:
         drop_database(load_development_settings().sqlalchemy_url)
     app = create_app()
     prepare_database(app)
-    with app.app_context():
-        seed_demo_accounts(get_current_time())
+    if seed:
+        with app.app_context():
+            seed_demo_accounts(get_current_time())
     click.echo(f"API listening on http://{host}:{port}")
     socketio.run(app, host=host, port=port, debug=False, allow_unsafe_werkzeug=True)
 
