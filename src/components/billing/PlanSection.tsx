@@ -19,7 +19,7 @@ import { UsageCard } from './UsageCard';
 
 export function PlanSection() {
   const { colors } = useTheme();
-  const { runAction, runningAction, notice } = useBillingActions();
+  const { runAction, runningAction, notice, dismissNotice } = useBillingActions();
   const [isCancellationVisible, setIsCancellationVisible] = useState(false);
   const isOnline = useIsOnline();
   const isRestoring = runningAction === 'restore';
