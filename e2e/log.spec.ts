@@ -145,6 +145,26 @@ test('5,000 entries render few rows and store no large value', async ({ page }) 
   expect(Math.max(...valueLengths)).toBeLessThan(500_000);
 });
 
+test('a long record prints with the page count that it states', async ({ page }) => {
+  const user = await createUser({ fullName: 'Sam Rivera' });
+  await insertLogEntries(user, 60);
+  await addLogEntry(user, {
+    task: 'WORK '.repeat(40),
+    notes: 'WIDE TEXT '.repeat(100),
+    supervisor: 'Dana',
+  });
+  await openApp(page, user, '/log');
+  await getButton(page, 'Export').click();
+  const { text: html } = await captureSharedFile(page, 'Export PDF');
+
+  const printPage = await page.context().newPage();
+  await printPage.setContent(html);
+  const pdf = await printPage.pdf({ preferCSSPageSize: true });
+
+  const pageCount = pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+  expect(html).toContain(`Page ${pageCount} of ${pageCount}<`);
+});
+
 test.describe('at 22:00 in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -63,6 +63,7 @@ export function EntryFields({ form, recentEntries, today }: EntryFieldsProps) {
         name="task"
         label="Task"
         placeholder="What did you work on?"
+        multiline
         nextFieldRef={hoursRef}
       />
       <SuggestionField
@@ -70,8 +71,9 @@ export function EntryFields({ form, recentEntries, today }: EntryFieldsProps) {
         form={form}
         name="hours"
         label="Hours"
-        placeholder="1.5 or 1:30"
-        hint={hours ? `Saves as ${formatHours(hours)} h` : undefined}
+        hint={
+          hours ? `Saves as ${formatHours(hours)} h` : 'For an hour and a half, type 1.5 or 1:30'
+        }
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         suggestions={COMMON_HOURS}

@@ -29,8 +29,14 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
   const { entries, hasSynced, syncQuery } = useLogEntries();
   const selection = useExportOptions(entries);
   const { nameField, nameInputRef, isExporting, errorMessage, startExport, closeExport } =
-    useLogExport(selection.options, onClose);
+    useLogExport(selection.options, closeSheet);
   const { format } = selection.options;
+
+  function closeSheet() {
+    // A retained range would leave later entries out of the next export.
+    selection.setRange(null);
+    onClose();
+  }
 
   function openPaywall() {
     navigation.navigate('Paywall', { limitCode: 'export_limit_reached', resetAt: quota?.resetAt });

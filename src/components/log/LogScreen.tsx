@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, Button, IconButton } from '@/components/common';
 import { Screen, TabHeader } from '@/components/layout';
@@ -9,6 +10,7 @@ import { useLogEntries } from '@/hooks/log/useLogEntries';
 import type { TabScreenProps } from '@/navigation/routes';
 import { syncLog } from '@/services/log/logSync';
 import { flushWriteQueue } from '@/services/writeQueue/writeQueue';
+import { hideToast } from '@/store/toastStore';
 
 import { EmptyLog } from './EmptyLog';
 import { EntryList } from './EntryList';
@@ -17,9 +19,13 @@ import { LogFilters } from './LogFilters';
 import { LogSkeleton } from './LogSkeleton';
 import { TotalsCard } from './TotalsCard';
 
+// In points. On a narrower screen the icon would wrap the header's buttons onto a second line.
+const MIN_WIDTH_FOR_EXPORT_ICON = 350;
+
 export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
   const { entries, isReadingStorage, hasSynced, syncQuery } = useLogEntries();
   const [isExportVisible, setIsExportVisible] = useState(false);
+  const { width } = useWindowDimensions();
   const category = route.params?.category;
   const isMissingSupervisorOnly = route.params?.filter === 'missingSupervisor';
   const hasEntries = entries.length > 0;
@@ -29,6 +35,12 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
 
   function openNewEntry() {
     navigation.navigate('LogEntryForm', { category });
+  }
+
+  function openExport() {
+    // The toast of a save would cover the sheet's button.
+    hideToast();
+    setIsExportVisible(true);
   }
 
   function renderEmptyList() {
@@ -48,11 +60,11 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
     <>
       <Button
         label="Export"
-        icon="share-outline"
+        icon={width < MIN_WIDTH_FOR_EXPORT_ICON ? undefined : 'share-outline'}
         size="pill"
         variant="tonal"
         disabled={!hasEntries}
-        onPress={() => setIsExportVisible(true)}
+        onPress={openExport}
       />
       <IconButton icon="add" label="New entry" variant="muted" onPress={openNewEntry} />
     </>

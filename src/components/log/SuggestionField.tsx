@@ -11,7 +11,7 @@ interface SuggestionFieldProps extends ComponentProps<typeof FormTextField<Entry
   nextFieldRef: RefObject<TextInputInstance | null>;
 }
 
-/** A single-line field of the entry form, with chips that fill it in one tap. */
+/** A field of the entry form, with optional chips that fill it in one tap. */
 export function SuggestionField({
   suggestions = [],
   nextFieldRef,
