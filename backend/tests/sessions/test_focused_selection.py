@@ -69,21 +69,6 @@ def test_goal_drill_respects_subtopic_counts(picker):
     assert count_subtopics(select_drill(picker, focus, is_premium=True)) == counts
 
 
-def test_goal_drill_covers_each_acs_code(state, picker):
-    focus = QuestionFocus(acs_codes=("AM.I.B.K1", "AM.II.F.K2"), question_count=4)
-
-    question_ids = select_drill(picker, focus, is_premium=True)
-
-    acs_codes = Counter(state.bank.questions[item].acs_code for item in question_ids)
-    assert acs_codes == {"AM.I.B.K1": 2, "AM.II.F.K2": 2}
-
-
-def test_acs_code_without_questions_widens_to_its_subtopic(picker):
-    question_ids = select_drill(picker, QuestionFocus(acs_codes=("AM.II.F.K19",)), is_premium=True)
-
-    assert count_subtopics(question_ids) == {HYDRAULICS: 15}
-
-
 def test_custom_session_spreads_evenly_over_the_chosen_subtopics(picker):
     question_ids = select_custom_session(picker, ["AM.I.B", HYDRAULICS], 20)
 

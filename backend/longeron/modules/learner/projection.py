@@ -1,26 +1,17 @@
-"""Forecasts for future days: with and without extra study, and the day of readiness."""
+"""The date on which the forecast is expected to reach READY_SCORE."""
 
 import math
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from enum import StrEnum
 
-from longeron.core.areas import Area
 from longeron.modules.learner.forecast import READY_SCORE, Forecast
 from longeron.modules.learner.standing import SubtopicStanding, compute_marginal_gain
-from longeron.modules.learner.state import LearnerScores
 
 PLANNING_BLOCK_SIZE = 5
 MAX_PROJECTION_DAYS = 365
-
-
-@dataclass(frozen=True)
-class ProjectionPoint:
-    day_offset: int
-    score_without_study: float
-    score_with_study: float
 
 
 class ReadyStatus(StrEnum):
@@ -37,18 +28,6 @@ class ReadyProjection:
     status: ReadyStatus
     ready_date: date | None = None
     required_question_count: int | None = None
-
-
-def project_scores(
-    scores: LearnerScores, area: Area, now: datetime, day_count: int, expected_gain: float
-) -> list[ProjectionPoint]:
-    """Return a point for each day from 0 to `day_count`, with `expected_gain` spread evenly."""
-    points = []
-    for day_offset in range(day_count + 1):
-        score = scores.compute_forecast(area, now + timedelta(days=day_offset)).score
-        completed_share = day_offset / day_count if day_count else 1
-        points.append(ProjectionPoint(day_offset, score, score + expected_gain * completed_share))
-    return points
 
 
 def count_required_questions(

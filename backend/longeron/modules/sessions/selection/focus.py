@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from itertools import zip_longest
-from string import ascii_letters
 
 from longeron.modules.sessions.selection.picker import QuestionPicker
 from longeron.modules.sessions.selection.weak_areas import (
@@ -25,13 +24,12 @@ class QuestionFocus:
     # Puts a subtopic's unseen questions before its due misses, which teach less.
     prefers_unseen: bool = False
     question_ids: tuple[str, ...] = ()
-    acs_codes: tuple[str, ...] = ()
     # The most focus questions in one session. The free plan lowers it to FREE_DRILL_FOCUS_COUNT.
     question_count: int = STANDARD_SESSION_LENGTH
 
     @property
     def is_empty(self) -> bool:
-        return not (self.subtopics or self.question_ids or self.acs_codes)
+        return not (self.subtopics or self.question_ids)
 
 
 def select_drill(picker: QuestionPicker, focus: QuestionFocus, *, is_premium: bool) -> list[str]:
@@ -62,20 +60,7 @@ def _pick_focus(picker: QuestionPicker, focus: QuestionFocus, count: int) -> lis
         if focus.prefers_unseen:
             ordered_ids.sort(key=lambda question_id: question_id in picker.state.histories)
         groups.append(ordered_ids[: focus.subtopic_counts.get(subtopic)])
-    groups += [_list_for_acs_code(picker, acs_code) for acs_code in focus.acs_codes]
     round_robin_ids = [
         question_id for row in zip_longest(*groups) for question_id in row if question_id
     ]
     return picker.pick_first(round_robin_ids, count)
-
-
-def _list_for_acs_code(picker: QuestionPicker, acs_code: str) -> list[str]:
-    """List the questions of `acs_code` and its lettered sub-codes, or else of its subtopic."""
-    subtopic = acs_code.rpartition(".")[0]
-    subtopic_ids = picker.order_by_priority(picker.bank.question_ids_by_subtopic.get(subtopic, []))
-
-    def matches_code(question_id: str) -> bool:
-        question_code = picker.bank.questions[question_id].acs_code
-        return acs_code in (question_code, question_code.rstrip(ascii_letters))
-
-    return list(filter(matches_code, subtopic_ids)) or subtopic_ids
