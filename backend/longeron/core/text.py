@@ -19,7 +19,7 @@ STOP_WORDS = frozenset(_STOP_WORD_TEXT.split())
 
 _WORD_PATTERN = re.compile(
     r"""\b(?:class|grade|appendix)\ a\b | \b(?:and|or|not)\ gates?\b  # Terms with a stop word.
-    | [^\W\d_][^\W_]*(?:&[a-z]+)?                                     # magneto, co2, a&p
+    | [^\W\d_]+(?:&[a-z]+|\d+)?                                       # magneto, co2, a&p
     | \d+(?:[./]\d+|,\d{3}\b)*                                        # 337, 65.77, 1/16, 3,000
     """,
     re.VERBOSE,

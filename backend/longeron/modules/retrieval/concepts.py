@@ -3,6 +3,7 @@
 import math
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
+from itertools import pairwise
 
 import numpy as np
 
@@ -35,20 +36,51 @@ class Concept:
     is_generic: bool
     passage_scores: PassageScores
 
-    def match_terms(self, joined_terms: str) -> float:
+    def find_strength(self, joined_terms: str) -> float:
         for phrase, strength in self.strengths.items():
             if phrase in joined_terms:
                 return strength
         return 0.0
 
 
-def extract_concepts(index: PassageIndex, text: str) -> list[Concept]:
-    phrase_groups = dict(_group_words(index, split_words(text)[-MAX_WORD_COUNT:]))
-    return [
-        _build_concept(index, typed_phrase, {**alternatives, typed_phrase: 1.0})
-        for typed_phrase, alternatives in phrase_groups.items()
-        if typed_phrase
-    ]
+class ConceptSet:
+    def __init__(self, index: PassageIndex, text: str) -> None:
+        phrase_groups = dict(_group_words(index, split_words(text)[-MAX_WORD_COUNT:]))
+        self._passage_count = len(index.entries)
+        self._concepts = [
+            _build_concept(index, typed_phrase, {**alternatives, typed_phrase: 1.0})
+            for typed_phrase, alternatives in phrase_groups.items()
+            if typed_phrase
+        ]
+        self.total_weight = sum(concept.weight for concept in self._concepts)
+        self._shares = {item: item.weight / self.total_weight for item in self._concepts}
+        self._adjacent_phrases = [
+            [left + right[1:] for left in first.strengths for right in second.strengths]
+            for first, second in pairwise(item for item in self._concepts if not item.is_generic)
+        ]
+        self.terms = set("".join(key for item in self._concepts for key in item.strengths).split())
+        self.unknown_share = sum(
+            share for concept, share in self._shares.items() if not concept.passage_scores.any()
+        )
+
+    def compute_passage_scores(self) -> PassageScores:
+        """Return the BM25 scores, scaled so that the best passage has 1."""
+        scores = np.zeros(self._passage_count, dtype=np.float32)
+        for concept in self._concepts:
+            scores += concept.passage_scores * (GENERIC_WEIGHT if concept.is_generic else 1)
+        if scores.any():
+            scores /= scores.max()
+        return scores
+
+    def match_terms(self, joined_terms: str) -> list[float]:
+        """Return, for each concept, the share of the total weight that `joined_terms` covers."""
+        return [item.find_strength(joined_terms) * share for item, share in self._shares.items()]
+
+    def compute_adjacency(self, joined_terms: str) -> float:
+        """Return the share of consecutive concepts that are adjacent in `joined_terms` too."""
+        pairs = self._adjacent_phrases
+        match_count = sum(any(phrase in joined_terms for phrase in pair) for pair in pairs)
+        return match_count / len(pairs) if pairs else 1.0
 
 
 def _group_words(
@@ -77,7 +109,8 @@ def _join_compound(index: PassageIndex, words: list[str]) -> str | None:
 
 
 def _correct_word(index: PassageIndex, word: str) -> Mapping[Phrase, float]:
-    if correction := index.spelling_corrector.find_correction(word):
+    corrector = index.spelling_corrector
+    if correction := corrector.find_correction(word) or corrector.find_correction(word.rstrip("s")):
         phrase = (stem_word(correction),)
         return dict.fromkeys([phrase, *ALTERNATIVES.get(phrase, {})], CORRECTION_STRENGTH)
     for offset in range(MIN_COMPOUND_PART_LENGTH, min(len(word), 20) - MIN_COMPOUND_PART_LENGTH):

@@ -16,6 +16,8 @@ from longeron.modules.retrieval.spelling import SpellingCorrector
 
 PassageScores = NDArray[np.float32]
 
+OPENING_TERM_COUNT = 3
+
 _PAGE_REFERENCE_PATTERN = re.compile(r"\(pp?\. [^)]*\)")
 
 
@@ -32,8 +34,9 @@ class Passage:
     url: str
     last_reviewed_at: date
     text: str
-    # The bank questions that cite the passage. Their wording is searched but never quoted.
-    question_texts: Sequence[str] = ()
+    # The text and correct choice of each bank question that cites the passage. They are searched
+    # but never quoted.
+    bank_questions: Sequence[tuple[str, str]] = ()
 
 
 @dataclass(frozen=True, eq=False)
@@ -44,7 +47,8 @@ class IndexedPassage:
     sentences: Sequence[str]
     sentence_terms: Sequence[str]
     heading_terms: str
-    question_terms: Sequence[str]
+    # Each bank question's terms, with the index of the sentence that best states its answer.
+    question_terms: Sequence[tuple[int, str]]
 
 
 class PassageIndex:
@@ -73,14 +77,30 @@ class PassageIndex:
 
     def _analyze_passage(self, passage: Passage) -> IndexedPassage:
         sentences = split_sentences(passage.text)
+        sentence_terms = [self._analyze_text(sentence) for sentence in sentences]
         heading = f"{_PAGE_REFERENCE_PATTERN.sub('', passage.section)} {passage.title}"
+        # A note opens with its topic, which a handbook's heading does not always name.
+        opening_terms = sentence_terms[0].split()[:OPENING_TERM_COUNT]
+        heading_terms = self._analyze_text(heading.partition(", Chapter")[0])
         return IndexedPassage(
             passage=passage,
             sentences=sentences,
-            sentence_terms=[self._analyze_text(sentence) for sentence in sentences],
-            heading_terms=self._analyze_text(heading.partition(", Chapter")[0]),
-            question_terms=[self._analyze_text(text) for text in passage.question_texts],
+            sentence_terms=sentence_terms,
+            heading_terms=heading_terms + join_terms(opening_terms),
+            question_terms=[
+                self._align_question(text, answer, sentence_terms)
+                for text, answer in passage.bank_questions
+            ],
         )
+
+    def _align_question(
+        self, text: str, answer: str, sentence_terms: Sequence[str]
+    ) -> tuple[int, str]:
+        text_terms, answer_terms = self._analyze_text(text), self._analyze_text(answer)
+        # A term of the answer counts twice.
+        terms = [join_terms([term]) for term in (text_terms + answer_terms * 2).split()]
+        overlaps = [sum(term in sentence for term in terms) for sentence in sentence_terms]
+        return overlaps.index(max(overlaps)), text_terms
 
     def _analyze_text(self, text: str) -> str:
         words = split_words(text)
@@ -90,5 +110,5 @@ class PassageIndex:
     def _encode_document(self, entry: IndexedPassage) -> list[int]:
         """The heading counts twice, and each term of the bank questions once."""
         terms = "".join([entry.heading_terms * 2, *entry.sentence_terms]).split()
-        terms += dict.fromkeys("".join(entry.question_terms).split())
+        terms += dict.fromkeys("".join(text for _, text in entry.question_terms).split())
         return [self._term_ids.setdefault(term, len(self._term_ids)) for term in terms]

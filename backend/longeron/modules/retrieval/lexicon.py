@@ -23,6 +23,10 @@ def _stem_all_words(text: str) -> tuple[str, ...]:
     return tuple(map(stem_word, split_words(text)))
 
 
+def _is_letter(phrase: Phrase) -> bool:
+    return all(len(term) == 1 and term.isalpha() for term in phrase)
+
+
 def _build_alternatives() -> Mapping[tuple[str, ...], Mapping[Phrase, float]]:
     alternatives: dict[tuple[str, ...], dict[Phrase, float]] = defaultdict(dict)
     entries = [
@@ -33,7 +37,9 @@ def _build_alternatives() -> Mapping[tuple[str, ...], Mapping[Phrase, float]]:
         *((group, group, 1.0) for group in _read_data_file("equivalents.yaml")),
     ]
     for typed_forms, targets, strength in entries:
-        strengths = {tuple(extract_terms(target)): strength for target in targets}
+        phrases = [tuple(extract_terms(target)) for target in targets]
+        # Without its stop words, "a and p" is one letter, which would match "P-lead".
+        strengths = {phrase: strength for phrase in phrases if not _is_letter(phrase)}
         for typed_form in typed_forms:
             alternatives[_stem_all_words(typed_form)].update(strengths)
     return dict(alternatives)

@@ -36,12 +36,13 @@ def get_indexes(catalog: Catalog) -> list[PassageIndex]:
 
 
 def _refresh_cache(cache: _IndexCache, catalog: Catalog) -> None:
-    question_texts = defaultdict(list)
+    bank_questions = defaultdict(list)
     for question in catalog.questions.values():
         if question.published:
+            text = f"{question.stem} {question.explanation}"
             correct_choice = question.choices[question.correct_index]
-            question_texts[question.reference_id].append(f"{question.stem} {correct_choice}")
-    cache.note_index = _build_index(repository.list_references(is_imported=False), question_texts)
+            bank_questions[question.reference_id].append((text, correct_choice))
+    cache.note_index = _build_index(repository.list_references(is_imported=False), bank_questions)
 
     imported_version = repository.get_imported_version()
     if imported_version != cache.imported_version:
@@ -51,7 +52,7 @@ def _refresh_cache(cache: _IndexCache, catalog: Catalog) -> None:
 
 
 def _build_index(
-    sources: Sequence[Source], question_texts: Mapping[str, Sequence[str]]
+    sources: Sequence[Source], bank_questions: Mapping[str, Sequence[tuple[str, str]]]
 ) -> PassageIndex | None:
     passages = [
         Passage(
@@ -61,8 +62,9 @@ def _build_index(
             url=source.url,
             last_reviewed_at=source.last_reviewed_at,
             text=source.text,
-            question_texts=question_texts.get(source.id, ()),
+            bank_questions=bank_questions.get(source.id, ()),
         )
         for source in sources
+        if source.text.strip()
     ]
     return PassageIndex(passages) if passages else None

@@ -14,7 +14,11 @@ from longeron.modules.assistant.replies.plan import (
     ReplyContext,
     ReplyPlan,
 )
-from longeron.modules.assistant.replies.search import SearchResult, search_sources
+from longeron.modules.assistant.replies.search import (
+    SearchResult,
+    search_compared_terms,
+    search_sources,
+)
 from longeron.modules.assistant.schemas import MessageSource
 
 MODEL_PASSAGE_COUNT = 4
@@ -54,9 +58,9 @@ def answer_question(context: ReplyContext, text: str) -> ReplyPlan:
     answer_type = result.query.answer_type
     plan = _quote_excerpts(
         context,
-        select_excerpts(result.matches),
+        select_excerpts(result.matches, search_compared_terms(context.indexes, text)),
         context.state.replace(topic=result.topic, quoted_sentence_indexes=(), attempt=None),
-        emphasizes_measurements=answer_type is not None and answer_type.is_numeric,
+        emphasizes_measurements=answer_type is not None and answer_type.is_value,
     )
     ranked_entries = list(dict.fromkeys(match.entry for match in result.matches))
     return replace(

@@ -1,24 +1,26 @@
 """Selects and formats the sentences of an answer: those that answer first, then brief context."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from longeron.modules.retrieval.answer_types import MEASUREMENT_PATTERN
 from longeron.modules.retrieval.index import IndexedPassage
+from longeron.modules.retrieval.lexicon import GENERIC_TERMS
 from longeron.modules.retrieval.ranking import SentenceMatch
 
-MAX_PRIMARY_SENTENCE_COUNT = 4
-MAX_PRIMARY_WORD_COUNT = 75
-# A sentence joins the lead when it covers this share of the question that the lead does not.
-MIN_ADDED_COVERAGE = 0.2
-# A second source is quoted when its best sentence scores within this distance of the best one.
+# Context is added until the text from the first source has this many words.
+TARGET_WORD_COUNT = 70
+# The distances from the best score within which a sentence joins the lead, or adds a source.
+MAX_LEAD_SCORE_GAP = 1.3
 MAX_SECOND_SOURCE_SCORE_GAP = 1.5
-MAX_TERM_OVERLAP = 0.6
+# A sentence is relevant when it covers this fraction of what the best sentence covers.
+MIN_RELATIVE_COVERAGE = 0.4
+RESTATEMENT_TERM_SHARE = 0.7
 
 _BACK_REFERENCE_PATTERN = re.compile(
-    r"(?:It|Its|This|That|These|Those|They|Such|Both|Either|Each|Otherwise|Then|The other)\b"
-    r"(?! [\w-]+ (?:of|in)\b)|(?:\S+ ){1,5}(?:instead|then|therefore)\b"
+    r"(?:It|Its|This|That|These|Those|They|Such|Otherwise|Then|The other)\b"
+    r"|(?:\S+ ){1,5}(?:instead(?! of)|then|therefore|the same)\b"
 )
 
 
@@ -33,22 +35,28 @@ class Excerpt:
     def text(self) -> str:
         return " ".join(self.entry.sentences[index] for index in self.sentence_indexes)
 
+    @property
+    def terms(self) -> set[str]:
+        joined_terms = "".join(self.entry.sentence_terms[index] for index in self.sentence_indexes)
+        return set(joined_terms.split()) - GENERIC_TERMS
 
-def select_excerpts(matches: Sequence[SentenceMatch]) -> list[Excerpt]:
-    best_match = matches[0]
-    entry = best_match.entry
-    same_source_matches = [match for match in matches if match.entry is entry]
-    lead_indexes = _include_antecedent(best_match)
-    complement = _find_complement(best_match, same_source_matches)
-    if complement:
-        lead_indexes = sorted({*lead_indexes, complement.sentence_index})
+
+def select_excerpts(
+    matches: Sequence[SentenceMatch], compared_matches: Sequence[SentenceMatch]
+) -> list[Excerpt]:
+    """`compared_matches`, when not empty, lead the answer in place of the best of `matches`."""
+    min_coverage = MIN_RELATIVE_COVERAGE * matches[0].features.sentence_coverage
+    matches = [match for match in matches if match.features.sentence_coverage >= min_coverage]
+    lead_matches = compared_matches or _select_lead(matches)
     excerpts = [
-        Excerpt(entry, lead_indexes),
-        Excerpt(entry, _select_context(same_source_matches, lead_indexes)),
+        _quote_matches([match for match in lead_matches if match.entry is entry])
+        for entry in dict.fromkeys(match.entry for match in lead_matches)
     ]
-    if second_match := _find_second_source(matches):
-        excerpts.append(Excerpt(second_match.entry, _include_antecedent(second_match)))
-    return [excerpt for excerpt in excerpts if excerpt.sentence_indexes]
+    if context_indexes := _select_context(excerpts[0], lead_matches[0].sentence_index, matches):
+        excerpts.append(Excerpt(excerpts[0].entry, context_indexes))
+    if not compared_matches and (second_source := _quote_second_source(matches, excerpts)):
+        excerpts.append(second_source)
+    return excerpts
 
 
 def format_excerpts(excerpts: Sequence[Excerpt], *, emphasizes_measurements: bool) -> str:
@@ -60,51 +68,50 @@ def format_excerpts(excerpts: Sequence[Excerpt], *, emphasizes_measurements: boo
     return "\n\n".join(paragraphs)
 
 
-def _include_antecedent(match: SentenceMatch) -> list[int]:
-    index = match.sentence_index
-    return [index - 1, index] if index and _BACK_REFERENCE_PATTERN.match(match.text) else [index]
+def _list_close_matches(matches: Sequence[SentenceMatch], max_gap: float) -> list[SentenceMatch]:
+    return [match for match in matches if matches[0].score - match.score <= max_gap]
 
 
-def _find_complement(
-    best_match: SentenceMatch, matches: Sequence[SentenceMatch]
-) -> SentenceMatch | None:
-    """Return the best sentence on a part of the question that `best_match` leaves out."""
+def _select_lead(matches: Sequence[SentenceMatch]) -> list[SentenceMatch]:
+    close_matches = _list_close_matches(matches, MAX_LEAD_SCORE_GAP)
+    return [match for match in close_matches if match.entry is matches[0].entry][:2]
+
+
+def _quote_matches(matches: Sequence[SentenceMatch]) -> Excerpt:
+    """Keep the order of `matches`. A sentence that refers back follows the one that it refers to."""
+    indexes = []
     for match in matches:
-        joint_coverage = sum(map(max, match.concept_coverages, best_match.concept_coverages))
-        if joint_coverage - best_match.features.sentence_coverage >= MIN_ADDED_COVERAGE:
-            return match
-    return None
+        if match.sentence_index > 0 and _BACK_REFERENCE_PATTERN.match(match.text):
+            indexes.append(match.sentence_index - 1)
+        indexes.append(match.sentence_index)
+    return Excerpt(matches[0].entry, list(dict.fromkeys(indexes)))
 
 
-def _select_context(matches: Sequence[SentenceMatch], lead_indexes: Sequence[int]) -> list[int]:
-    """Prefer the sentence after the answer, then the passage's other matching sentences."""
-    sentences, best_index = matches[0].entry.sentences, matches[0].sentence_index
-    ranked_indexes = [match.sentence_index for match in matches]
-    selected_indexes = list(lead_indexes)
-    for index in [*ranked_indexes[:2], best_index + 1, *ranked_indexes[2:3], best_index + 2]:
-        word_count = sum(len(sentences[selected].split()) for selected in selected_indexes)
-        if (
-            len(selected_indexes) >= MAX_PRIMARY_SENTENCE_COUNT
-            or word_count >= MAX_PRIMARY_WORD_COUNT
-        ):
-            break
-        if index < len(sentences) and index not in selected_indexes:
+def _select_context(lead: Excerpt, best_index: int, matches: Iterable[SentenceMatch]) -> list[int]:
+    """Take the passage's next best sentences, and those that continue the best one."""
+    entry = lead.entry
+    ranked_indexes = [match.sentence_index for match in matches if match.entry is entry]
+    following_indexes = [
+        index
+        for index in range(best_index + 1, len(entry.sentences))[:2]
+        if Excerpt(entry, [index]).terms & lead.terms
+    ]
+    selected_indexes = list(lead.sentence_indexes)
+    for index in [*following_indexes[:1], *ranked_indexes[:3], *following_indexes]:
+        word_count = len(Excerpt(entry, selected_indexes).text.split())
+        if index not in selected_indexes and word_count < TARGET_WORD_COUNT:
             selected_indexes.append(index)
-    return sorted(selected_indexes[len(lead_indexes) :])
+    return sorted(selected_indexes[len(lead.sentence_indexes) :])
 
 
-def _find_second_source(matches: Sequence[SentenceMatch]) -> SentenceMatch | None:
-    best_match = matches[0]
-    for match in matches:
-        if best_match.score - match.score > MAX_SECOND_SOURCE_SCORE_GAP:
-            break
-        if match.entry is not best_match.entry and not _is_restatement(match, best_match):
-            return match
+def _quote_second_source(
+    matches: Sequence[SentenceMatch], excerpts: Sequence[Excerpt]
+) -> Excerpt | None:
+    quoted_terms = {term for excerpt in excerpts for term in excerpt.terms}
+    for rank, match in enumerate(_list_close_matches(matches, MAX_SECOND_SOURCE_SCORE_GAP)):
+        excerpt = _quote_matches(_select_lead(matches[rank:]))
+        is_new = len(excerpt.terms & quoted_terms) < RESTATEMENT_TERM_SHARE * len(excerpt.terms)
+        is_on_topic = match.context_coverage >= matches[0].context_coverage
+        if match.entry is not matches[0].entry and is_new and is_on_topic and match.support >= 0:
+            return excerpt
     return None
-
-
-def _is_restatement(match: SentenceMatch, original: SentenceMatch) -> bool:
-    terms, original_terms = (
-        set(item.entry.sentence_terms[item.sentence_index].split()) for item in (match, original)
-    )
-    return len(terms & original_terms) >= MAX_TERM_OVERLAP * len(terms)

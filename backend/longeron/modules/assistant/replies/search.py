@@ -3,25 +3,43 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import product
 
 from longeron.core.text import split_words, stem_content_words
 from longeron.modules.assistant.replies.plan import DialogueState
-from longeron.modules.retrieval.answer_types import find_answer_type
+from longeron.modules.retrieval.answer_types import DEFINITION, find_answer_type
 from longeron.modules.retrieval.index import PassageIndex
 from longeron.modules.retrieval.lexicon import GENERIC_TERMS, IGNORED_WORDS
 from longeron.modules.retrieval.ranking import Query, SentenceMatch, rank_sentences
 
-MIN_SUPPORT = 0.55
 # A later index, the imported text, answers only when its support is higher by this much.
-INDEX_PREFERENCE_MARGIN = 0.25
+INDEX_PREFERENCE_MARGIN = 1.5
+CONCLUSIVE_SUPPORT = 2.0
 FOLLOW_UP_CONTEXT_WEIGHT = 4.0
-SHORT_QUESTION_CONTEXT_WEIGHT = 1.0
+SHORT_QUESTION_CONTEXT_WEIGHT = 2.0
 MAX_FOLLOW_UP_TERM_COUNT = 3
 MIN_CONTEXT_COVERAGE = 0.3
 MAX_TOPIC_LENGTH = 300
+MIN_COMPARED_SUBJECT_COVERAGE = 0.5
+SAME_SOURCE_BONUS = 3.0
 
 _ELLIPSIS_PATTERN = re.compile(
     r"^\W*(?:(?:ok|okay|so)\W+)?(?:and|but|or|also|what about|how about|what if|even|same)\b",
+    re.IGNORECASE,
+)
+_COMPARISON_PATTERN = re.compile(
+    r".{0,60}?\b(?:diff\w* (?:between|btwn|b/w)|compare) (.{1,40}?) (?:and|&|vs\.?) (.{1,40})$"
+    r"|(.{1,40}?) (?:vs\.?|versus) (.{1,40})$",
+    re.IGNORECASE,
+)
+# Pay, prices, opinions, history, current events and other machines. Such questions can share all
+# of their words with a source that does not answer them.
+_OUT_OF_SCOPE_PATTERN = re.compile(
+    r"\b(?:salary|salaries|wages?|hiring|prices?|how much .{0,60}\b(?:cost|earn|paid)|cheap\w*"
+    r"|who (?:invented|makes|sells|won)|when was .{0,40}(?:invented|built|founded)|favorite"
+    r"|(?:you|^)\s?recommend|(?:best|good) (?:brand|school|airline|company|book)|phone number"
+    r"|what (?:was|is) my|this (?:year|week)|right now|near me"
+    r"|(?:my|an?) (?:car|truck|motorcycle|bike|boat|house|lawn ?mower|phone|laptop))\b",
     re.IGNORECASE,
 )
 _PRONOUN_PATTERN = re.compile(
@@ -45,31 +63,57 @@ def search_sources(
     is_short = term_count <= MAX_FOLLOW_UP_TERM_COUNT
     has_reference = bool(state.topic) and is_short and _has_unresolved_pronoun(text)
     is_follow_up = has_reference or term_count == 0 or bool(_ELLIPSIS_PATTERN.match(text))
+    topic = text
     if state.topic and is_follow_up:
         topic = f"{state.topic} {text}"
         query = Query(
             text=text if term_count else topic,
             answer_type=find_answer_type(text) or find_answer_type(state.topic),
             context_text=state.topic,
-            context_source_ids=state.source_ids,
+            context_source_ids=state.source_ids[:1],
             context_weight=FOLLOW_UP_CONTEXT_WEIGHT,
         )
+    elif is_short:
+        weight = SHORT_QUESTION_CONTEXT_WEIGHT
+        query = Query(text, find_answer_type(text), state.topic, state.source_ids[:1], weight)
     else:
-        topic = text
-        weight = SHORT_QUESTION_CONTEXT_WEIGHT if is_short else 0
-        query = Query(text, find_answer_type(text), state.topic, state.source_ids, weight)
+        query = Query(text, find_answer_type(text))
 
-    matches = _search_indexes(indexes, query)
+    has_topic = _count_topic_terms(query.text) > 0 and not _OUT_OF_SCOPE_PATTERN.search(text)
+    matches = _search_indexes(indexes, query) if has_topic else []
     if matches and has_reference and matches[0].context_coverage < MIN_CONTEXT_COVERAGE:
         matches = []
     return SearchResult(query, matches, topic[-MAX_TOPIC_LENGTH:])
 
 
+def search_compared_terms(indexes: Sequence[PassageIndex], text: str) -> list[SentenceMatch]:
+    """For "X vs Y", return a sentence about each term. Otherwise return an empty list."""
+    comparison = _COMPARISON_PATTERN.match(text)
+    if comparison is None:
+        return []
+    first_matches, second_matches = (
+        _search_indexes(indexes, Query(term, DEFINITION, text, (), FOLLOW_UP_CONTEXT_WEIGHT))
+        for term in filter(None, comparison.groups())
+    )
+    pairs = [
+        [first, second]
+        for first, second in product(first_matches, second_matches)
+        if min(first.features.subject_coverage, second.features.subject_coverage)
+        >= MIN_COMPARED_SUBJECT_COVERAGE
+    ]
+    return max(pairs, key=_score_compared_pair, default=[])
+
+
+def _score_compared_pair(pair: Sequence[SentenceMatch]) -> float:
+    first, second = pair
+    return first.score + second.score + (SAME_SOURCE_BONUS if first.entry is second.entry else 0)
+
+
 def _search_indexes(indexes: Sequence[PassageIndex], query: Query) -> list[SentenceMatch]:
     best_matches: list[SentenceMatch] = []
-    required_support = MIN_SUPPORT
+    required_support = 0.0
     for index in indexes:
-        if required_support > 1:
+        if best_matches and best_matches[0].support >= CONCLUSIVE_SUPPORT:
             break
         matches = rank_sentences(index, query)
         if matches and matches[0].support >= required_support:

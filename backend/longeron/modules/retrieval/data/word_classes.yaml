@@ -6,7 +6,7 @@ ignored: >-
   lol maybe mean meaning means meant oh plain please pls plz really remember remind said say says
   simply sorry stuff stupid supposed sure teacher tell thank thanks thing things think tho though
   thx u um understand ur versus vs wanna want wat wht wondering wtf wut y yeah yo
-  difference differences diff compare stand stands deal
+  difference differences diff compare stand stands deal quick study studying homework teach learn blanked totally
 
 # Words that say little about the topic. They keep a fraction of their weight.
 generic: >-
@@ -19,7 +19,10 @@ generic: >-
   only other out over own part people per person pick place plane point possible problem proper
   properly purpose put question quick real reason regular require right rule run same see set short
   show simple soon sort start step system take taken term time today together try turn type typical
-  under until up use used usually wait way well within without word work wrong yet
+  under until up use used usually wait way well within without word work wrong yet affect anymore
+  automatically book carry catch caught choose correctly due fine finish
+  frequently handle hook inside kept leave likely mess messed safe pretty quite sense skip someday
+  sometimes somewhere til till went whole write
 
 # Makes and models. A question that names one is about a specific aircraft, engine or part.
 products: >-

@@ -1,0 +1,1105 @@
+# Notes on terms that students ask the assistant about and that no question cites.
+
+- id: term-machine-tool-safety
+  title: "FAA-H-8083-30B, Chapter 1"
+  section: "Safety Around Machine Tools (p. 1-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=23"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Machine tools such as drill presses, lathes and grinders each have their own safety rules. At a
+    drill press, the operator wears eye protection, clamps the work firmly and sets a speed that
+    suits the material. The drill press is stopped before the work is adjusted or a jammed piece is
+    freed, and the spindle is not fed past the end of its travel.
+
+- id: term-fire-triangle
+  title: "FAA-H-8083-30B, Chapter 1"
+  section: "Requirements for Fire to Occur (p. 1-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=26"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fire needs three things, known as the fire triangle: fuel, heat and oxygen. Taking away any
+    one of the three puts the fire out. Combustion is oxidation that is fast enough to give off
+    noticeable heat and light.
+
+- id: term-operating-parts
+  title: "FAA-H-8083-30B, Chapter 2"
+  section: "14 CFR Parts 121, 135 and 145 (pp. 2-11 to 2-13)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=60"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Part 121 is the operating rule for air carriers, the airlines that fly domestic, flag and
+    supplemental operations for hire. Part 135 is the operating rule for commuter and on-demand
+    carriers, often called air taxi or charter operators. A part 135 aircraft is operated and
+    maintained as the certificate holder's operations manual directs. Part 145 is the rule for
+    certificated repair stations. A person does not need an airframe and powerplant (A&P)
+    certificate to work at a repair station, which may employ repairmen and uncertificated workers
+    too. Work at a repair station is signed off under the station's certificate number, by a person
+    who is authorized to approve it.
+
+- id: term-trigonometry
+  title: "FAA-H-8083-30B, Chapter 3"
+  section: "Sine, Cosine, and Tangent (p. 3-25)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=120"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Sine, cosine and tangent are the three main trigonometric functions, and each is a ratio between
+    two sides of a right triangle. The sine of an angle is the opposite side divided by the
+    hypotenuse. The cosine is the adjacent side divided by the hypotenuse. The tangent is the
+    opposite side divided by the adjacent side.
+
+- id: term-friction
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Friction & Work (pp. 5-4 to 5-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=153"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Friction is the resistance to motion between surfaces in contact, and its three kinds are
+    static, sliding and rolling. Static friction, or starting friction, is the force needed to break
+    a resting object loose. Sliding friction acts once the object is moving and is always lower than
+    static friction. Rolling friction, which applies to wheels and rollers, is by far the lowest.
+    Friction force equals the coefficient of friction multiplied by the normal force, which is
+    usually the object's weight. The coefficient is roughly 0.02 for rubber tires rolling on
+    concrete.
+
+- id: term-motion
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Speed and Velocity; Acceleration; Circular Motion (pp. 5-14 to 5-17)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=163"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Speed is how fast an object moves and, unlike velocity, says nothing about direction.
+    Acceleration is the rate at which velocity changes. Gravity accelerates a falling object at 32.2
+    feet per second per second. Centripetal force is the inward pull that holds an object on a
+    circular path, and it rises in proportion to the object's mass. Centrifugal force is equal to
+    centripetal force and acts the opposite way.
+
+- id: term-specific-heat
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Heat Energy Units; Specific Heat (pp. 5-18 to 5-21)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=167"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A British thermal unit (BTU) is the heat that warms 1 pound of water by 1 °F. A calorie is the
+    heat that warms 1 gram of water by 1 °C. Specific heat capacity is the heat needed to warm a
+    unit mass of a substance by one degree. Specific heat compares that capacity with the capacity
+    of water, so it has no units.
+
+- id: term-sound
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Speed of Sound; Mach Number; Doppler Effect; Resonance (pp. 5-31 to 5-32)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=180"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The speed of sound in air at sea level and 59 °F is about 761 mph. The density and elasticity of
+    a medium set how fast sound travels in it, and the speed changes with temperature. Mach number
+    is an aircraft's speed divided by the speed of sound. Sound intensity is measured in decibels
+    (dB). The Doppler effect is the rise in pitch heard as a sound source approaches and the fall
+    heard as it moves away. Resonance is the transfer of vibration between two objects that share a
+    natural frequency. Resonance is the reason that some piston airplanes have a placarded rpm range
+    to avoid.
+
+- id: term-humidity
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Absolute Humidity; Relative Humidity; Dew Point (pp. 5-35 to 5-36)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=184"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Absolute humidity is the weight of water vapor that a given volume of air really contains.
+    Relative humidity is the water vapor present, as a percentage of what the air could hold at the
+    same temperature and pressure. Warm air can hold more water vapor than cold air. The dew point
+    is the temperature at which cooling air becomes saturated, and below it moisture condenses.
+
+- id: term-stability
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Aircraft Stability (pp. 5-40 to 5-42)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=189"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft stability is the tendency to return to the original attitude after a disturbance, and
+    it is described as static or dynamic. Static stability is the first response to a disturbance:
+    positive if the airplane starts back, and negative if it keeps moving away. Dynamic stability is
+    how the oscillations that follow behave over time, and it may be positive, neutral or negative.
+    Longitudinal stability is stability in pitch, about the lateral axis, and it comes from keeping
+    the center of gravity ahead of the center of lift. Lateral stability is stability in roll, about
+    the longitudinal axis, and it comes mainly from dihedral. Dihedral is the upward angle of the
+    wings from the horizontal, usually a few degrees. Directional stability is stability in yaw,
+    about the vertical axis, and the vertical fin provides it. Dutch roll is a combined rolling and
+    yawing oscillation that appears when the effect of dihedral is stronger than that of the fin. A
+    yaw damper senses Dutch roll and cancels it.
+
+- id: term-high-speed-flight
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Subsonic, Transonic, and Supersonic Flight; Shock Waves (p. 5-47)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=196"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    In subsonic flight, all airflow around an airplane is slower than sound. Transonic flight, from
+    about Mach 0.80 to 1.20, has both subsonic and supersonic airflow over the airplane. In
+    supersonic flight, the airflow over the whole airplane is faster than sound. A shock wave is a
+    buildup of pressure waves that can no longer move out ahead of the airplane. The critical Mach
+    number is the speed at which air over the wing first reaches Mach 1 and a shock wave appears.
+    The shock wave can separate the airflow from the wing, and it moves the center of lift aft so
+    that the nose drops.
+
+- id: term-metal-properties
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Properties of Metals (pp. 7-1 to 7-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=245"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The properties of a metal, such as hardness, malleability, ductility, elasticity and toughness,
+    decide where it can be used. Hardness is resistance to abrasion, penetration, cutting and
+    permanent distortion. Malleability is the ability to be hammered, rolled or pressed to shape
+    without cracking. Ductility is the ability to be drawn, bent or twisted permanently without
+    breaking, which wire and tubing require. Elasticity is the ability to spring back to the
+    original shape once a load is removed. The elastic limit is the load beyond which a metal is
+    permanently distorted. Toughness is resistance to tearing and shearing. Brittleness is a
+    tendency to shatter with little bending, as in cast iron and very hard steel. Fusibility is the
+    ability to melt: steel fuses near 2,600 °F and aluminum alloy near 1,100 °F. Conductivity is the
+    ability to carry heat or electricity.
+
+- id: term-magnesium
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Magnesium & Magnesium Alloys (p. 7-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=252"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Magnesium is the lightest structural metal, at about two-thirds the weight of aluminum. Pure
+    magnesium is too weak for structure, so it is alloyed with zinc, aluminum and manganese to gain
+    a very high strength-to-weight ratio. Magnesium alloys cast well and have been used for doors,
+    control surface skins, tanks and seats.
+
+- id: term-titanium
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Titanium and Titanium Alloys (p. 7-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=253"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Titanium is a corrosion-resistant metal used in airframes for firewalls, engine shrouds, skins,
+    frames, fittings, ducts and fasteners. In turbine engines, titanium is used for compressor
+    disks, blades and vanes.
+
+- id: term-copper-alloys
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Copper and Copper Alloys (p. 7-10)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=254"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Copper conducts electricity better than any metal except silver, but it is too heavy for
+    structure. Aircraft use copper mainly for wire, bus bars and bonding. Beryllium copper resists
+    fatigue and wear, which suits it to diaphragms, bushings and spring washers. Brass is an alloy
+    of copper and zinc.
+
+- id: term-quenching
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Quenching Media (p. 7-16)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=260"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Quenching is the rapid cooling of heated steel in a bath, usually of brine, water or oil. Brine
+    quenches fastest, water is next and oil is slowest. Quenching brine is water with 5 to 10
+    percent salt. Water and brine baths are kept well under 60 °F, because they cool the steel less
+    effectively as they warm up.
+
+- id: term-hardness-testing
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Hardness Testing (pp. 7-25 to 7-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=269"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Hardness testing checks the heat treatment of a metal by measuring its resistance to
+    penetration, usually with a Brinell or Rockwell tester. The Brinell tester presses a hardened
+    10-millimeter ball into the metal, and the diameter of the impression gives the hardness. The
+    Rockwell tester measures the depth of penetration instead and shows the hardness directly on a
+    dial. The Brinell load is 3,000 kilograms on ferrous metals and 500 kilograms on others. The
+    Barcol tester is a portable tool for soft metals such as aluminum alloy, copper and brass, and
+    is not for steel.
+
+- id: term-composite-advantages
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Advantages/Disadvantages of Composites (p. 7-30)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=274"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A composite is a material made by combining different materials, such as fiberglass, graphite or
+    aramid fibers with a resin. The advantages of composites include high strength for their weight,
+    high stiffness, and bonded construction that needs fewer fasteners. The disadvantages of
+    composites include difficult inspection, especially for delamination, and a lack of standard
+    materials and repair methods.
+
+- id: term-shock-cord
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Shock Absorber Cord (p. 7-33)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=277"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Shock absorber cord, or bungee cord, is a bundle of natural rubber strands inside a braided
+    cotton cover. Type I shock cord is straight, and type II is a continuous ring. Three colored
+    threads in the cover date the cord: two matching threads give the year it was made, and the
+    third gives the quarter.
+
+- id: term-thread-classes
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Classification of Threads (p. 7-37)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=281"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft threads are classified by series, coarse (NC or UNC) or fine (NF or UNF), and by class
+    of fit. A 1/4-28 thread has a diameter of 1/4 inch and 28 threads per inch. Nearly all aircraft
+    bolts have a Class 3, or medium, thread fit. Aircraft screws generally have a Class 2 fit. A nut
+    with a Class 1 fit spins on by hand, and one with a Class 4 fit needs a wrench.
+
+- id: term-plain-nuts
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Non-Self-Locking Nuts (p. 7-41)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=285"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Non-self-locking nuts include the castle nut, castellated shear nut, plain hex nut, light hex
+    nut and check nut. The AN310 castle nut fits a drilled-shank bolt and carries large tension
+    loads. The slots of a castle nut, called castellations, take a cotter pin or safety wire.
+
+- id: term-turnlock-fasteners
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Camloc Fasteners; Airloc Fasteners (pp. 7-65 to 7-66)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=309"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Camloc fastener is a turnlock fastener for cowlings and fairings, made up of a stud assembly,
+    grommet and receptacle. An Airloc fastener is made up of a stud, cross pin and receptacle. The
+    number stamped on an Airloc stud is the total material thickness that it holds, in thousandths
+    of an inch.
+
+- id: term-screws
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Screws (pp. 7-66 to 7-67)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=310"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Screws differ from bolts in that they are usually of weaker material, have a looser thread fit
+    and are turned with a screwdriver. The four types of aircraft screws are structural, machine,
+    self-tapping and drive screws. A structural screw is heat-treated alloy steel with a defined
+    grip, and is as strong in shear as a bolt of equal size. Machine screws are general-purpose
+    screws. Self-tapping screws cut their own threads and hold light, nonstructural parts. A
+    self-tapping screw must not replace a standard screw, nut, bolt or rivet. Drive screws are
+    hammered in to attach nameplates or seal drain holes, and are not meant to be removed.
+
+- id: term-rivnuts
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Rivnuts (p. 7-68)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=312"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Rivnut is a hollow blind rivet with internal threads that one person installs from one side
+    with a heading tool. Rivnuts serve mainly as nut plates and to attach deicer boots to wing
+    leading edges. A Rivnut may also hold brackets, fairings and other secondary structure.
+
+- id: term-corrosion-types
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Types of Corrosion (pp. 8-2 to 8-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=326"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The two general types of corrosion are direct chemical attack and electrochemical attack. Direct
+    chemical attack is corrosion of bare metal by a caustic liquid or gas, such as battery acid,
+    battery fumes or leftover welding flux. Electrochemical attack needs four conditions: an anode,
+    a cathode, an electrolyte, and an electrical path from anode to cathode. The anode is the metal
+    that corrodes.
+
+- id: term-surface-corrosion
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Surface Corrosion; Dissimilar Metal Corrosion (pp. 8-5 to 8-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=329"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Surface corrosion, or uniform etch, is the most common form of corrosion, and shows as
+    roughening or pitting, often with a powdery deposit. Corrosion under paint or plating lifts the
+    coating in small blisters. Galvanic corrosion, or dissimilar metal corrosion, is caused by two
+    different metals touching in the presence of a conducting liquid. Galvanic corrosion is serious
+    because it often develops out of sight, where insulation between the parts has failed or was
+    left out.
+
+- id: term-magnesium-corrosion
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Corrosion of Magnesium Alloys (p. 8-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=343"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Magnesium is the most chemically active aircraft metal and the hardest to protect from
+    corrosion. Magnesium corrosion first appears as lifted paint and white spots, which grow quickly
+    into snow-like mounds. Magnesium corrosion is removed with stiff bristle brushes, nonwoven
+    abrasive pads or other nonmetallic tools. Steel tools and metal wools are never used on
+    magnesium, because the particles that they leave cause more corrosion. After cleaning, the
+    magnesium is chemically treated and recoated.
+
+- id: term-rust-removal
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Corrosion of Ferrous Metals (p. 8-15)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=339"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Rust is the iron oxide that forms when steel corrodes. Rust does not protect the metal beneath;
+    it attracts moisture and speeds the attack, so all of it must come off. Rust is removed
+    mechanically with abrasive paper, buffers, a hand wire brush or steel wool, except on highly
+    stressed steel. The protective coating is then restored, because a part that has rusted once
+    corrodes again more easily.
+
+- id: term-solvents
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Solvent Cleaners (p. 8-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=351"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Solvent cleaners for aircraft should generally have a flash point of at least 105 °F. Stoddard
+    solvent, or dry cleaning solvent, is the usual petroleum solvent for grease, oil and light soil.
+    Aliphatic naphtha is used to wipe a surface just before painting, and is safe on acrylic and
+    rubber. Aromatic naphtha is toxic and damages acrylic and rubber. Methyl ethyl ketone (MEK) is a
+    strong, toxic solvent for cleaning metal and stripping small areas of paint, with a flash point
+    near 24 °F. Kerosene softens heavy preservative coatings but leaves a film that can be
+    corrosive.
+
+- id: term-rigid-and-flexible-lines
+  title: "FAA-H-8083-30B, Chapter 9"
+  section: "Fluid Lines: Introduction (p. 9-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=354"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft fluid lines are either rigid metal tubing or flexible hose. Flexible hose is used in
+    place of rigid tubing where parts move or vibration is heavy. Rigid tubing is used between
+    stationary parts and for long, fairly straight runs. A replacement tube matches the original in
+    size and material. A burst or cracked tube usually results from vibration, poor installation or
+    an impact.
+
+- id: term-hammers-and-screwdrivers
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Hammers & Mallets; Screwdrivers (p. 11-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=416"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A soft-faced hammer has a face of wood, brass, lead, rawhide, rubber or plastic, for forming
+    soft metal and striking surfaces that mar easily. A soft-faced hammer is not used on punches,
+    bolts or nails. A mallet shapes thin metal without creasing it. The blade of a common
+    screwdriver must fill 75 percent or more of the screw's slot. A screwdriver of the wrong size
+    burrs the slot and can slip into nearby structure. The two usual recessed screw heads are
+    Phillips and Reed & Prince.
+
+- id: term-pliers-and-punches
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Pliers; Punches (p. 11-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=418"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The pliers most used on aircraft are diagonal, needle-nose and duckbill pliers. Duckbill pliers
+    have thin, flat jaws for twisting safety wire. Diagonal pliers, or dikes, cut wire, cotter pins
+    and rivets. A prick punch makes light reference marks on metal and must not be struck hard. A
+    center punch is heavier, has a 60° point, and makes the indentation that starts a twist drill. A
+    drive punch has a flat face and tapered sides for starting a rivet, pin or bolt out of its hole.
+    A pin punch has a straight shank and drives the pin the rest of the way. A pointed punch is
+    never used to drive out a pin, because the point spreads it.
+
+- id: term-wrenches
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Wrenches; Special Wrenches (pp. 11-4 to 11-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=419"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The common types of wrench are open-end, box-end, socket, adjustable and ratcheting. A box-end
+    wrench surrounds the nut, and its 12 points let it work with only 15° of swing. A crowfoot
+    wrench reaches nuts that other tools cannot get to, and can be used on a torque wrench. A flare
+    nut wrench is a box-end with an opening that slips over a fluid line to turn its B-nut. A hook
+    spanner turns a round nut that has notches in its edge.
+
+- id: term-snips-and-hacksaws
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Hand Snips; Hacksaws (p. 11-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=423"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aviation snips are compound-leverage shears with serrated blades that cut aluminum alloy and
+    stainless steel up to 0.051 inch thick. Snips leave tiny cracks, so a cut is made 1/32 inch
+    outside the layout line and filed to size. A hacksaw blade is installed so that its teeth point
+    forward, away from the handle. Hacksaw blade pitch is the number of teeth per inch: 14, 18, 24
+    or 32. A 32-tooth hacksaw blade suits sheet metal and thin-walled tubing, and a 14-tooth blade
+    suits structural steel.
+
+- id: term-files
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Care of Files (p. 11-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=427"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A file is cleaned with a file card or wire brush drawn along the grooves between its teeth.
+    Metal particles left in a file scratch the work and can contaminate a different metal. Files are
+    stored dry and apart from each other, because rust and contact dull the teeth.
+
+- id: term-drills-and-reamers
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Twist Drills; Reamers (pp. 11-12 to 11-13)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=427"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A twist drill, or drill bit, is a hardened steel bar with spiral flutes that end in the cutting
+    edges. The standard drill point angle is 59° from the axis, or 118° in total. Twist drill sizes
+    are given as fractions, letters or numbers. A reamer smooths a drilled hole and enlarges it to
+    an exact size. A hole to be reamed is first drilled 0.003 to 0.007 inch too small. A reamer is
+    turned only in its cutting direction, even while it is withdrawn.
+
+- id: term-taps-and-dies
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Taps and Dies (p. 11-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=429"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A tap cuts internal threads in a hole, and a die cuts external threads on a rod. The three types
+    of hand tap are taper, plug and bottoming. The taper tap starts the thread, and the plug tap
+    continues it in thick stock. The bottoming tap has no taper and finishes the threads at the
+    bottom of a blind hole.
+
+- id: term-layout-tools
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Layout and Measuring Tools (pp. 11-17 to 11-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=432"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A combination set is a rule with a sliding head that serves as a square and a level. A scriber
+    is a pointed steel tool for marking lines on metal. Dividers scribe circles and arcs and carry a
+    measurement from a rule to the work. Calipers measure or compare diameters and distances, and
+    the three types are inside, outside and hermaphrodite.
+
+- id: term-atoms-and-conductors
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Electrons, Protons, & Neutrons; Conductors, Insulators, and Semiconductors (pp. 12-1 to 12-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=442"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An atom is made of three kinds of particles: protons and neutrons in the nucleus, and electrons
+    around it. A proton has a positive charge, an electron has a negative charge, and a neutron has
+    none. Valence electrons are the electrons in an atom's outermost shell. A conductor is a
+    material with many free electrons, which let current flow easily. An insulator has very few free
+    electrons, and a semiconductor lies between a conductor and an insulator.
+
+- id: term-conductor-resistance
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Factors Affecting Resistance (p. 12-18)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=459"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Four factors affect the resistance of a wire or other conductor: material, length,
+    cross-sectional area and temperature. Doubling a wire's length doubles its resistance. Doubling
+    a wire's cross-sectional area halves its resistance. Copper wire has less resistance than
+    aluminum wire of equal diameter, but aluminum is lighter. Resistance rises with temperature in
+    most conductors, and falls in carbon.
+
+- id: term-capacitor-types
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Voltage Rating of a Capacitor; Factors Affecting Capacitance; Electrolytic Capacitors (pp. 12-51 to 12-52)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=492"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The working voltage of a capacitor is the highest direct current (DC) voltage that it can take
+    before the dielectric breaks down. A capacitor's working voltage should exceed the highest
+    applied voltage by at least 50 percent. Three factors affect capacitance: plate area, plate
+    spacing and the dielectric material. An electrolytic capacitor gives a large capacitance in a
+    small size. Electrolytic capacitors are polarized, so they are connected with the marked
+    polarity and used only on DC.
+
+- id: term-meter-movement
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "D'Arsonval Meter Movement (p. 12-68)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=509"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The d'Arsonval meter movement is the basic direct current mechanism of an analog ammeter,
+    voltmeter or ohmmeter, and its pointer moves in proportion to the current in its coil. An
+    ohmmeter differs from the other two meters in supplying its own power.
+
+- id: term-megger
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Megger (Megohmmeter) (p. 12-72)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=513"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A megger, or megohmmeter, is an ohmmeter with a hand-cranked generator that measures insulation
+    resistance and other very high resistances. The megger tests at high voltage, so it reveals
+    insulation that would leak or short in service.
+
+- id: term-cells
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Primary Cell; Secondary Cell; Battery Ratings (pp. 12-87 to 12-89)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=528"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A primary cell, such as a dry cell, cannot be recharged, while a secondary cell, such as a
+    lead-acid or nickel-cadmium cell, can. A lead-acid cell is rated at about 2 volts. A 12-volt
+    lead-acid battery has 6 cells in series, and a 24-volt battery has 12. Battery capacity is rated
+    in ampere-hours, the discharge current multiplied by the hours that it can be supplied. A heavy
+    discharge heats a battery and lowers its ampere-hour output.
+
+- id: term-filters
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Low-Pass, High-Pass, Band-Pass and Band-Stop Filters (p. 12-112)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=553"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A low-pass filter is a circuit that passes frequencies below its cutoff and weakens those above
+    it. A high-pass filter passes frequencies above its cutoff and weakens those below it. A
+    band-pass filter passes one range of frequencies, and a band-stop filter blocks one range.
+
+- id: term-generator-construction
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Construction Features of DC Generators; Armature Reaction (pp. 12-128 to 12-132)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=569"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three main parts of a direct current (DC) generator are the field frame, the armature and
+    the brush assembly. The field frame, or yoke, supports the generator and closes the magnetic
+    path between its poles. The commutator is a ring of copper segments, insulated with mica, to
+    which the armature coils are connected. Armature reaction is the distortion of a generator's
+    magnetic field by the current in the armature, and it grows with load. Interpoles are small
+    poles between the main poles that counteract armature reaction. Compensating windings in the
+    pole faces, wired in series with the armature, do the same job.
+
+- id: term-ac-motors
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Types of AC Motors (p. 12-147)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=588"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The two types of alternating current (AC) motor in aircraft are induction and synchronous
+    motors. Three-phase induction motors drive heavy loads such as flaps, landing gear and hydraulic
+    pumps. Single-phase induction motors drive light loads such as locks and shutoff valves.
+
+- id: term-wing-structure
+  title: "FAA-H-8083-31B, Chapter 1"
+  section: "Wing Structure; Wing Spars; Wing Ribs (pp. 1-9 to 1-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=35"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The main structural members of a wing are spars, ribs and stringers, covered by skin. A spar is
+    the principal spanwise member of a wing, running from the fuselage toward the tip. Ribs give a
+    wing its airfoil shape and pass loads from the skin and stringers into the spars. A full
+    cantilever wing needs no external bracing, while a semicantilever wing is braced by struts or
+    wires. A jury strut is a short brace that keeps a long wing strut from vibrating.
+
+- id: term-nacelles-and-empennage
+  title: "FAA-H-8083-31B, Chapter 1"
+  section: "Nacelles; Empennage (pp. 1-17 to 1-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=43"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A nacelle is a streamlined housing for an engine, with its mount, accessories, firewall and
+    cowling. The empennage is the tail section of an aircraft: the tail cone, the fixed horizontal
+    and vertical stabilizers, and the movable rudder and elevator.
+
+- id: term-incidence
+  title: "FAA-H-8083-31B, Chapter 2"
+  section: "Shape of the Airfoil; Angle of Incidence (pp. 2-4 to 2-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=75"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The angle of incidence is the fixed angle between a wing's chord line and the aircraft's
+    longitudinal axis. The angle of attack is measured between the chord line and the relative wind.
+    The chord line is the straight line from an airfoil's leading edge to its trailing edge.
+    Fineness ratio is an airfoil's chord divided by its greatest thickness.
+
+- id: term-fly-by-wire
+  title: "FAA-H-8083-31B, Chapter 2"
+  section: "Fly-By-Wire Control (pp. 2-13 to 2-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=84"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fly-by-wire system sends the pilot's control inputs as electrical signals through a computer
+    to the control surface actuators. Fly-by-wire weighs less than a hydromechanical system, costs
+    less to maintain and is more reliable.
+
+- id: term-autorotation
+  title: "FAA-H-8083-31B, Chapter 2"
+  section: "Autorotation (p. 2-26)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=97"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Autorotation is flight in which air flowing upward through a descending helicopter's main rotor
+    turns the rotor without engine power. Autorotation lets a helicopter land safely after an engine
+    failure. The freewheeling unit is a clutch that automatically disconnects a failed engine so
+    that the main rotor can keep turning.
+
+- id: term-fabric-hardware
+  title: "FAA-H-8083-31B, Chapter 3"
+  section: "Fabric Covering Tapes, Grommets and Inspection Rings (pp. 3-4 to 3-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=142"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An inspection ring is a plastic or aluminum ring glued to fabric covering, so that the fabric
+    inside it can be cut out to view the structure beneath. A spring clip cover closes the opening
+    afterward. Drain grommets reinforce the drain holes in a fabric covering. Anti-chafe tape covers
+    sharp edges and seams before the fabric goes on, to keep them from tearing it. Reinforcing tape
+    goes over the fabric along each rib cap to strengthen the rib attachment.
+
+- id: term-clecos
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Cleco Fasteners (p. 4-29)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=191"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Cleco is a reusable, spring-loaded temporary fastener that holds metal sheets together with
+    their holes aligned. Clecos are installed with special pliers and are color coded in six sizes
+    from 3/32 to 3/8 inch.
+
+- id: term-riveting-tools
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Rivet Installation Tools (p. 4-35)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=197"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A bucking bar is a heavy steel block that is held against a rivet's shank to upset it while the
+    rivet is driven. Bucking bars weigh from a few ounces to about 10 pounds, and their faces must
+    be hard and smooth. A rivet cutter trims a rivet that is too long.
+
+- id: term-forming-terms
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Forming Operations & Terms (pp. 4-57 to 4-58)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=219"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Stretching is a sheet metal forming operation that thins and lengthens the metal by hammering or
+    rolling. Shrinking compresses sheet metal into a smaller area, as on the inside of a curve, and
+    is harder than stretching. Bumping shapes malleable sheet metal with a mallet over a dolly,
+    sandbag or die. Crimping shortens a piece of sheet metal by pleating it.
+
+- id: term-lightening-holes
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Lightening Holes (p. 4-81)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=243"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Lightening holes are openings cut in ribs, frames and other structure to reduce weight. The edge
+    of a lightening hole is usually flanged to restore strength, and is filed smooth to prevent
+    cracks. A lightening hole is never added to a structural part without authorization.
+
+- id: term-forming-machines
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Bar Folder, Brakes and Slip Roll Former (pp. 4-21 to 4-22)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=183"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cornice brake makes straight bends in sheet metal, and the sheet can pass all the way through
+    its jaws. A box and pan brake, or finger brake, has an upper jaw of separate fingers, so it can
+    bend all the sides of a box. A bar folder bends narrow hems and flanges along the edge of a
+    sheet. A slip roll former curves sheet metal into cylinders between three rolls.
+
+- id: term-resistance-welding
+  title: "FAA-H-8083-31B, Chapter 5"
+  section: "Shielded Metal Arc Welding; Electric Resistance Welding (pp. 5-2 to 5-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=278"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Shielded metal arc welding (SMAW), or stick welding, melts a flux-coated rod and the work with
+    an electric arc. Electric resistance welding joins thin sheet metal, either as spot welds or as
+    a seam. Spot welding clamps the sheets between two copper electrodes and passes a current that
+    melts them together at that point. Seam welding uses copper wheels to make overlapping spots, as
+    on fuel tanks.
+
+- id: term-flashback
+  title: "FAA-H-8083-31B, Chapter 5"
+  section: "Welding Hose; Check Valves & Flashback Arrestors (p. 5-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=283"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The acetylene welding hose is red, with left-hand threads and a grooved nut. The oxygen welding
+    hose is green, with right-hand threads. A flashback is gas burning inside a welding torch, often
+    caused by an overheated tip, and it makes a shrill hiss or squeal. A flashback arrestor on each
+    hose keeps the flame from traveling back to the cylinders.
+
+- id: term-brazing
+  title: "FAA-H-8083-31B, Chapter 5"
+  section: "Torch Brazing of Steel (p. 5-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=295"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Brazing joins metals with a nonferrous filler that melts above 800 °F, without melting the base
+    metals. Brazing needs less heat than welding and can join dissimilar metals. A brazed joint is
+    weaker than a welded one, so brazing is not allowed for critical structural repairs or on parts
+    that stay very hot.
+
+- id: term-resins
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Thermosetting Resins; Thermoplastic Resins; Curing Stages (pp. 7-6 to 7-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=343"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A thermosetting resin cures permanently, by heat or a catalyst, into a solid that cannot be
+    dissolved. A thermoplastic softens each time it is heated and hardens again as it cools. The
+    three curing stages of a resin are A, mixed but not yet reacting; B, thickened and tacky; and C,
+    fully cured. The resin in prepreg is held at the B stage by freezing.
+
+- id: term-fiber-orientation
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Fiber Orientation; Warp Clock (pp. 7-1 to 7-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=338"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Fiber orientation sets the strength and stiffness of a composite, because fibers are strong only
+    along their length. Plies at 0° carry axial loads, plies at 45° carry shear, and plies at 90°
+    carry side loads. Each repair ply must match the damaged ply in material and orientation. The
+    warp is the set of fibers that runs along the length of a fabric, and is its strongest
+    direction. A warp clock is a symbol on a drawing that shows fiber direction.
+
+- id: term-radome-repairs
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Radome Repairs (p. 7-40)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=377"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A radome is the nonconducting cover over a radar antenna, usually a honeycomb sandwich with thin
+    fiberglass skins. Water trapped in a radome breaks down the core as it freezes and thaws, and
+    casts shadows on the radar picture. Moisture in a radome is found by X-ray, infrared
+    thermography or a moisture meter. After a radome repair, a transmissivity test confirms that the
+    radar signal passes through properly.
+
+- id: term-battery-maintenance
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Battery Freezing; Battery Charging (p. 9-22)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=438"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A discharged lead-acid battery can freeze in cold weather, so its cells are kept charged to a
+    specific gravity of 1.275. Nickel-cadmium electrolyte changes little with charge and resists
+    freezing. An airplane charges its battery by the constant-voltage method. Charging voltage must
+    not exceed 2.35 volts per cell for a lead-acid battery, and is generally 1.4 to 1.5 volts per
+    cell for a nickel-cadmium battery.
+
+- id: term-wire-identification
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Wire Identification (p. 9-76)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=492"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Wire identification marks are placed at both ends of a wire and no more than 15 inches apart
+    along it. A wire 3 to 7 inches long is marked near its center, and a shorter wire needs no mark.
+    Every aircraft wire also has its type printed along its length.
+
+- id: term-conduit
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Conduit (p. 9-82)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=498"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Conduit is rigid or flexible tubing that protects wires from mechanical damage. The inside
+    diameter of a conduit should be about 25 percent larger than the wire bundle. A conduit run
+    needs a drain hole at its lowest point, and must not be placed where it could serve as a
+    handhold or step.
+
+- id: term-instrument-classes
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Classifying Instruments (p. 10-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=521"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three classes of aircraft instruments are flight, engine and navigation instruments. The
+    basic flight instruments are the altimeter, airspeed indicator, direction indicator, vertical
+    speed indicator, turn coordinator and artificial horizon.
+
+- id: term-airspeed-indicator
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Airspeed Indicators (p. 10-23)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=542"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An airspeed indicator measures the difference between pitot, or ram air, pressure and static
+    pressure. Pitot pressure fills a diaphragm and static pressure fills the case, so the diaphragm
+    expands and moves the pointer as speed rises. Indicated airspeed (IAS) is the direct reading.
+    Calibrated airspeed (CAS) is indicated airspeed corrected for position error.
+
+- id: term-attitude-indicator
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Attitude Gyros; Gyroscopic Direction Indicator (pp. 10-54 to 10-56)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=573"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An attitude indicator, or artificial horizon, shows pitch and roll, using the rigidity in space
+    of a gyro that spins in the horizontal plane. A directional gyro (DG), or heading indicator,
+    shows heading more steadily than a magnetic compass, using a gyro that spins in the vertical
+    plane.
+
+- id: term-flight-director
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Flight Director Systems (p. 10-64)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=583"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A flight director computes the attitude needed for a selected flight condition and shows it with
+    command bars on the attitude indicator. A flight director works like an autopilot that has no
+    servos, so the pilot moves the controls.
+
+- id: term-fluid-properties
+  title: "FAA-H-8083-31B, Chapter 12"
+  section: "Hydraulic Fluid: Viscosity, Chemical Stability, Flash Point and Fire Point (pp. 12-1 to 12-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=680"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The important properties of a hydraulic fluid are viscosity, chemical stability, flash point and
+    fire point. Viscosity is a fluid's internal resistance to flow, and it rises as the fluid gets
+    colder. Chemical stability is a fluid's resistance to oxidation and breakdown over time. Flash
+    point is the lowest temperature where a flame makes a liquid's vapor ignite for a moment. Fire
+    point is the temperature at which the vapor keeps burning.
+
+- id: term-gear-arrangements
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Landing Gear Arrangement (pp. 13-2 to 13-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=733"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three types of landing gear arrangement are tail wheel, tandem and tricycle. Conventional,
+    or tail wheel, landing gear has its main wheels ahead of the center of gravity. Tandem landing
+    gear has its wheels in line along the fuselage, as on sailplanes. The advantages of tricycle
+    landing gear are harder braking without nosing over, a better view from the flight deck, and
+    resistance to ground loops.
+
+- id: term-nose-wheel-centering
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Nose Wheel Centering (p. 13-24)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=755"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Centering cams in the nose gear shock strut straighten the nose wheel when the strut extends, so
+    that it fits into the wheel well on retraction. The cams separate when the strut compresses on
+    landing, which frees the wheel for steering. Some small aircraft center the nose wheel with a
+    roller or pin that follows a track in the wheel well.
+
+- id: term-tire-balancing
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Tire Balancing (p. 13-90)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=821"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An out-of-balance tire and wheel causes vibration, most noticeably from the nose wheel. Most
+    aircraft tires need only a static balance. On the balance stand the heavy side of the wheel
+    settles at the bottom, and approved weights are added until it no longer does.
+
+- id: term-hydroplaning
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Hydroplaning (p. 13-92)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=823"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Hydroplaning is a tire riding on water instead of the runway, with a loss of braking and
+    steering. Dynamic hydroplaning occurs when water builds up ahead of the tire and lifts it.
+    Viscous hydroplaning occurs on a thin, slick film of water and contaminants. A locked wheel that
+    hydroplanes can leave a patch of reverted rubber on the tread.
+
+- id: term-octane
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Fuel Volatility; Octane & Performance Number Rating (pp. 14-3 to 14-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=826"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The octane rating or performance number of a fuel measures its resistance to detonation. An
+    80-octane fuel resists detonation as well as a blend of 80 percent iso-octane and 20 percent
+    heptane. Tetraethyl lead (TEL) is added to aviation gasoline to raise its resistance to
+    detonation. Volatility is how readily a fuel turns to vapor. Fuel of low volatility causes hard
+    starting, a slow warm-up and weak acceleration.
+
+- id: term-hypoxia
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Composition of the Atmosphere; Oxygen & Hypoxia (pp. 16-1 to 16-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=912"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Air in the atmosphere is about 78 percent nitrogen, 21 percent oxygen and 1 percent other gases.
+    Hypoxia is the sluggishness of mind and body that results from too little oxygen. Hypoxia occurs
+    at altitude because the lower pressure pushes less oxygen into the blood, although the share of
+    oxygen in the air is unchanged.
+
+- id: term-connecting-rods
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Connecting Rods (pp. 1-9 to 1-11)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=30"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A connecting rod carries force between a piston and the crankshaft. The four types of connecting
+    rod are plain, fork-and-blade, master-and-articulated and split. Opposed and inline engines use
+    plain connecting rods, and V engines use fork-and-blade rods. A connecting rod goes back into
+    the cylinder and position that it came from, to preserve fit and balance.
+
+- id: term-camshaft
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Camshaft; Tappets; Push Rods; Rocker Arms (pp. 1-20 to 1-21)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=41"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The camshaft of an opposed engine opens the valves and turns at half of crankshaft speed. A
+    tappet changes the rotation of a cam lobe into back-and-forth motion. A push rod carries that
+    motion from the tappet to the rocker arm, and is hollow to save weight and to carry oil. A
+    rocker arm pivots to press the valve open.
+
+- id: term-reduction-gearing
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Propeller Reduction Gearing (p. 1-23)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=44"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Propeller reduction gearing lets an engine turn fast enough to make high power while the
+    propeller turns slowly enough to stay efficient. A propeller loses efficiency quickly as its
+    tips near the speed of sound. The three common types of reduction gear are spur and pinion, spur
+    planetary and bevel planetary.
+
+- id: term-crankcase
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Crankcase Section (p. 1-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=26"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The crankcase is the foundation of a reciprocating engine: it holds the crankshaft bearings,
+    carries the cylinders, encloses the oil and attaches the engine to the aircraft. Most crankcases
+    are made of cast or forged aluminum alloy.
+
+- id: term-water-injection
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Water Injection System (p. 2-40)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=122"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Water injection restores turbine engine thrust on a hot day by cooling the air and raising its
+    density. The water is sprayed into the compressor inlet or the diffuser case.
+
+- id: term-afterburning
+  title: "FAA-H-8083-32B, Chapter 3"
+  section: "Afterburning; Thrust Vectoring (pp. 3-27 to 3-29)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=155"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An afterburner burns extra fuel in the exhaust of a turbine engine and can as much as double its
+    thrust. Afterburners are mainly military and need a fuel manifold, flame holder, igniter and
+    variable-area nozzle. Thrust vectoring is moving the exhaust nozzle to point the thrust away
+    from the aircraft's longitudinal axis.
+
+- id: term-ignition-harness
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Ignition Harness (p. 4-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=166"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An ignition harness carries high voltage from the magneto's distributor block to each spark
+    plug. The ignition harness is shielded and grounded so that its magnetic fields do not interfere
+    with the radios.
+
+- id: term-oil-properties
+  title: "FAA-H-8083-32B, Chapter 6"
+  section: "Viscosity Index; Cloud Point & Pour Point (pp. 6-2 to 6-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=248"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Viscosity index is a number that shows how much an oil's viscosity changes with temperature, and
+    a high index means little change. Pour point is the lowest temperature at which an oil still
+    flows. Cloud point is the temperature at which wax starts to crystallize and makes an oil hazy.
+
+- id: term-tractor-and-pusher
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Tractor Propeller; Pusher Propellers (pp. 7-5 to 7-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=291"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A tractor propeller is mounted ahead of its supporting structure, where undisturbed air keeps
+    blade stresses low. A pusher propeller is mounted behind its supporting structure. On land
+    aircraft, pusher propellers take more damage from rocks and gravel.
+
+- id: term-dehydrating-agents
+  title: "FAA-H-8083-32B, Chapter 8"
+  section: "Dehydrating Agents (p. 8-18)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=345"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A dehydrator plug is a clear plug of silica gel that screws into a spark plug hole to absorb
+    moisture in a stored engine. The silica gel in a dehydrator plug is bright blue when dry and
+    turns pink as it absorbs moisture. Bags of silica gel, a desiccant, are also packed in and
+    around a stored engine to prevent corrosion.
+
+- id: term-overhaul
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Top Overhaul; Major Overhaul (p. 10-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=369"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A top overhaul reconditions the cylinders, pistons, rings and valves of a reciprocating engine
+    without opening the crankcase, and is a repair rather than a true overhaul. A major overhaul is
+    a complete disassembly and reconditioning of the engine, crankcase included. A major overhaul is
+    generally not a major repair, so a powerplant mechanic may perform or supervise it.
+
+- id: term-cold-cylinder-check
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Cold Cylinder Check (p. 10-43)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=411"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cold cylinder check finds a cylinder that is not firing properly, which stays cooler than the
+    others after a run. The cold cylinder check helps to diagnose rough running or an excessive rpm
+    drop in the ignition check. The engine is run on its roughest magneto at 1,200 to 1,600 rpm
+    until cylinder head temperature is steady.
+
+- id: term-valve-blow-by
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Valve Blow-By (p. 10-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=407"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Valve blow-by is leakage past a valve, heard as a hiss or whistle when the propeller is pulled
+    through. A compression test locates the leaking cylinder, and its valve clearance is then
+    checked. Valve blow-by is corrected at once, because it can lead to valve and engine failure.
+
+- id: cfr-3-5
+  title: "14 CFR Part 3"
+  section: "§ 3.5 Definition of airworthy"
+  url: "https://www.ecfr.gov/current/title-14/section-3.5"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An aircraft is airworthy when it meets two conditions: it matches its type design, and it is
+    safe to operate.
+
+- id: cfr-21-181
+  title: "14 CFR Part 21"
+  section: "§ 21.181 Duration of airworthiness certificates"
+  url: "https://www.ecfr.gov/current/title-14/section-21.181"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A standard airworthiness certificate has no expiration date. The airworthiness certificate stays
+    valid while the aircraft has a U.S. registration and is maintained and altered under parts 43
+    and 91, unless it is surrendered, suspended or revoked.
+
+- id: cfr-21-197
+  title: "14 CFR Part 21"
+  section: "§ 21.197 Special flight permits"
+  url: "https://www.ecfr.gov/current/title-14/section-21.197"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A special flight permit, or ferry permit, lets an aircraft fly when it does not meet the
+    airworthiness requirements but can still be flown safely. With a ferry permit, an unairworthy
+    aircraft may be flown to a shop for maintenance, repair or alteration, or to storage. The permit
+    also covers delivery, export, production flight tests and evacuation from danger.
+
+- id: cfr-21-601
+  title: "14 CFR Part 21"
+  section: "§ 21.601 Technical Standard Orders"
+  url: "https://www.ecfr.gov/current/title-14/section-21.601"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Technical Standard Order (TSO) is the FAA's minimum performance standard for one kind of civil
+    aircraft article. A TSO authorization approves both the design and the production of an article
+    that meets the standard, and goes to its manufacturer.
+
+- id: cfr-91-203
+  title: "14 CFR Part 91"
+  section: "§ 91.203 Certificates required on board"
+  url: "https://www.ecfr.gov/current/title-14/section-91.203"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An aircraft must carry two certificates on board: a current airworthiness certificate and an
+    effective registration certificate. The airworthiness certificate is displayed at the entrance
+    to the cabin or cockpit, where passengers or crew can read it.
+
+- id: term-safety-wire-twists
+  title: "FAA-H-8083-31B, Chapter 2"
+  section: "Checking & Safetying the System (p. 2-52)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=123"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Safety wire is installed taut, with six to eight twists in each inch.

@@ -1,0 +1,107 @@
+"""Measures how well each sentence of a passage fits a question."""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from longeron.modules.retrieval.answer_types import AnswerType
+from longeron.modules.retrieval.concepts import ConceptSet
+from longeron.modules.retrieval.index import IndexedPassage, join_terms
+from longeron.modules.retrieval.subjects import find_subjects
+
+MODIFIED_SUBJECT_FACTOR = 0.6
+FULL_MATCHED_WEIGHT = 12
+
+
+class Features(NamedTuple):
+    """Each value is between 0 and 1. A coverage is a share of the question's concept weight."""
+
+    bm25_score: float = 0
+    passage_coverage: float = 0
+    heading_coverage: float = 0
+    # The mean coverage of the passage's sentences.
+    mean_coverage: float = 0
+    passage_adjacency: float = 0
+    sentence_coverage: float = 0
+    # Counts the heading, the passage's first sentence and the preceding sentence too.
+    local_coverage: float = 0
+    # Of the best bank question whose answer is this sentence.
+    bank_answer_coverage: float = 0
+    subject_coverage: float = 0
+    # As `subject_coverage`, for a subject with the kind of predicate that the question asks for.
+    predicate_coverage: float = 0
+    has_answer_wording: float = 0
+    # As `sentence_coverage`, for a sentence with the answer's wording.
+    worded_coverage: float = 0
+    lacks_requested_value: float = 0
+    # The coverages that no earlier sentence of the passage reaches. Notes define a term first.
+    added_sentence_coverage: float = 0
+    added_subject_coverage: float = 0
+    # The coverage of the first sentence, when the question asks what something is or does.
+    opening_coverage: float = 0
+    # The share of the question's weight that no passage of the index matches.
+    unknown_share: float = 0
+    # The absolute concept weight in the passage. A few common words match by chance more often.
+    matched_weight: float = 0
+
+
+def compute_features(
+    entry: IndexedPassage, bm25_score: float, concepts: ConceptSet, answer_type: AnswerType | None
+) -> Iterator[tuple[int, Features]]:
+    """Yield the index and features of each sentence that has, or follows one that has, a match."""
+    passage_terms = "".join([entry.heading_terms, *entry.sentence_terms])
+    heading = concepts.match_terms(entry.heading_terms)
+    rows = [concepts.match_terms(terms) for terms in entry.sentence_terms]
+    bank_coverages = [0.0] * len(rows)
+    for index, terms in entry.question_terms:
+        bank_coverages[index] = max(bank_coverages[index], sum(concepts.match_terms(terms)))
+    passage_coverage = sum(map(max, heading, *rows))
+    mean_coverage = sum(map(sum, rows)) / len(rows)
+    passage_adjacency = concepts.compute_adjacency(passage_terms)
+    asks_for_description = answer_type is not None and answer_type.predicate is not None
+    best_sentence_coverage = best_subject_coverage = 0.0
+
+    for index, (sentence, row) in enumerate(zip(entry.sentences, rows, strict=True)):
+        preceding_row = rows[index - 1] if index else heading
+        if not any(row) and not any(preceding_row):
+            continue
+        has_wording = answer_type is not None and answer_type.matches_sentence(sentence)
+        subject_coverage, predicate_coverage = (
+            _measure_subjects(sentence, concepts, answer_type) if any(row) else (0, 0)
+        )
+        features = Features(
+            bm25_score=bm25_score,
+            passage_coverage=passage_coverage,
+            heading_coverage=sum(heading),
+            mean_coverage=mean_coverage,
+            passage_adjacency=passage_adjacency,
+            sentence_coverage=sum(row),
+            local_coverage=sum(map(max, row, heading, rows[0], preceding_row)),
+            bank_answer_coverage=bank_coverages[index],
+            subject_coverage=subject_coverage,
+            predicate_coverage=predicate_coverage,
+            has_answer_wording=has_wording,
+            worded_coverage=sum(row) * has_wording,
+            lacks_requested_value=bool(answer_type and answer_type.is_value and not has_wording),
+            added_sentence_coverage=max(sum(row) - best_sentence_coverage, 0),
+            added_subject_coverage=max(subject_coverage - best_subject_coverage, 0),
+            opening_coverage=sum(row) if index == 0 and asks_for_description else 0,
+            unknown_share=concepts.unknown_share,
+            matched_weight=min(passage_coverage * concepts.total_weight / FULL_MATCHED_WEIGHT, 1),
+        )
+        yield index, features
+        best_sentence_coverage = max(best_sentence_coverage, sum(row))
+        best_subject_coverage = max(best_subject_coverage, subject_coverage)
+
+
+def _measure_subjects(
+    sentence: str, concepts: ConceptSet, answer_type: AnswerType | None
+) -> tuple[float, float]:
+    subject_coverage = predicate_coverage = 0.0
+    for subject in find_subjects(sentence, concepts.terms):
+        coverage = sum(concepts.match_terms(join_terms(subject.terms)))
+        if subject.has_modifier:
+            coverage *= MODIFIED_SUBJECT_FACTOR
+        subject_coverage = max(subject_coverage, coverage)
+        if answer_type and subject.predicate is answer_type.predicate and not subject.has_modifier:
+            predicate_coverage = max(predicate_coverage, coverage)
+    return subject_coverage, predicate_coverage
