@@ -38,11 +38,10 @@ def test_totals_summarize_the_log(app, user):
     add_entry(user, date="2025-03-20", hours=1, category="powerplant")
 
     with app.app_context():
-        totals = service.load_log_totals(find_user(UUID(user.id)), date(2025, 3, 28))
+        totals = service.load_log_totals(find_user(UUID(user.id)))
 
     assert totals == LogTotals(
         hours_by_category={"general": 0, "airframe": 10, "powerplant": 1},
-        recent_hours_by_category={"general": 0, "airframe": 2, "powerplant": 1},
         entry_count=3,
         last_entry_date=date(2025, 3, 20),
         entry_count_without_supervisor=2,

@@ -102,13 +102,12 @@ def get_supervisor_presence(user_id: UUID, entry_ids: Collection[UUID]) -> dict[
     return {row.id: row.supervisor is not None for row in rows}
 
 
-def load_totals(user_id: UUID, first_recent_date: date) -> LogTotals:
+def load_totals(user_id: UUID) -> LogTotals:
     hours, lacks_supervisor = func.sum(Entry.hours), Entry.supervisor.is_(None)
     rows = db.session.execute(
         select(
             Entry.category,
             hours.label("hours"),
-            func.coalesce(hours.filter(Entry.date >= first_recent_date), 0).label("recent_hours"),
             func.count().label("entry_count"),
             func.max(Entry.date).label("last_entry_date"),
             func.count().filter(lacks_supervisor).label("entry_count_without_supervisor"),
@@ -120,7 +119,6 @@ def load_totals(user_id: UUID, first_recent_date: date) -> LogTotals:
     zero_hours = dict.fromkeys(LogCategory, Decimal(0))
     return LogTotals(
         hours_by_category=zero_hours | {row.category: row.hours for row in rows},
-        recent_hours_by_category=zero_hours | {row.category: row.recent_hours for row in rows},
         entry_count=sum(row.entry_count for row in rows),
         last_entry_date=max((row.last_entry_date for row in rows), default=None),
         entry_count_without_supervisor=sum(row.entry_count_without_supervisor for row in rows),

@@ -1,7 +1,7 @@
 """Entries of the experience log. Every write is idempotent, because phones replay them."""
 
 from collections.abc import Collection, Sequence
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
@@ -16,7 +16,7 @@ from longeron.modules.experience_log.schemas import (
     NewLogEntry,
 )
 from longeron.modules.experience_log.signals import log_changed
-from longeron.modules.experience_log.totals import RECENT_DAY_COUNT, LogCategory, LogTotals
+from longeron.modules.experience_log.totals import LogCategory, LogTotals
 from longeron.modules.users import service as users
 from longeron.modules.users.models import User
 
@@ -79,8 +79,8 @@ def list_entries_between(user: User, start_date: date, end_date: date) -> Sequen
     return repository.list_entries_between(user.id, start_date, end_date)
 
 
-def load_log_totals(user: User, today: date) -> LogTotals:
-    return repository.load_totals(user.id, today - timedelta(days=RECENT_DAY_COUNT - 1))
+def load_log_totals(user: User) -> LogTotals:
+    return repository.load_totals(user.id)
 
 
 def sum_hours_created_since(user: User, since: datetime, category: LogCategory | None) -> Decimal:

@@ -6,8 +6,6 @@ from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 
-RECENT_DAY_COUNT = 28
-
 
 class LogCategory(StrEnum):
     GENERAL = "general"
@@ -17,11 +15,9 @@ class LogCategory(StrEnum):
 
 @dataclass(frozen=True)
 class LogTotals:
-    """Both mappings contain every category."""
+    """`hours_by_category` contains every category."""
 
     hours_by_category: Mapping[LogCategory, Decimal]
-    # Entries dated within the last RECENT_DAY_COUNT days, today included.
-    recent_hours_by_category: Mapping[LogCategory, Decimal]
     entry_count: int
     last_entry_date: date | None
     entry_count_without_supervisor: int

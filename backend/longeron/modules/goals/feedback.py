@@ -39,7 +39,7 @@ def is_hidden(snapshot: LearnerSnapshot, scope: GoalScope) -> bool:
     dismissed_goals = [
         goal
         for goal in snapshot.list_goals_closed_within(HIDDEN_DAY_COUNT)
-        if goal.dismiss_reason not in (None, DismissReason.TOO_LARGE)
+        if goal.dismiss_reason in (DismissReason.DEFERRED, DismissReason.ALREADY_MASTERED)
     ]
     return scope.key in {goal.scope.key for goal in (*snapshot.open_goals, *dismissed_goals)}
 

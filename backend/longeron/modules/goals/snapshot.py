@@ -15,6 +15,7 @@ from longeron.modules.experience_log.totals import LogTotals
 from longeron.modules.goals.enums import GoalStatus
 from longeron.modules.goals.records import GoalRecord, StudyPreferences
 from longeron.modules.learner.forecast import Forecast, ForecastLabel
+from longeron.modules.learner.mastery import MIN_RELIABLE_ATTEMPTS
 from longeron.modules.learner.standing import SubtopicStanding, build_area_standings
 from longeron.modules.learner.state import LearnerState
 from longeron.modules.learner.trend import DailySnapshot
@@ -82,10 +83,11 @@ class LearnerSnapshot:
         """The nearest booked test, else a failed one, else the first that still needs work."""
 
         def get_sort_key(area: Area) -> tuple[date, bool, bool, bool]:
+            fewest_attempts = min(standing.mastery.attempts for standing in self.standings[area])
             return (
                 self.get_upcoming_exam_date(area) or date.max,
                 self.certification.written_tests[area].retest_on is None,
-                self.is_likely_pass(area),
+                self.is_likely_pass(area) and fewest_attempts >= MIN_RELIABLE_ATTEMPTS,
                 not self.forecasts[area].is_measured,
             )
 

@@ -45,7 +45,7 @@ def build_learner_snapshot(user: User, now: datetime) -> LearnerSnapshot:
         trends=learner.load_trends(user, state, now),
         completed_exams=_list_completed_exams(user, catalog),
         certification=load_certification_status(user, today),
-        log_totals=experience_log.load_log_totals(user, today),
+        log_totals=experience_log.load_log_totals(user),
         entry_ids_without_supervisor=entry_ids,
         goals=[repository.build_record(goal) for goal in goals],
         preferences=repository.get_preferences(user.id),

@@ -13,7 +13,10 @@ from longeron.modules.goals.snapshot import LearnerSnapshot
 # Nearness rises linearly from 1, this many days before an exam, to MAX_NEARNESS on its day.
 NEARNESS_DAY_COUNT = 30
 MAX_NEARNESS = 3
-LATER_TEST_FACTOR = 0.5
+# Factors for a test other than the next one.
+UNMEASURED_TEST_FACTOR = 0.2
+AFTER_BOOKED_TEST_FACTOR = 0.5
+UNBOOKED_TEST_FACTOR = 0.8
 # Doubt is this plus the probability of failing.
 MIN_DOUBT = 0.4
 # Each further candidate of a kind is worth this share of the one before, which varies the advice.
@@ -52,4 +55,14 @@ def _compute_urgency(snapshot: LearnerSnapshot, area: Area) -> float:
     day_count = snapshot.count_days_until(exam_date) if exam_date else NEARNESS_DAY_COUNT
     nearness = 1 + (MAX_NEARNESS - 1) * max(1 - day_count / NEARNESS_DAY_COUNT, 0)
     doubt = MIN_DOUBT + 1 - snapshot.forecasts[area].pass_probability
-    return nearness * doubt * (1 if area is snapshot.next_area else LATER_TEST_FACTOR)
+    return nearness * doubt * _get_order_factor(snapshot, area)
+
+
+def _get_order_factor(snapshot: LearnerSnapshot, area: Area) -> float:
+    next_area = snapshot.next_area
+    if next_area is None or area is next_area:
+        return 1
+    if snapshot.forecasts[next_area].is_measured and not snapshot.forecasts[area].is_measured:
+        return UNMEASURED_TEST_FACTOR
+    is_booked = snapshot.get_upcoming_exam_date(next_area) is not None
+    return AFTER_BOOKED_TEST_FACTOR if is_booked else UNBOOKED_TEST_FACTOR
