@@ -73,7 +73,7 @@ const PRIVACY: LegalDocument = {
       paragraphs: [
         'When you subscribe, Apple or Google receives a random account identifier that ties the purchase to your account.',
         'When you reset your password, a mail server delivers the code to your address.',
-        'If our server is set up with a language model, that model receives your assistant conversations and the study figures behind your recommendations, to word its replies.',
+        'If our server is set up with a language model, that model receives your assistant conversations and, for recommendations, your study figures, schedule and any note you add.',
         'Source links open their publishers’ websites. An export goes only where you share it.',
       ],
     },
