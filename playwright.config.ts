@@ -7,6 +7,8 @@ import {
   APP_URL,
   findChromium,
   getDatabaseUrl,
+  STUB_PORT,
+  STUB_URL,
 } from './e2e/support/environment';
 
 const exportDirectory = `dist/${APP_PORT}`;
@@ -35,6 +37,11 @@ export default defineConfig({
       url: `${API_URL}/health`,
       env: { DATABASE_URL: getDatabaseUrl(), PASSKEY_EXTRA_ORIGINS: JSON.stringify([APP_URL]) },
       reuseExistingServer: !process.env.CI,
+      timeout: 300_000,
+    },
+    {
+      command: `poetry -C backend run python -m dev.stub_server --port ${STUB_PORT}`,
+      url: `${STUB_URL}/questions`,
       timeout: 300_000,
     },
     {
