@@ -9,6 +9,15 @@ async function openChecklist(page: Page, user: TestUser) {
   await openApp(page, user, '/goals?section=certification');
 }
 
+async function openHomeAfterExamDate(page: Page) {
+  const user = await createUser();
+  await executeSql(
+    `INSERT INTO exam_dates (user_id, area, date) VALUES ($1, 'G', current_date - 3)`,
+    [user.id],
+  );
+  await openApp(page, user);
+}
+
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -104,12 +113,7 @@ test('the checklist is read-only offline', async ({ page }) => {
 });
 
 test('a fail after the exam date shows the retest rule and ends the prompt', async ({ page }) => {
-  const user = await createUser();
-  await executeSql(
-    `INSERT INTO exam_dates (user_id, area, date) VALUES ($1, 'G', current_date - 3)`,
-    [user.id],
-  );
-  await openApp(page, user);
+  await openHomeAfterExamDate(page);
 
   await getButton(page, 'Not this time').click();
   await expect(page.getByRole('link', { name: '14 CFR 65.19' })).toBeVisible();
@@ -117,4 +121,29 @@ test('a fail after the exam date shows the retest rule and ends the prompt', asy
 
   await expect(page.getByText('Result saved')).toBeVisible();
   await expect(page.getByTestId('did-you-pass')).toHaveCount(0);
+});
+
+test('a new date for a test that was not taken ends the prompt', async ({ page }) => {
+  await openHomeAfterExamDate(page);
+
+  await getButton(page, 'Not taken yet').click();
+  await getButton(page, /New test date/).click();
+  await page.getByTestId('date-picker-input').fill(`${new Date().getFullYear() + 1}-06-01`);
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByText('Test moved to Jun 1')).toBeVisible();
+  await expect(page.getByTestId('did-you-pass')).toHaveCount(0);
+});
+
+test('a missed code of a passed test starts a drill of its subject', async ({ page }) => {
+  const user = await createUser({ plan: 'premium' });
+  const takenOn = `${new Date().getFullYear() - 1}-06-01`;
+  const result = { area: 'G', takenOn, isPassed: true, missedAcsCodes: 'AM.I.C.K2' };
+  await user.callApi('POST', '/test-results', result);
+  await openChecklist(page, user);
+  await getButton(page, /^Oral tests/).click();
+
+  await getButton(page, /^Drill Weight/).click();
+
+  await expect(page.getByText('1/15')).toBeVisible();
 });

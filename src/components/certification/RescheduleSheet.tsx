@@ -48,7 +48,7 @@ export function RescheduleSheet({ area, visible, onClose }: RescheduleSheetProps
       }
     >
       <OfflineBanner detail="Connect to change the date." />
-      <Text tone="secondary">Your countdown and your coach plan back from this date.</Text>
+      <Text tone="secondary">Your coach plans back from this date.</Text>
       <UpcomingDateRow
         label="New test date"
         value={null}

@@ -92,7 +92,7 @@ export function TestResultForm({
         {needsRetest && (
           <UpcomingDateRow
             label="New test date"
-            hint={`From ${formatShortDate(retestOn)}, or sooner with a sign-off`}
+            hint={`Usually ${formatShortDate(retestOn)} or later`}
             value={nextExamDate}
             onChange={(date) => form.setFieldValue('nextExamDate', date)}
           />

@@ -5,7 +5,7 @@ import { zWrittenResultFields } from '@/services/api/generated/zod.gen';
 import { AREA_LABELS } from '@/utils/areas';
 import type { CalendarDate } from '@/utils/dates';
 
-export interface ResultFormValues {
+interface ResultFormValues {
   isPassed: boolean;
   takenOn: CalendarDate;
   score: string;
