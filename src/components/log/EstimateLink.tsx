@@ -35,7 +35,9 @@ export function EstimateLink({ estimate }: { estimate: ExperienceEstimate | null
       style={styles.link}
     >
       <Text variant="caption" tone="secondary" style={styles.explanation}>
-        {estimate ? explainEstimate(estimate) : 'Qualifying by experience? Track your months.'}
+        {estimate
+          ? explainEstimate(estimate)
+          : 'Qualifying by work experience? Track your progress toward 18 or 30 months.'}
       </Text>
       <Text variant="label" tone="primary">
         {estimate ? 'Adjust' : 'Set up'}
