@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 
 from dev.seed.certification import seed_apprentice_certification, seed_graduate_certification
 from dev.seed.experience_log import seed_apprentice_log
+from dev.seed.goals import seed_log_goal, seed_own_goals
 from dev.seed.onboarding import onboard_free_student, onboard_premium_student
 from dev.seed.study_history import seed_free_study_history, seed_premium_study_history
 from longeron.core.database import commit_transaction
@@ -28,16 +29,28 @@ class DemoAccount:
 
 DEMO_ACCOUNTS = (
     DemoAccount("new@example.com", timedelta(0), []),
-    DemoAccount("apprentice@example.com", timedelta(weeks=52), [seed_apprentice_log]),
+    DemoAccount(
+        "apprentice@example.com", timedelta(weeks=52), [seed_apprentice_log, seed_log_goal]
+    ),
     DemoAccount(
         "student@example.com",
         timedelta(weeks=6),
-        [onboard_free_student, seed_free_study_history, seed_apprentice_certification],
+        [
+            onboard_free_student,
+            seed_own_goals,
+            seed_free_study_history,
+            seed_apprentice_certification,
+        ],
     ),
     DemoAccount(
         "premium@example.com",
         timedelta(weeks=10),
-        [onboard_premium_student, seed_premium_study_history, seed_graduate_certification],
+        [
+            onboard_premium_student,
+            seed_own_goals,
+            seed_premium_study_history,
+            seed_graduate_certification,
+        ],
     ),
 )
 

@@ -6,8 +6,10 @@ from random import Random
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from dev.seed.goals import accept_goal
 from longeron.core.areas import Area
 from longeron.modules.content.service import get_catalog
+from longeron.modules.goals.enums import GoalKind
 from longeron.modules.quotas.periods import get_week_period
 from longeron.modules.sessions.answering import complete_session
 from longeron.modules.sessions.models import SessionKind
@@ -50,6 +52,12 @@ class DemoStudent:
         )
         complete_session(self._user, self._catalog, session_id, completion, answers[-1].at)
 
+    def run_goal_drill(self, started_at: datetime, target_value: int) -> None:
+        """Accept the recommended subtopic goal at `target_value` questions, and run one drill."""
+        goal_id = accept_goal(self._user, GoalKind.PRACTICE_SUBTOPIC, target_value, started_at)
+        kind = SessionKind.DRILL if goal_id else SessionKind.PRACTICE
+        self.run_session(started_at, kind, goal_id=goal_id)
+
     def _answer_question(self, question_id: str, at: datetime) -> AnswerSubmission:
         question = self._catalog.questions[question_id]
         accuracy = self._accuracies[question.subtopic]
@@ -66,8 +74,11 @@ def seed_free_study_history(user: User, now: datetime) -> None:
     study_times = _list_study_times(user, now, iso_weekdays=(1, 3, 6))
     week_start = get_week_period(now, user.timezone).starts_at
     earlier_session_count = sum(study_time < week_start for study_time in study_times)
-    for study_time in study_times[: earlier_session_count + 2]:
+    study_times = study_times[: earlier_session_count + 2]
+    for study_time in study_times[:-3]:
         student.run_session(study_time, SessionKind.PRACTICE)
+    for study_time, target_value in zip(study_times[-3:], (10, 10, 20), strict=True):
+        student.run_goal_drill(study_time, target_value)
 
 
 def seed_premium_study_history(user: User, now: datetime) -> None:
@@ -79,6 +90,8 @@ def seed_premium_study_history(user: User, now: datetime) -> None:
         for study_time in times:
             if study_time == times[-3]:
                 student.run_session(study_time, SessionKind.PRACTICE_TEST, area=area)
+            elif study_time in study_times[-2:]:
+                student.run_goal_drill(study_time, 30 if study_time == study_times[-1] else 20)
             else:
                 student.run_session(study_time, SessionKind.PRACTICE, areas=[area])
 
