@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Row } from '@/components/common';
+import { Button, Card, CardHeading, Row } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useToday';
 import { AREA_LABELS } from '@/utils/areas';
 import { formatRelativeDate } from '@/utils/dates';
 
-import { CardHeading } from './CardHeading';
 import { RescheduleSheet } from './RescheduleSheet';
 
 /** Asks about the earliest exam date that has passed. Renders nothing when there is none. */

@@ -1,6 +1,4 @@
-import { Button, Card } from '@/components/common';
-
-import { CardHeading } from './CardHeading';
+import { Button, Card, CardHeading } from '@/components/common';
 
 export function ProfilePromptCard({ onPress }: { onPress: () => void }) {
   return (

@@ -4,6 +4,7 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
+export { CardHeading } from './CardHeading';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './DateField';

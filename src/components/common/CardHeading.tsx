@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge, Row, Text, type IconName } from '@/components/common';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface CardHeadingProps {
   icon: IconName;
