@@ -115,6 +115,16 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }
 
+export function clampDate(
+  date: CalendarDate,
+  minimumDate?: CalendarDate,
+  maximumDate?: CalendarDate,
+): CalendarDate {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}
+
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { FormTextField, Text } from '@/components/common';
-import { useFormExit } from '@/hooks/certification/useFormExit';
+import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useErrorHandler } from '@/hooks/useErrorHandler';
+import { useFormExit } from '@/hooks/useFormExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { CertificationProfile } from '@/services/api/generated';
 import {
@@ -11,7 +12,6 @@ import {
 } from '@/services/api/generated/zod.gen';
 import { saveCertificationProfile } from '@/services/certificationService';
 
-import { CertificationFormLayout } from './CertificationFormLayout';
 import { CertificationLoader } from './CertificationLoader';
 import { EligibilityFields } from './EligibilityFields';
 
@@ -55,7 +55,7 @@ function ProfileForm({ savedProfile }: { savedProfile: CertificationProfile }) {
   const { eligibilityBasis } = form.values.profile;
 
   return (
-    <CertificationFormLayout title={TITLE} submitLabel="Save path" form={form}>
+    <OnlineFormScreen title={TITLE} submitLabel="Save path" form={form}>
       <Text tone="secondary">
         Your checklist and your coach’s advice follow these answers. Steps you’ve checked off are
         kept.
@@ -76,6 +76,6 @@ function ProfileForm({ savedProfile }: { savedProfile: CertificationProfile }) {
         />
       )}
       {discardDialog}
-    </CertificationFormLayout>
+    </OnlineFormScreen>
   );
 }

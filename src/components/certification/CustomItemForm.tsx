@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/common';
-import { useFormExit } from '@/hooks/certification/useFormExit';
+import { DeleteAction } from '@/components/sync/DeleteAction';
+import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useErrorHandler } from '@/hooks/useErrorHandler';
+import { useFormExit } from '@/hooks/useFormExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ChecklistItem } from '@/services/api/generated';
 import { zChecklistItem, zChecklistItemRequest } from '@/services/api/generated/zod.gen';
@@ -15,8 +17,6 @@ import {
 } from '@/services/certificationService';
 import { CERTIFICATION_ERROR_MESSAGES } from '@/utils/certification/checklistText';
 
-import { CertificationFormLayout } from './CertificationFormLayout';
-import { DeleteAction } from './DeleteAction';
 import { ItemProgressFields } from './ItemProgressFields';
 
 const labelSchema = zChecklistItemRequest.shape.label;
@@ -53,7 +53,7 @@ export function CustomItemForm({ item }: { item?: ChecklistItem }) {
   }
 
   return (
-    <CertificationFormLayout
+    <OnlineFormScreen
       title={item ? 'Edit step' : 'New step'}
       submitLabel={item ? 'Save step' : 'Add step'}
       form={form}
@@ -81,6 +81,6 @@ export function CustomItemForm({ item }: { item?: ChecklistItem }) {
         onChange={(changes) => form.setValues({ ...form.values, ...changes })}
       />
       {discardDialog}
-    </CertificationFormLayout>
+    </OnlineFormScreen>
   );
 }

@@ -2,8 +2,10 @@ import { useRef } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { FormTextField, ListGroup, SegmentedControl, TextField } from '@/components/common';
-import { useFormExit } from '@/hooks/certification/useFormExit';
+import { DeleteAction } from '@/components/sync/DeleteAction';
+import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useTestResultForm } from '@/hooks/certification/useTestResultForm';
+import { useFormExit } from '@/hooks/useFormExit';
 import type { Area, Certification, WrittenTestResult } from '@/services/api/generated';
 import { removeTestResult } from '@/services/certificationService';
 import { AREA_LABELS } from '@/utils/areas';
@@ -12,9 +14,7 @@ import { getWrittenTest, listAreaResults } from '@/utils/certification/writtenTe
 import { addCalendarDays, formatShortDate } from '@/utils/dates';
 import { playHaptic } from '@/utils/haptics';
 
-import { CertificationFormLayout } from './CertificationFormLayout';
 import { PastDateRow, UpcomingDateRow } from './DateRows';
-import { DeleteAction } from './DeleteAction';
 import { MissedCodeList } from './MissedCodeList';
 import { ResultList } from './ResultList';
 import { RetestCard } from './RetestCard';
@@ -62,7 +62,7 @@ export function TestResultForm({
   const needsRetest = !isPassed && otherResults.every((other) => other.takenOn <= takenOn);
 
   return (
-    <CertificationFormLayout
+    <OnlineFormScreen
       title={`${AREA_LABELS[area]} test result`}
       submitLabel="Save result"
       form={form}
@@ -122,6 +122,6 @@ export function TestResultForm({
       <MissedCodeList title="Codes found" codes={codeCheck?.validCodes ?? []} />
       <ResultList title={`Other ${AREA_LABELS[area]} results`} results={otherResults} />
       {discardDialog}
-    </CertificationFormLayout>
+    </OnlineFormScreen>
   );
 }

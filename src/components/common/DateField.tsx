@@ -1,4 +1,5 @@
 import {
+  clampDate,
   formatDate,
   formatShortDate,
   getToday,
@@ -22,12 +23,6 @@ interface DateFieldProps {
   placeholder?: string;
   dateFormat?: DateFormat;
   disabled?: boolean;
-}
-
-function clampDate(date: CalendarDate, minimumDate?: CalendarDate, maximumDate?: CalendarDate) {
-  if (minimumDate && date < minimumDate) return minimumDate;
-  if (maximumDate && date > maximumDate) return maximumDate;
-  return date;
 }
 
 export function DateField({

@@ -5,7 +5,7 @@ import { Screen, StackHeader } from '@/components/layout';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-interface CertificationFormLayoutProps {
+interface OnlineFormScreenProps {
   title: string;
   submitLabel: string;
   form: { isSubmitting: boolean; submitForm: () => unknown };
@@ -14,7 +14,7 @@ interface CertificationFormLayoutProps {
 }
 
 /** A form screen whose submit button needs a connection. */
-export function CertificationFormLayout(props: CertificationFormLayoutProps) {
+export function OnlineFormScreen(props: OnlineFormScreenProps) {
   const { title, submitLabel, form, headerAction, children } = props;
   const isOnline = useIsOnline();
 
