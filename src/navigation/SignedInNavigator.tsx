@@ -9,6 +9,10 @@ import { DiagnosticIntroScreen } from '@/components/exams/DiagnosticIntroScreen'
 import { ExamPlayerScreen } from '@/components/exams/ExamPlayerScreen';
 import { ExamResultsScreen } from '@/components/exams/ExamResultsScreen';
 import { PracticeTestIntroScreen } from '@/components/exams/PracticeTestIntroScreen';
+import { GoalDetailScreen } from '@/components/goals/detail/GoalDetailScreen';
+import { GoalFormScreen } from '@/components/goals/GoalFormScreen';
+import { GoalPreferencesScreen } from '@/components/goals/preferences/GoalPreferencesScreen';
+import { RecommendationsScreen } from '@/components/goals/recommendations/RecommendationsScreen';
 import { LegalDocumentScreen } from '@/components/legal/LegalDocumentScreen';
 import { LogEntryFormScreen } from '@/components/log/LogEntryFormScreen';
 import { AnswerReviewScreen } from '@/components/practice/AnswerReviewScreen';
@@ -62,6 +66,10 @@ export function SignedInNavigator() {
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+      <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
+      <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+      <Stack.Screen name="GoalPreferences" component={GoalPreferencesScreen} />
       <Stack.Screen name="CertificationProfile" component={CertificationProfileScreen} />
       <Stack.Screen name="ChecklistItem" component={ChecklistItemScreen} />
       <Stack.Screen name="ChecklistItemForm" component={ChecklistItemFormScreen} />

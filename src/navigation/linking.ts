@@ -29,6 +29,7 @@ export function createLinkingOptions(
         PracticeTestIntro: 'practice-test',
         QuestionLists: 'questions',
         Settings: 'settings',
+        Recommendations: 'recommendations',
         GoalDetail: 'goals/:goalId',
         LogEntryForm: 'log/entry/:entryId?',
       },

@@ -50,6 +50,8 @@ export type StackParamList = {
   // Goals
   Recommendations: undefined;
   GoalDetail: { goalId: string };
+  GoalForm: { goalId: string } | undefined;
+  GoalPreferences: undefined;
 
   // Certification
   CertificationProfile: undefined;

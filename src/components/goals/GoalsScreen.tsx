@@ -1,25 +1,60 @@
+import { StyleSheet } from 'react-native';
+
 import { CertificationSection } from '@/components/certification/CertificationSection';
-import { IconButton } from '@/components/common';
+import { IconButton, SegmentedControl } from '@/components/common';
 import { Screen, TabHeader } from '@/components/layout';
 import type { TabScreenProps } from '@/navigation/routes';
 import { refreshCertification } from '@/services/certificationService';
+import { spacing } from '@/styles';
 
-export function GoalsScreen({ navigation }: TabScreenProps<'Goals'>) {
-  const addButton = (
-    <IconButton
-      icon="add"
-      label="Add a step"
-      variant="muted"
-      onPress={() => navigation.navigate('ChecklistItemForm')}
-    />
+import { GoalList } from './GoalList';
+
+const SECTION_OPTIONS = [
+  { value: 'goals', label: 'My goals' },
+  { value: 'certification', label: 'Certification' },
+] as const;
+
+export function GoalsScreen({ navigation, route }: TabScreenProps<'Goals'>) {
+  const isCertification = route.params?.section === 'certification';
+  const openForm = () => navigation.navigate(isCertification ? 'ChecklistItemForm' : 'GoalForm');
+
+  const header = (
+    <>
+      <TabHeader
+        title="Goals"
+        actions={
+          <IconButton
+            icon="add"
+            label={isCertification ? 'Add a step' : 'Add a goal'}
+            variant="muted"
+            onPress={openForm}
+          />
+        }
+      />
+      <SegmentedControl
+        label="Section"
+        options={SECTION_OPTIONS}
+        value={isCertification ? 'certification' : 'goals'}
+        onChange={(section) => navigation.setParams({ section })}
+        style={styles.sections}
+      />
+    </>
   );
 
+  if (isCertification) {
+    return (
+      <Screen header={header} onRefresh={refreshCertification}>
+        <CertificationSection />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={<TabHeader title="Goals" actions={addButton} />}
-      onRefresh={refreshCertification}
-    >
-      <CertificationSection />
+    <Screen header={header} scroll={false}>
+      <GoalList onAddGoal={openForm} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

@@ -1,5 +1,6 @@
 import { useRemoteReplies } from '@/hooks/assistant/useRemoteReplies';
 import { usePurchaseSync } from '@/hooks/billing/usePurchaseSync';
+import { useGoalSync } from '@/hooks/goals/useGoalSync';
 import { useLogSync } from '@/hooks/log/useLogSync';
 import { usePracticeSync } from '@/hooks/practice/usePracticeSync';
 import { useStudyReminders } from '@/hooks/reminders/useStudyReminders';
@@ -12,6 +13,7 @@ export function BackgroundTasks() {
   usePracticeSync();
   useStudyReminders();
   useLogSync();
+  useGoalSync();
   useRemoteReplies();
   return null;
 }

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import {
+  zCertificationProfile,
+  zGoal,
+  zGoalPreferences,
+  zNewGoal,
+  zRecommendationRequest,
+} from '@/services/api/generated/zod.gen';
+
+function createTextSchema(serverSchema: z.ZodString, emptyMessage: string) {
+  return z
+    .string()
+    .trim()
+    .min(1, { message: emptyMessage, abort: true })
+    .refine(
+      (text) => serverSchema.safeParse(text).success,
+      `Use ${serverSchema.maxLength} characters or fewer.`,
+    );
+}
+
+export const goalFormSchema = zGoal.pick({ dueDate: true, reminder: true }).extend({
+  text: createTextSchema(zNewGoal.shape.text, 'Say what you want to get done.'),
+});
+
+// The generated field is a string inside `default`, `optional` and `nullable`.
+const serverNoteSchema = zRecommendationRequest.shape.note.unwrap().unwrap().unwrap();
+
+export const noteFormSchema = z.object({
+  note: createTextSchema(serverNoteSchema, 'Write a note first.'),
+});
+
+export const preferencesFormSchema = zGoalPreferences
+  .pick({ minutesPerDay: true, mutedKinds: true })
+  .extend({
+    studyDays: zGoalPreferences.shape.studyDays.min(1, 'Pick at least one study day.'),
+    profile: zCertificationProfile,
+  });
+
+export type PreferencesFormValues = z.input<typeof preferencesFormSchema>;
