@@ -11,6 +11,7 @@ import { useStartSession } from '@/hooks/practice/useStartSession';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { SessionHeader } from '@/types/practice';
+import { hasActivePremium } from '@/utils/billing/plans';
 import { findFreePlanLimit, SESSION_KIND_LABELS } from '@/utils/practice/sessionRules';
 import { describeAnswerCount } from '@/utils/practice/sessionText';
 
@@ -25,13 +26,13 @@ interface ExamIntroLayoutProps extends Pick<SessionHeader, 'kind' | 'area'> {
 /** The frame of an exam's introduction: start, resume or upgrade, and past results. */
 export function ExamIntroLayout({ kind, area, limitNotice, children }: ExamIntroLayoutProps) {
   const navigation = useNavigation();
-  const { plan } = useAccount();
+  const isFreePlan = !hasActivePremium(useAccount());
   const isOnline = useIsOnline();
   const { progress, query } = useProgress();
   const { startSession, resumeSession, isStarting, overlays } = useStartSession();
   const name = SESSION_KIND_LABELS[kind].toLowerCase();
   const openExam = progress?.openSessions.find((item) => item.kind === kind && item.area === area);
-  const limit = plan === 'free' && progress && !openExam ? findFreePlanLimit(kind, progress) : null;
+  const limit = isFreePlan && progress && !openExam ? findFreePlanLimit(kind, progress) : null;
 
   function renderAction() {
     if (limit) {

@@ -32,7 +32,7 @@ export function DrillSheet({ options, progress, onStart, onClose }: DrillSheetPr
       <Text tone="secondary">
         {pluralize(focusCount, 'question', 'questions')} from this{' '}
         {options.subtopic ? 'subject' : 'list'} and {STANDARD_SESSION_LENGTH - focusCount} from your
-        weak areas.
+        weak areas. Any you got right in the last 7 days are replaced.
       </Text>
       <Banner
         tone="primary"

@@ -7,6 +7,7 @@ import { useProgress } from '@/hooks/practice/useProgress';
 import { useStartSession } from '@/hooks/practice/useStartSession';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
+import { hasActivePremium } from '@/utils/billing/plans';
 import { getStudyAreas } from '@/utils/practice/mastery';
 import {
   isValidChoice,
@@ -22,17 +23,17 @@ import { ResumeSessionCard } from './ResumeSessionCard';
 import { WaitingAnswersBanner } from './WaitingAnswersBanner';
 
 export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>) {
-  const { plan, targetAreas, passedAreas } = useAccount();
+  const account = useAccount();
   const { progress, query } = useProgress();
   const { startSession, resumeSession, isStarting, overlays } = useStartSession();
   const defaultChoices: PracticeChoices = {
     mode: 'weakAreas',
-    areas: getStudyAreas(targetAreas, passedAreas),
+    areas: getStudyAreas(account.targetAreas, account.passedAreas),
     subtopics: [],
     length: STANDARD_SESSION_LENGTH,
   };
   const [premiumChoices, setPremiumChoices] = useState(defaultChoices);
-  const isPremium = plan === 'premium';
+  const isPremium = hasActivePremium(account);
   const header = (
     <StackHeader title="Practice" trailing={isPremium && <Chip label="Premium" tone="primary" />} />
   );

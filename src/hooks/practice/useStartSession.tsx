@@ -6,6 +6,7 @@ import { ReplaceSessionDialog } from '@/components/practice/ReplaceSessionDialog
 import { useAccount } from '@/hooks/useAccount';
 import { launchSession, prepareResume } from '@/services/practice/sessionLauncher';
 import type { OpenSession, SessionOptions } from '@/types/practice';
+import { hasActivePremium } from '@/utils/billing/plans';
 import { abandonsOpenSession, findFreePlanLimit, isExam } from '@/utils/practice/sessionRules';
 
 import { useOpenSession } from './useOpenSession';
@@ -26,7 +27,7 @@ type Prompt =
 /** Starts a session of any kind, online or offline, after the checks and prompts that it needs. */
 export function useStartSession(): SessionStarter {
   const navigation = useNavigation();
-  const isFreePlan = useAccount().plan === 'free';
+  const isFreePlan = !hasActivePremium(useAccount());
   const { progress } = useProgress();
   const { openSession, isBusy, isOpening } = useOpenSession();
   const [prompt, setPrompt] = useState<Prompt | null>(null);
