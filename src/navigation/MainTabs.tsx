@@ -9,6 +9,8 @@ import { GoalsScreen } from '@/components/goals/GoalsScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { TabBar } from '@/components/layout/TabBar';
 import { LogScreen } from '@/components/log/LogScreen';
+import { OnboardingScreen } from '@/components/studyPlan/OnboardingScreen';
+import { useAccount } from '@/hooks/useAccount';
 
 import type { TabParamList } from './routes';
 
@@ -22,7 +24,11 @@ function createIconOptions(focusedIcon: IconName, icon: IconName): BottomTabNavi
   };
 }
 
+/** Onboarding shares the root route with the tabs, so Back never returns to it once it is done. */
 export function MainTabs() {
+  const { isOnboarded } = useAccount();
+  if (!isOnboarded) return <OnboardingScreen />;
+
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen

@@ -5,6 +5,7 @@ import { CertificationProfileScreen } from '@/components/certification/Certifica
 import { ChecklistItemFormScreen } from '@/components/certification/ChecklistItemFormScreen';
 import { ChecklistItemScreen } from '@/components/certification/ChecklistItemScreen';
 import { TestResultFormScreen } from '@/components/certification/TestResultFormScreen';
+import { CoachReportScreen } from '@/components/coachReport/CoachReportScreen';
 import { DiagnosticIntroScreen } from '@/components/exams/DiagnosticIntroScreen';
 import { ExamPlayerScreen } from '@/components/exams/ExamPlayerScreen';
 import { ExamResultsScreen } from '@/components/exams/ExamResultsScreen';
@@ -27,6 +28,7 @@ import { PasskeysScreen } from '@/components/settings/PasskeysScreen';
 import { RemindersScreen } from '@/components/settings/RemindersScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { TimeZoneScreen } from '@/components/settings/TimeZoneScreen';
+import { StudyPlanScreen } from '@/components/studyPlan/StudyPlanScreen';
 import { UnsentChangesScreen } from '@/components/sync/UnsentChangesScreen';
 
 import { MainTabs } from './MainTabs';
@@ -38,6 +40,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="LogEntryForm" component={LogEntryFormScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+      <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
+      <Stack.Screen name="CoachReport" component={CoachReportScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="TimeZone" component={TimeZoneScreen} />

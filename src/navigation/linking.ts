@@ -28,6 +28,8 @@ export function createLinkingOptions(
         DiagnosticIntro: 'diagnostic',
         PracticeTestIntro: 'practice-test',
         QuestionLists: 'questions',
+        CoachReport: 'coach-report',
+        StudyPlan: 'study-plan',
         Settings: 'settings',
         Recommendations: 'recommendations',
         GoalDetail: 'goals/:goalId',

@@ -22,7 +22,6 @@ export type StackParamList = {
   SignIn: { email: string } | undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
-  Onboarding: undefined;
   StudyPlan: undefined;
   Settings: undefined;
   Reminders: undefined;

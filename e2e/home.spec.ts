@@ -1,0 +1,121 @@
+import { clickButton } from './support/auth';
+import { executeSql } from './support/database';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
+import { answerQuestion, expectPosition, getButton, waitForOfflineData } from './support/practice';
+import { createUser, openApp } from './support/users';
+
+async function openHome(page, userOptions = {}) {
+  const user = await createUser(userOptions);
+  await openApp(page, user);
+  return user;
+}
+
+// A request from the test would update `last_active_at`, so the app must send the next one.
+async function returnAfterEightDays(page) {
+  const user = await createUser();
+  await openApp(page, user, 'about:blank');
+  await executeSql("UPDATE users SET last_active_at = now() - interval '8 days' WHERE id = $1", [
+    user.id,
+  ]);
+  await page.goto('/');
+  return user;
+}
+
+test('Home shows two free sessions left after the first start', async ({ page }) => {
+  await openHome(page);
+
+  await clickButton(page, 'Start weak-area session');
+  await expectPosition(page, 1, 15);
+  await clickButton(page, 'Close');
+
+  await expect(getButton(page, 'Resume session')).toBeVisible();
+  await expect(page.getByText('2 free sessions left this week')).toBeVisible();
+});
+
+test('one right answer turns a tile amber at 65', async ({ page }) => {
+  await openHome(page, { plan: 'premium' });
+
+  await clickButton(page, 'Electricity, not started');
+  await answerQuestion(page);
+  await clickButton(page, 'Close');
+
+  await expect(getButton(page, 'Electricity, mastery 65, amber')).toBeVisible();
+});
+
+test('a free drill from a tile announces and uses a weekly session', async ({ page }) => {
+  await openHome(page);
+
+  await clickButton(page, 'Drawings, not started');
+  await expect(page.getByRole('dialog', { name: 'Drawings' })).toContainText('weekly sessions');
+  await clickButton(page, 'Start drill');
+  await expectPosition(page, 1, 15);
+  await clickButton(page, 'Close');
+
+  await expect(page.getByText('2 free sessions left this week')).toBeVisible();
+});
+
+test('offline, an answer moves the map and is counted as waiting', async ({ page }) => {
+  await waitForOfflineData(page, await openHome(page, { plan: 'premium' }));
+  await disconnectNetwork(page);
+  await page.reload();
+
+  await clickButton(page, 'Electricity, not started');
+  await answerQuestion(page, { isCorrect: false });
+  await clickButton(page, 'Close');
+
+  await expect(getButton(page, 'Electricity, mastery 35, red')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: '1 answer is waiting' })).toBeVisible();
+});
+
+test('a warm start shows Home while the server does not respond', async ({ page }) => {
+  await waitForOfflineData(page, await openHome(page));
+  await page.route(`${API_URL}/**`, () => {});
+
+  await page.reload();
+
+  await expect(getButton(page, 'Electricity, not started')).toBeVisible();
+});
+
+test('after eight days away, Home offers a five-question refresher', async ({ page }) => {
+  await returnAfterEightDays(page);
+
+  await clickButton(page, 'Start refresher');
+
+  await expectPosition(page, 1, 5);
+});
+
+test('a dismissed refresher is no longer offered', async ({ page }) => {
+  const user = await returnAfterEightDays(page);
+
+  await clickButton(page, 'Dismiss refresher');
+
+  await expect.poll(async () => (await user.callApi('GET', '/progress')).refresher).toBeNull();
+  await expect(getButton(page, 'Start refresher')).toBeHidden();
+});
+
+test('marking Airframe as passed ends its milestones', async ({ page }) => {
+  await openHome(page);
+  await page.getByRole('radio', { name: 'Airframe' }).click();
+
+  await clickButton(page, 'Settings');
+  await page.getByRole('button', { name: 'Airframe Mark passed' }).click();
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByRole('button', { name: 'Airframe Passed' })).toBeVisible();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByTestId('milestone').filter({ hasText: /Airframe.*Ended/ })).toHaveCount(3);
+});
+
+for (const width of [320, 360]) {
+  test(`the longest word of a tile stays on one line at ${width} points`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 568 });
+
+    await openHome(page, { targetAreas: ['A'] });
+
+    const longTitleBox = await page.getByText('Environmental').boundingBox();
+    const shortTitleBox = await page.getByText('Rotorcraft').boundingBox();
+    expect(longTitleBox.height).toBe(shortTitleBox.height);
+  });
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { Card, IconBadge, ListGroup, ListRow, Text } from '@/components/common';
+import { READY_SCORE } from '@/utils/progress/forecast';
+
+export function LockedReport() {
+  return (
+    <>
+      <Card variant="navy">
+        <IconBadge icon="lock-closed" />
+        <View>
+          <Text role="heading" variant="headline">
+            Know when you’ll be ready
+          </Text>
+          <Text tone="secondary">
+            The coach report is part of Premium. Every answer you’ve given so far counts toward it.
+          </Text>
+        </View>
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon="calendar-outline"
+          title="A projected ready date"
+          subtitle={`When your forecast reaches ${READY_SCORE}% at your pace`}
+        />
+        <ListRow
+          icon="trending-up-outline"
+          title="Your 30-day trend"
+          subtitle="Whether your practice is paying off"
+        />
+        <ListRow
+          icon="speedometer-outline"
+          title="Standing in each area"
+          subtitle="Readiness and green subjects per test"
+        />
+        <ListRow
+          icon="locate-outline"
+          title="Your weakest five"
+          subtitle="Each one a tap away from a drill"
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { SegmentedControl } from '@/components/common';
+import type { Area } from '@/services/api/generated';
+import { AREA_LABELS } from '@/utils/areas';
+
+interface AreaSelectorProps {
+  areas: Area[];
+  value: Area;
+  onChange: (area: Area) => void;
+}
+
+/** Renders nothing when there is only one area. */
+export function AreaSelector({ areas, value, onChange }: AreaSelectorProps) {
+  if (areas.length < 2) return null;
+  const options = areas.map((area) => ({ value: area, label: AREA_LABELS[area] }));
+  return <SegmentedControl label="Area" options={options} value={value} onChange={onChange} />;
+}
