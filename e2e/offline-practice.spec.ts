@@ -53,6 +53,19 @@ test('a whole session runs after an offline restart, and syncs on reconnect', as
   expect((await user.callApi('GET', '/usage')).sessions.remainingCount).toBe(2);
 });
 
+test('an offline drill moves its tile on the knowledge map', async ({ page }) => {
+  await openSyncedApp(page);
+  await disconnectNetwork(page);
+  await page.goto('/');
+
+  await getButton(page, 'Electricity, not started').click();
+  await getButton(page, 'Start drill').click();
+  await answerQuestions(page, 1);
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'Electricity, mastery 65, amber')).toBeVisible();
+});
+
 test('a start whose reply is lost continues on the phone and uses one session', async ({
   page,
 }) => {

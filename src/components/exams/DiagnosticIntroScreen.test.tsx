@@ -21,7 +21,7 @@ async function renderIntro(progress) {
 test('on the 20th, a diagnostic taken on the 2nd blocks another until the 1st', async () => {
   await renderIntro({ diagnosticQuota: USED_QUOTA, lastDiagnosticAt: '2027-01-02T18:00:00Z' });
 
-  expect(screen.getByText('Next free diagnostic: Monday, Feb 1')).toBeOnTheScreen();
+  expect(screen.getByText('Next free diagnostic: Mon, Feb 1')).toBeOnTheScreen();
   expect(screen.queryByText('Start diagnostic')).toBeNull();
 });
 

@@ -31,7 +31,7 @@ export function DiagnosticIntroScreen() {
         resetAt && (
           <Banner
             icon="lock-closed-outline"
-            title={`Next free diagnostic: ${formatTimestamp(resetAt, 'longWeekdayMonthDay', timezone)}`}
+            title={`Next free diagnostic: ${formatTimestamp(resetAt, 'weekdayMonthDay', timezone)}`}
             message="You’ve used this month’s. Premium has no limit."
           />
         )

@@ -1,4 +1,5 @@
 import { Button, ListGroup, ListRow } from '@/components/common';
+import { SessionGoalCards } from '@/components/goals/SessionGoalCards';
 import { Screen, StackHeader } from '@/components/layout';
 import { OutcomeFallbackScreen } from '@/components/practice/OutcomeFallbackScreen';
 import { WaitingAnswersBanner } from '@/components/practice/WaitingAnswersBanner';
@@ -50,6 +51,7 @@ export function ExamResultsScreen({ navigation, route }: ScreenProps<'ExamResult
       <ExamScoreCard outcome={outcome} passPercent={test?.passPercent} />
       <WaitingAnswersBanner />
       <UnsentChangesBanner />
+      <SessionGoalCards sessionId={sessionId} hidePrompt />
       <ListGroup>
         {missCount > 0 && (
           <ListRow

@@ -20,7 +20,7 @@ export function ExamScoreCard({ outcome, passPercent }: ExamScoreCardProps) {
   const details = [
     `${correctCount} of ${questionCount} correct`,
     blankCount > 0 && `${blankCount} blank`,
-    outcome.elapsedSeconds && `Time ${formatClock(outcome.elapsedSeconds)}`,
+    outcome.elapsedSeconds && `Time\u00A0${formatClock(outcome.elapsedSeconds)}`,
   ];
 
   return (

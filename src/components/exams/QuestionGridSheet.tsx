@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { BottomSheet, Button, Chip, Icon, Row, Text, Touchable } from '@/components/common';
-import { makeStyles, radii, sizes, spacing } from '@/styles';
+import { makeStyles, radii, sizes } from '@/styles';
 import type { LocalSession } from '@/types/practice';
 
 const COLUMN_COUNT = 6;
@@ -89,7 +89,7 @@ function GridCell({ questionNumber, isAnswered, isFlagged, isCurrent, onPress }:
       </View>
       {isFlagged && (
         <View style={styles.flag}>
-          <Icon name="flag" size={13} />
+          <Icon name="flag" size={11} />
         </View>
       )}
     </Touchable>
@@ -109,5 +109,14 @@ const useStyles = makeStyles(({ colors }) => ({
   answered: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
   blank: { borderColor: colors.border, borderStyle: 'dashed' },
   current: { borderColor: colors.primary },
-  flag: { position: 'absolute', top: spacing.sm - 1, right: spacing.sm - 1 },
+  flag: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    padding: 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,12 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, SegmentedProgress, Text } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
+import { spacing } from '@/styles';
 import type { MergedProgress } from '@/types/practice';
-import { formatTimestamp } from '@/utils/dates';
 import { listWeakestFirst } from '@/utils/practice/mastery';
 import { isQuotaExhausted, STANDARD_SESSION_LENGTH } from '@/utils/practice/sessionRules';
-import { describeSessionsLeft } from '@/utils/practice/sessionText';
+import { describeResetTime, describeSessionsLeft } from '@/utils/practice/sessionText';
 
 import { MasteryRow } from './ScoreRow';
 
@@ -16,7 +16,6 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
   const { timezone } = useAccount();
   const { limit, remainingCount, resetAt } = progress.sessionQuota;
   const isExhausted = isQuotaExhausted(progress.sessionQuota);
-  const resetDate = formatTimestamp(resetAt, 'longWeekdayMonthDay', timezone);
   const weakestSubtopics = listWeakestFirst(progress)
     .filter(({ attempts, band }) => attempts > 0 && band !== 'green')
     .slice(0, WEAKEST_SUBTOPIC_COUNT);
@@ -24,9 +23,9 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
   return (
     <>
       <Card variant="navy">
-        <View>
+        <View style={styles.titles}>
           <Text role="heading" variant="headline">
-            {isExhausted ? 'That’s this week’s practice' : 'Weak-area session'}
+            {isExhausted ? 'Weekly limit reached' : 'Weak-area session'}
           </Text>
           <Text tone="secondary">
             {isExhausted
@@ -40,7 +39,7 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
             <View>
               <Text variant="label">{describeSessionsLeft(remainingCount)}</Text>
               <Text variant="secondary" tone="secondary">
-                Resets {resetDate} at {formatTimestamp(resetAt, 'time', timezone)}
+                {describeResetTime(resetAt, timezone)}
               </Text>
             </View>
           </>
@@ -62,3 +61,7 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xs },
+});

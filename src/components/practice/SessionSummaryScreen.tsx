@@ -1,4 +1,5 @@
 import { Button } from '@/components/common';
+import { SessionGoalCards } from '@/components/goals/SessionGoalCards';
 import { Screen, StackHeader } from '@/components/layout';
 import { UnsentChangesBanner } from '@/components/sync/UnsentChangesBanner';
 import { useSessionOutcome } from '@/hooks/practice/useSessionOutcome';
@@ -39,6 +40,7 @@ export function SessionSummaryScreen({ navigation, route }: ScreenProps<'Session
       <WaitingAnswersBanner />
       <UnsentChangesBanner />
       <MasteryChangesCard changes={outcome.masteryChanges} bank={bank} />
+      <SessionGoalCards sessionId={sessionId} />
     </Screen>
   );
 }

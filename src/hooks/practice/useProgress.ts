@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
@@ -8,7 +9,7 @@ import { refresherDismissalHandler } from '@/services/practice/sessionWrites';
 import { filterWrites } from '@/services/writeQueue/writeHandler';
 import { useSessionStore } from '@/store/sessionStore';
 import { useWriteQueueStore } from '@/store/writeQueueStore';
-import type { MergedProgress } from '@/types/practice';
+import type { LocalSession, MergedProgress } from '@/types/practice';
 import { getToday } from '@/utils/dates';
 import { mergeProgress } from '@/utils/practice/mergeProgress';
 
@@ -22,7 +23,7 @@ interface ProgressState {
 export function useProgress(): ProgressState {
   const { timezone } = useAccount();
   const query = useQuery(progressQuery);
-  const sessions = useSessionStore((state) => state.sessions);
+  const sessions = useSessionsWhileFocused();
   const isRefresherDismissed = useWriteQueueStore(
     ({ writes }) => filterWrites(writes, refresherDismissalHandler).length > 0,
   );
@@ -35,4 +36,14 @@ export function useProgress(): ProgressState {
   }, [query.data, sessions, today, timezone, isRefresherDismissed]);
 
   return { progress, query };
+}
+
+/** Without this, every tap in the player would also render the screens below it. */
+function useSessionsWhileFocused(): LocalSession[] {
+  const subscribe = useIsFocused() ? useSessionStore.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => useSessionStore.getState().sessions);
+}
+
+function skipSubscription(): () => void {
+  return () => undefined;
 }

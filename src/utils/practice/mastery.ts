@@ -3,8 +3,8 @@ import type { Area, MasteryBand, SubtopicMastery } from '@/services/api/generate
 import type { Tone } from '@/styles';
 
 const INITIAL_READINESS = 50;
-const AMBER_THRESHOLD = 0.6;
-const GREEN_THRESHOLD = 0.8;
+export const AMBER_THRESHOLD = 0.6;
+export const GREEN_THRESHOLD = 0.8;
 // The arithmetic runs on integer ten-thousandths, so that halves round up exactly.
 const SCORE_SCALE = 10_000;
 const REPEAT_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;

@@ -1,10 +1,16 @@
 import type { OpenSession, QuestionBank, SessionHeader } from '@/types/practice';
 import { AREA_LABELS } from '@/utils/areas';
+import { formatTimestamp } from '@/utils/dates';
 import { pluralize } from '@/utils/pluralize';
 
 export function describeSessionsLeft(remainingCount: number): string {
   if (remainingCount === 0) return 'No free sessions left this week';
   return `${pluralize(remainingCount, 'free session', 'free sessions')} left this week`;
+}
+
+export function describeResetTime(resetAt: string, timeZone: string): string {
+  const date = formatTimestamp(resetAt, 'longWeekdayMonthDay', timeZone);
+  return `Resets ${date} at ${formatTimestamp(resetAt, 'time', timeZone)}`;
 }
 
 export function describeAnswerCount({ answerCount, questionIds }: OpenSession): string {
