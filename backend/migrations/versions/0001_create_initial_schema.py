@@ -418,6 +418,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_goals_user_id_status"), "goals", ["user_id", "status"], unique=False)
     op.create_table(
+        "insights",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("source_revision", sa.BigInteger(), nullable=False),
+        sa.Column("source_name", sa.Text(), nullable=False),
+        sa.Column("source_url", sa.Text(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "testing",
+                "directive",
+                "regulation",
+                "guidance",
+                "other",
+                name="insighttopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_id"],
+            ["sources.id"],
+            name=op.f("fk_insights_source_id"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_insights")),
+        sa.UniqueConstraint("source_id", name=op.f("uq_insights_source_id")),
+    )
+    op.create_index(
+        op.f("ix_insights_published_at_id"), "insights", ["published_at", "id"], unique=False
+    )
+    op.create_table(
         "log_exports",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1033,6 +1070,8 @@ def downgrade() -> None:
     op.drop_table("milestone_achievements")
     op.drop_table("masteries")
     op.drop_table("log_exports")
+    op.drop_index(op.f("ix_insights_published_at_id"), table_name="insights")
+    op.drop_table("insights")
     op.drop_index(op.f("ix_goals_user_id_status"), table_name="goals")
     op.drop_index(op.f("ix_goals_user_id_closed_at"), table_name="goals")
     op.drop_table("goals")
