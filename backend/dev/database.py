@@ -1,5 +1,6 @@
 """Creates and drops development, test and benchmark databases."""
 
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -8,12 +9,16 @@ import psycopg
 from flask import Flask
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import URL
+from sqlalchemy.exc import DatabaseError
 
 from longeron.core.database import commit_transaction
 from longeron.core.paths import CONTENT_DIRECTORY
 from longeron.core.settings import get_settings
 from longeron.modules.content.commands import read_valid_content
 from longeron.modules.content.loader import load_content
+from longeron.modules.content.repository import get_revision
+
+POLL_INTERVAL_SECONDS = 0.5
 
 
 def prepare_database(app: Flask) -> None:
@@ -23,6 +28,20 @@ def prepare_database(app: Flask) -> None:
         flask_migrate.upgrade()
         load_content(read_valid_content(CONTENT_DIRECTORY))
         commit_transaction()
+
+
+def wait_for_database(app: Flask) -> None:
+    """Block until another process has completed `prepare_database`."""
+    while not _has_content(app):
+        time.sleep(POLL_INTERVAL_SECONDS)
+
+
+def _has_content(app: Flask) -> bool:
+    try:
+        with app.app_context():
+            return get_revision() > 0
+    except DatabaseError:
+        return False
 
 
 def create_database(url: URL) -> None:

@@ -21,6 +21,9 @@ from longeron.modules.goals.recommendations.routes import blueprint as recommend
 from longeron.modules.goals.routes import blueprint as goals_blueprint
 from longeron.modules.goals.tracking import register_goal_tracking
 from longeron.modules.health.routes import blueprint as health_blueprint
+from longeron.modules.insights.commands import insight_commands
+from longeron.modules.insights.routes import blueprint as insights_blueprint
+from longeron.modules.insights.tasks import import_news_feeds, summarize_news
 from longeron.modules.mail.smtp import configure_mail
 from longeron.modules.milestones.service import record_reopened_achievements
 from longeron.modules.passkeys.routes import blueprint as passkeys_blueprint
@@ -29,6 +32,7 @@ from longeron.modules.progress.routes import blueprint as progress_blueprint
 from longeron.modules.question_lists.routes import blueprint as question_lists_blueprint
 from longeron.modules.quotas.routes import blueprint as quotas_blueprint
 from longeron.modules.sessions.routes import blueprint as sessions_blueprint
+from longeron.modules.source_import.commands import source_commands
 from longeron.modules.users.signals import passed_areas_changed
 
 BLUEPRINTS = (
@@ -43,6 +47,7 @@ BLUEPRINTS = (
     exports_blueprint,
     goals_blueprint,
     health_blueprint,
+    insights_blueprint,
     passkeys_blueprint,
     password_reset_blueprint,
     progress_blueprint,
@@ -54,6 +59,8 @@ BLUEPRINTS = (
 
 # Celery beat schedules by task name, in UTC.
 TASK_SCHEDULES = {
+    import_news_feeds.name: crontab(minute=7),
+    summarize_news.name: crontab(minute="*/5"),
     refresh_google_subscriptions.name: crontab(hour=8, minute=0),
 }
 
@@ -61,7 +68,8 @@ TASK_SCHEDULES = {
 def register_modules(app: APIFlask) -> None:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
-    app.cli.add_command(content_commands)
+    for command_group in (content_commands, insight_commands, source_commands):
+        app.cli.add_command(command_group)
     configure_mail(app)
     register_socket_authentication()
     register_goal_tracking(app)

@@ -48,6 +48,8 @@ class Settings(BaseSettings):
     google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
     accept_sandbox_purchases: bool = False
 
+    news_feed_urls: list[HttpUrl] = []
+
     llm_base_url: HttpUrl | None = None
     llm_model: str | None = None
     llm_api_key: SecretStr | None = None

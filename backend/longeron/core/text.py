@@ -36,6 +36,16 @@ _ABBREVIATION_ENDING_PATTERN = re.compile(
     r"\b(?:U\.S|U\.S\.C|P\.O|e\.g|i\.e|Nos?|Figs?|Par|Sec|Amdt|Doc|Inc|Co|Corp|Ltd|Mr|Ms|Dr|St|vs"
     r"|pp?|Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$"
 )
+_SENTENCE_ENDING_PATTERN = re.compile(r"(?<!\.)[.!?][”’\"')]*$")
+
+
+def has_sentence_ending(text: str) -> bool:
+    """An ellipsis marks truncated text and is not a sentence ending."""
+    return bool(_SENTENCE_ENDING_PATTERN.search(text))
+
+
+def count_words(text: str) -> int:
+    return len(text.split())
 
 
 def split_sentences(text: str) -> list[str]:

@@ -8,7 +8,7 @@ from flask.cli import AppGroup
 from longeron.core.database import commit_transaction
 from longeron.core.paths import CONTENT_DIRECTORY
 from longeron.modules.content.file_reader import ContentFiles, read_content_files
-from longeron.modules.content.loader import load_content
+from longeron.modules.content.loader import format_outcomes, load_content
 from longeron.modules.content.validation import find_content_faults
 
 content_commands = AppGroup("content", help="Validate and load the question bank.")
@@ -47,5 +47,4 @@ def load_directory(directory: Path) -> None:
     outcome_counts_by_table = load_content(read_valid_content(directory))
     commit_transaction()
     for table_name, outcome_counts in outcome_counts_by_table.items():
-        summary = ", ".join(f"{count} {outcome}" for outcome, count in outcome_counts.items())
-        click.echo(f"{table_name}: {summary}")
+        click.echo(f"{table_name}: {format_outcomes(outcome_counts)}")

@@ -13,7 +13,7 @@ from hashlib import sha256
 
 from longeron.modules.content import repository
 from longeron.modules.content.file_reader import ContentFiles
-from longeron.modules.content.file_schemas import QuestionRecord
+from longeron.modules.content.file_schemas import QuestionRecord, SourceRecord
 from longeron.modules.content.models import (
     AcsElement,
     ContentRow,
@@ -31,6 +31,7 @@ class LoadOutcome(StrEnum):
     INSERTED = "inserted"
     UPDATED = "updated"
     UNCHANGED = "unchanged"
+    REMOVED = "removed"
     SKIPPED = "skipped (edited in the database)"
 
 
@@ -56,6 +57,36 @@ def load_content(files: ContentFiles) -> dict[str, Counter[LoadOutcome]]:
     }
 
 
+def load_sources(records: Sequence[SourceRecord]) -> None:
+    """Insert or update `records`. The caller commits."""
+    repository.lock_content()
+    rows_by_id = {row.id: row for row in repository.list_sources([item.id for item in records])}
+    _write_rows(Source, "id", [record.model_dump() for record in records], rows_by_id)
+
+
+def replace_sources(
+    id_prefixes: Sequence[str], records: Sequence[SourceRecord]
+) -> Counter[LoadOutcome]:
+    """Load `records` and delete the other unedited rows with `id_prefixes`. The caller commits."""
+    repository.lock_content()
+    rows_by_id = {row.id: row for row in repository.list_sources(id_prefixes)}
+    values = [record.model_dump() for record in records]
+    outcome_counts = _write_rows(Source, "id", values, rows_by_id)
+    absent_ids = rows_by_id.keys() - {record.id for record in records}
+    # Even a DELETE that matches no row would increment the content revision.
+    if obsolete_ids := [row_id for row_id in absent_ids if not _is_edited(rows_by_id[row_id])]:
+        outcome_counts[LoadOutcome.REMOVED] = repository.delete_uncited_sources(obsolete_ids)
+    return outcome_counts
+
+
+def format_outcomes(outcome_counts: Counter[LoadOutcome]) -> str:
+    return ", ".join(f"{count} {outcome}" for outcome, count in outcome_counts.items())
+
+
+def _is_edited(row: Source) -> bool:
+    return _compute_checksum(_read_columns(row, SourceRecord.model_fields)) != row.loaded_checksum
+
+
 def _build_question_values(files: ContentFiles) -> list[ColumnValues]:
     """Publish the questions in `files`, and unpublish loaded ones that are no longer in them."""
     values_by_id: dict[str, ColumnValues] = {
@@ -73,10 +104,19 @@ def _load_table(
     model: type[ContentRow], key_column: str, records: Sequence[ColumnValues]
 ) -> Counter[LoadOutcome]:
     rows_by_key = {getattr(row, key_column): row for row in repository.list_rows(model)}
+    return _write_rows(model, key_column, records, rows_by_key)
+
+
+def _write_rows(
+    model: type[ContentRow],
+    key_column: str,
+    records: Sequence[ColumnValues],
+    rows_by_key: Mapping[str, ContentRow],
+) -> Counter[LoadOutcome]:
     outcome_counts: Counter[LoadOutcome] = Counter()
     written_rows = []
     for values in records:
-        row = rows_by_key.get(values[key_column])
+        row = rows_by_key.get(str(values[key_column]))
         outcome = _decide_outcome(row, values)
         outcome_counts[outcome] += 1
         if outcome in (LoadOutcome.INSERTED, LoadOutcome.UPDATED):

@@ -9,6 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from longeron.core.areas import Area
 from longeron.core.database import Base
 
+# Starts the id of each source row that `flask sources import` writes.
+IMPORTED_ID_PREFIX = "import-"
+
 
 class ContentRevision(Base):
     """One row. A trigger increments it for each statement that changes a content table."""
