@@ -7,6 +7,7 @@ import { AssistantScreen } from '@/components/assistant/AssistantScreen';
 import { Icon, type IconName } from '@/components/common';
 import { GoalsScreen } from '@/components/goals/GoalsScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { InsightsScreen } from '@/components/insights/InsightsScreen';
 import { TabBar } from '@/components/layout/TabBar';
 import { LogScreen } from '@/components/log/LogScreen';
 import { OnboardingScreen } from '@/components/studyPlan/OnboardingScreen';
@@ -50,6 +51,11 @@ export function MainTabs() {
         name="Log"
         component={LogScreen}
         options={createIconOptions('construct', 'construct-outline')}
+      />
+      <Tab.Screen
+        name="Insights"
+        component={InsightsScreen}
+        options={createIconOptions('newspaper', 'newspaper-outline')}
       />
     </Tab.Navigator>
   );

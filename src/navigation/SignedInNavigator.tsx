@@ -14,6 +14,7 @@ import { GoalDetailScreen } from '@/components/goals/detail/GoalDetailScreen';
 import { GoalFormScreen } from '@/components/goals/GoalFormScreen';
 import { GoalPreferencesScreen } from '@/components/goals/preferences/GoalPreferencesScreen';
 import { RecommendationsScreen } from '@/components/goals/recommendations/RecommendationsScreen';
+import { InsightDetailScreen } from '@/components/insights/InsightDetailScreen';
 import { LegalDocumentScreen } from '@/components/legal/LegalDocumentScreen';
 import { LogEntryFormScreen } from '@/components/log/LogEntryFormScreen';
 import { AnswerReviewScreen } from '@/components/practice/AnswerReviewScreen';
@@ -68,6 +69,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
       <Stack.Screen name="Project" component={ProjectScreen} />
       <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="InsightDetail" component={InsightDetailScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="Recommendations" component={RecommendationsScreen} />

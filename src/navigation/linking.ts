@@ -33,6 +33,7 @@ export function createLinkingOptions(
         Settings: 'settings',
         Recommendations: 'recommendations',
         GoalDetail: 'goals/:goalId',
+        InsightDetail: 'insights/:insightId',
         LogEntryForm: 'log/entry/:entryId?',
       },
     },

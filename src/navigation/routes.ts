@@ -75,6 +75,7 @@ export type StackParamList = {
   };
 
   // Insights
+  InsightDetail: { insightId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = StackScreenProps<StackParamList, Name>;

@@ -1,0 +1,34 @@
+import { AiNotice, Banner, Card, SectionHeader, SourceLink, Text } from '@/components/common';
+import type { Insight } from '@/services/api/generated';
+import { getSiteName } from '@/utils/insights';
+
+import { InsightHeading } from './InsightHeading';
+import { TOPIC_CONTENT } from './topics';
+
+export function InsightArticle({ insight }: { insight: Insight }) {
+  const { caution } = TOPIC_CONTENT[insight.topic];
+
+  return (
+    <>
+      <Card variant="navy">
+        <InsightHeading insight={insight} isLarge />
+      </Card>
+      <Card>
+        <Text variant="overline" tone="secondary">
+          Summary
+        </Text>
+        <Text variant="bodyLarge" selectable>
+          {insight.summary}
+        </Text>
+        <AiNotice />
+      </Card>
+      <SectionHeader title="Read the source" />
+      {insight.sources.map(({ name, url }) => (
+        <SourceLink key={url} variant="card" title={name} subtitle={getSiteName(url)} url={url} />
+      ))}
+      {caution ? (
+        <Banner tone="primary" icon="information-circle-outline" message={caution} />
+      ) : null}
+    </>
+  );
+}
