@@ -5,11 +5,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { resetPasswordAndSignIn, sendResetCode } from '@/services/account/passwordService';
 import { showToast } from '@/store/toastStore';
 import { RESET_CODE_RATE_LIMIT_MESSAGE } from '@/utils/account/errorMessages';
-import {
-  NEW_PASSWORD_HINT,
-  RESET_CODE_LENGTH,
-  resetPasswordSchema,
-} from '@/utils/account/formSchemas';
+import { RESET_CODE_LENGTH, resetPasswordSchema } from '@/utils/account/formSchemas';
 
 import { AuthErrorBanner } from './AuthErrorBanner';
 import { AuthFormScreen } from './AuthFormScreen';
@@ -49,7 +45,6 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         form={form}
         name="newPassword"
         label="New password"
-        hint={NEW_PASSWORD_HINT}
         onSubmitEditing={form.submitForm}
       />
       <Banner

@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { signUpWithPasskey } from '@/services/account/passkeyService';
 import { signUpWithPassword } from '@/services/account/passwordService';
 import { toApiError } from '@/services/api/apiError';
-import { NEW_PASSWORD_HINT, signUpSchema } from '@/utils/account/formSchemas';
+import { signUpSchema } from '@/utils/account/formSchemas';
 
 import { AuthFormScreen } from './AuthFormScreen';
 import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './inputProps';
@@ -73,7 +73,6 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
           form={form}
           name="password"
           label="Password"
-          hint={NEW_PASSWORD_HINT}
           onSubmitEditing={form.submitForm}
         />
       ) : (

@@ -1,4 +1,5 @@
-import type { TextInputProps } from 'react-native';
+import type { TextFieldProps } from '@/components/common/TextField';
+import { NEW_PASSWORD_HINT } from '@/utils/account/formSchemas';
 
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -8,16 +9,17 @@ export const EMAIL_INPUT_PROPS = {
   autoComplete: 'email',
   // iOS saves and fills a password only together with a username field.
   textContentType: 'username',
-} as const satisfies TextInputProps;
+} as const satisfies Partial<TextFieldProps>;
 
 export const CURRENT_PASSWORD_INPUT_PROPS = {
   ...VERBATIM_INPUT_PROPS,
   secureTextEntry: true,
   autoComplete: 'current-password',
   returnKeyType: 'go',
-} as const satisfies TextInputProps;
+} as const satisfies Partial<TextFieldProps>;
 
 export const NEW_PASSWORD_INPUT_PROPS = {
   ...CURRENT_PASSWORD_INPUT_PROPS,
   autoComplete: 'new-password',
-} as const satisfies TextInputProps;
+  hint: NEW_PASSWORD_HINT,
+} as const satisfies Partial<TextFieldProps>;

@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { savePassword } from '@/services/account/passwordService';
 import type { IdentityProof } from '@/services/api/generated';
 import { showToast } from '@/store/toastStore';
-import { changePasswordSchema, NEW_PASSWORD_HINT } from '@/utils/account/formSchemas';
+import { changePasswordSchema } from '@/utils/account/formSchemas';
 
 import { ConfirmIdentitySheet } from './ConfirmIdentitySheet';
 
@@ -41,7 +41,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         form={form}
         name="newPassword"
         label="New password"
-        hint={NEW_PASSWORD_HINT}
         onSubmitEditing={form.submitForm}
       />
       <ConfirmIdentitySheet
