@@ -91,9 +91,10 @@ def seed_premium_study_history(user: User, now: datetime) -> None:
             if study_time == times[-3]:
                 student.run_session(study_time, SessionKind.PRACTICE_TEST, area=area)
             elif study_time in study_times[-2:]:
-                student.run_goal_drill(study_time, 30 if study_time == study_times[-1] else 20)
+                student.run_goal_drill(study_time, 20)
             else:
                 student.run_session(study_time, SessionKind.PRACTICE, areas=[area])
+    accept_goal(user, GoalKind.PRACTICE_SUBTOPIC, 10, now)
 
 
 def _list_study_times(user: User, now: datetime, iso_weekdays: Collection[int]) -> list[datetime]:

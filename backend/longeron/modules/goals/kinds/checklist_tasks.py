@@ -68,7 +68,7 @@ def _plan_experience(snapshot: LearnerSnapshot) -> StepTask | None:
         if snapshot.certification.results or not snapshot.experience.is_met:
             return None
         month_count = snapshot.certification.required_experience_months
-        reason = f"By our estimate you have your {month_count} months. An FAA inspector decides."
+        reason = f"You seem to have your {month_count} months, but an inspector needs signed proof."
         return StepTask("Get your experience records signed", reason, Priority.HIGH)
     # A student cannot bring graduation forward, so only a booked test makes it a task.
     if area is None or (basis is EligibilityBasis.SCHOOL and area not in snapshot.exam_dates):

@@ -99,7 +99,7 @@ def _explain_gap(snapshot: LearnerSnapshot) -> Explanation:
             f"Your last answer was {day_count} days ago. "
             "A mixed session shows what stuck and what needs another look."
         ),
-        advice="Start small and get your rhythm back.",
+        advice="Start small and rebuild the habit.",
         evidence=[
             Evidence(EvidenceTopic.DATE, "Days since your last answer", str(day_count)),
             _build_pace_evidence(snapshot),

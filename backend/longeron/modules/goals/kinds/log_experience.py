@@ -89,6 +89,11 @@ def _write_reason(snapshot: LearnerSnapshot, lagging_category: LogCategory | Non
     totals = snapshot.log_totals
     if totals.last_entry_date is None:
         month_count = snapshot.certification.required_experience_months
+        if earned_months := snapshot.experience.earned_months:
+            return (
+                f"You have about {earned_months} of your {month_count} months, but your log is "
+                "empty. The rest will count only if you have a record of it."
+            )
         return f"Your log is empty, and an inspector will want records for {month_count} months."
     if lagging_category:
         hours = totals.hours_by_category[lagging_category]

@@ -68,7 +68,7 @@ def _describe_gap(snapshot: LearnerSnapshot, area: Area) -> str | None:
         return None
     if not forecast.is_measured:
         return "Welcome back."
-    return f"Welcome back: you’re picking {area.label} up at about {round(forecast.score)}%."
+    return f"Welcome back: your {area.label} forecast is about {round(forecast.score)}%."
 
 
 def _describe_memorization(snapshot: LearnerSnapshot, area: Area) -> str | None:
