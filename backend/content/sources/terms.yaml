@@ -1103,3 +1103,290 @@
   last_reviewed_at: 2027-01-09
   text: >-
     Safety wire is installed taut, with six to eight twists in each inch.
+
+- id: term-clevis-bolts
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Special-Purpose Bolts: Clevis Bolts and Eyebolts (p. 7-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=283"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A clevis bolt is a round-headed bolt that is used only for shear loads, never tension, often as
+    a pin in a control system. An eyebolt takes an external tension load from a turnbuckle fork,
+    clevis or cable shackle.
+
+- id: term-ata-codes
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Air Transport Association iSpec 2200 (p. 10-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=388"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    ATA Spec 100, now part of ATA iSpec 2200, is the Air Transport Association's standard for
+    arranging maintenance manuals, so that each aircraft system is found in the same place in any
+    manual.
+
+- id: term-minimum-bend-radius
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Making Straight Line Bends (p. 4-60)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=222"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The minimum bend radius of sheet metal is the sharpest bend that does not seriously weaken or
+    crack it. The minimum bend radius depends on the material, its thickness and its temper.
+
+- id: term-tire-balance-mark
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Mounting Tubeless Tires (p. 13-88)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=819"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The red dot or mark on an aircraft tire shows the tire's light spot, and is lined up with the
+    wheel's heavy spot for balance.
+
+- id: term-refrigerant
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Theory of Refrigeration (p. 16-43)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=954"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    R134a is the refrigerant that most aircraft use for vapor cycle air conditioning, and it boils
+    at about −15 °F.
+
+- id: term-wire-gauge
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Factors Affecting the Selection of Wire Size (p. 4-48)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=207"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    In the American wire gauge, a larger gauge number means a smaller wire diameter.
+
+- id: term-valve-clearance
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Operational Effect of Valve Clearance (p. 10-34)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=402"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Too much valve clearance keeps the valves from opening fully or staying open long enough, which
+    shortens valve overlap and makes the idle mixture rich. Too little valve clearance lengthens
+    valve overlap.
+
+- id: term-turbine-sections
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Gas Turbine Engines: Types & Construction (p. 1-36)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=57"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The main sections of a gas turbine engine are the air inlet, compressor, combustion section,
+    turbine, exhaust and accessory section.
+
+- id: term-stator-vanes
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Axial-Flow Compressor Stators (p. 1-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=60"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Stator vanes slow the air after each row of compressor rotor blades, acting as diffusers that
+    change velocity into pressure. A compressor stage is one row of rotor blades and one row of
+    stator vanes.
+
+- id: term-staggered-timing
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Timing the High-Tension Magneto to the Engine (p. 4-30)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=189"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Staggered ignition timing is firing a cylinder's two spark plugs at different moments, with the
+    plug closest to the exhaust valve first.
+
+- id: term-dump-valve
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Fuel Pressurizing & Dump Valves (p. 2-45)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=127"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The pressurizing and dump (P&D) valve of a turbine engine divides fuel between the primary and
+    secondary manifolds of duplex nozzles, and gives a positive fuel cutoff. Fuel for starting flows
+    through the primary line alone, and the secondary line opens as flow rises.
+
+- id: term-dropped-plug
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Spark Plug Removal (p. 4-35)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=194"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A spark plug that has been dropped is discarded, because the impact can leave invisible cracks
+    in its insulator.
+
+- id: term-wrench-calibration
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Torque Wrench Calibration (p. 11-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=420"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A torque wrench is calibrated on a regular schedule to keep it accurate, as often as every 6
+    months for some wrenches.
+
+- id: term-cold-working
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Cold-Working (p. 7-29)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=273"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Cold working is shaping metal mechanically below its critical temperature range, which strain
+    hardens it. Cold working raises strength and hardness and lowers ductility, and annealing
+    softens the metal again.
+
+- id: term-thread-protrusion
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Self-Locking Nuts: Bolt Protrusion (p. 7-44)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=288"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The threads of a bolt must stick out past a self-locking nut by at least the bolt's full round
+    or chamfer, or by 1/32 inch for a flat-ended bolt.
+
+- id: term-zinc-chromate
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Zinc Chromate (p. 8-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=398"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Zinc chromate primer prevents corrosion by reacting with moisture to form a passive layer on the
+    metal. Zinc chromate is a yellow or light green pigment and was once the standard aircraft
+    primer.
+
+- id: term-couplant
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Couplants (p. 10-26)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=402"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A couplant is a film of water, glycerin, oil or grease between an ultrasonic transducer and the
+    part, needed because ultrasound does not cross an air gap.
+
+- id: term-acetylene-cylinders
+  title: "FAA-H-8083-31B, Chapter 5"
+  section: "Acetylene (p. 5-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=282"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An acetylene cylinder is filled with a porous material soaked in acetone, which dissolves the
+    gas and makes it stable.
+
+- id: term-vacuum-bagging
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Vacuum Bagging Techniques (p. 7-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=368"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Vacuum bagging presses a composite layup together while it cures, by drawing the air from under
+    a flexible sheet that is sealed at its edges.
+
+- id: term-honeycomb
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Description of Sandwich Structures (p. 7-10)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=347"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A sandwich panel is two thin face sheets bonded to a thick, light core, such as honeycomb. The
+    core keeps the face sheets from buckling and carries shear loads.
+
+- id: term-compass-fluid
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Magnetic Compass (p. 10-41)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=560"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The fluid in a magnetic compass is a kerosene-like liquid that damps the float's oscillation and
+    reduces friction.
+
+- id: term-gyro-power
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Sources of Power for Gyroscopic Instruments (p. 10-45)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=564"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Gyroscopic instruments are powered by vacuum, air pressure or electricity. A stream of air
+    drives a vacuum or pressure gyro, and an electric gyro is the armature of its own motor.
+
+- id: term-tank-vents
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Gravity Feed Systems: Tank Vents (p. 14-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=832"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fuel tank is vented so that atmospheric pressure stays on the fuel as the level falls. Tanks
+    that feed together are also vented to each other to keep their pressures equal.
+
+- id: term-piston-material
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Piston Construction (p. 1-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=33"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Most aircraft pistons are made of forged aluminum alloy, with fins inside to pass heat to the
+    oil.
+
+- id: term-fuel-injection-advantages
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Fuel-Injection Systems (p. 2-21)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=103"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The advantages of fuel injection over a carburetor are less induction icing, better acceleration
+    and more even fuel distribution among the cylinders. Icing is less likely with fuel injection
+    because the fuel vaporizes at the cylinder.
+
+- id: term-reverse-pitch
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Reverse-Pitch Propellers (p. 7-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=294"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Reverse pitch turns a propeller's blades to a negative angle, producing backward thrust that
+    slows the aircraft after landing.
+
+- id: term-prop-anti-ice
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Propeller Anti-Icing Systems (p. 7-17)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=303"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Propeller anti-icing feeds fluid into a slinger ring behind the propeller, and centrifugal force
+    carries it to each blade. Rubber feed shoes on the leading edges guide the fluid along the
+    blades.
+
+- id: term-work
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Work (p. 5-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=153"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Work, in physics, is a force that moves an object through a distance against a resistance. No
+    work is done if the object does not move.
+
+- id: term-breaker-location
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Current Limiting Devices (p. 9-98)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=514"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A circuit breaker or fuse is located as close to the power source bus as possible, and must open
+    before the wire starts to smoke.
+
+- id: term-countersink-angle
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Solid Shank Rivets: Head Shape (p. 4-30)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=192"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The standard countersink angle of a flush rivet head is 100°. The universal head is the standard
+    protruding rivet head, and it replaces round and brazier heads.
+
+- id: term-anti-ice
+  title: "FAA-H-8083-31B, Chapter 15"
+  section: "Ice Prevention (p. 15-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=883"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Anti-icing equipment prevents ice from forming and is switched on ahead of icing conditions.
+    Deicing equipment removes ice that has already built up.

@@ -51,7 +51,8 @@ DEFINITION = AnswerType(
 # In order of precedence.
 _ANSWER_TYPES = (
     AnswerType(
-        r"how (?:long|often|soon|frequently)|how many (?:hour|day|month|year)s|good for|time limit",
+        r"how (?:long(?! .* be\W*$)|often|soon|frequently)"
+        r"|how many (?:hour|day|month|year)s|good for|time limit",
         rf"{_NUMBER} (?:\w+ )?{_TIME_UNIT}|(?:a|every|each) {_TIME_UNIT}|yearly|annually|daily",
         is_value=True,
     ),
@@ -72,7 +73,7 @@ _ANSWER_TYPES = (
     AnswerType(r"how old|(?:what|minimum) age", r"age of \d+|\d+ years (?:old|of age)", True),
     AnswerType(r"how many", _NUMBER, is_value=True),
     AnswerType(
-        r"how (?:much|far|deep|hot|cold|fast|tight|big|thick|high|low|close|wide|tall)"
+        r"how (?:much|far|long|deep|hot|cold|fast|tight|big|thick|high|low|close|wide|tall)"
         r"|min(?:imum)?(?! equipment)|max(?:imum)?|passing|what (?:size|percent\w*|rpm|score)",
         MEASUREMENT_PATTERN.pattern,
         is_value=True,

@@ -24,6 +24,8 @@ GENERIC_WEIGHT = 0.3
 # Words that occur in no heading are less often the topic of a question.
 NON_HEADING_WEIGHT = 0.75
 MIN_COMPOUND_PART_LENGTH = 3
+PHRASE_SEARCH_PASSAGE_COUNT = 40
+PHRASE_BONUS = 0.3
 
 
 @dataclass(frozen=True, eq=False)
@@ -46,7 +48,7 @@ class Concept:
 class ConceptSet:
     def __init__(self, index: PassageIndex, text: str) -> None:
         phrase_groups = dict(_group_words(index, split_words(text)[-MAX_WORD_COUNT:]))
-        self._passage_count = len(index.entries)
+        self._entries = index.entries
         self._concepts = [
             _build_concept(index, typed_phrase, {**alternatives, typed_phrase: 1.0})
             for typed_phrase, alternatives in phrase_groups.items()
@@ -56,7 +58,7 @@ class ConceptSet:
         self._shares = {item: item.weight / self.total_weight for item in self._concepts}
         self._adjacent_phrases = [
             [left + right[1:] for left in first.strengths for right in second.strengths]
-            for first, second in pairwise(item for item in self._concepts if not item.is_generic)
+            for first, second in pairwise(self._concepts)
         ]
         self.terms = set("".join(key for item in self._concepts for key in item.strengths).split())
         self.unknown_share = sum(
@@ -64,10 +66,12 @@ class ConceptSet:
         )
 
     def compute_passage_scores(self) -> PassageScores:
-        """Return the BM25 scores, scaled so that the best passage has 1."""
-        scores = np.zeros(self._passage_count, dtype=np.float32)
+        """Return the BM25 scores, raised for exact phrases and scaled so that the best is 1."""
+        scores = np.zeros(len(self._entries), dtype=np.float32)
         for concept in self._concepts:
             scores += concept.passage_scores * (GENERIC_WEIGHT if concept.is_generic else 1)
+        for row in np.argsort(-scores, kind="stable")[:PHRASE_SEARCH_PASSAGE_COUNT]:
+            scores[row] *= 1 + PHRASE_BONUS * self.compute_adjacency(self._entries[row].all_terms)
         if scores.any():
             scores /= scores.max()
         return scores

@@ -1,6 +1,7 @@
 """Measures how well each sentence of a passage fits a question."""
 
 from collections.abc import Iterator
+from operator import truediv
 from typing import NamedTuple
 
 from longeron.modules.retrieval.answer_types import AnswerType
@@ -24,11 +25,14 @@ class Features(NamedTuple):
     sentence_coverage: float = 0
     # Counts the heading, the passage's first sentence and the preceding sentence too.
     local_coverage: float = 0
+    # Divides each concept among the passage's sentences that have it, so a rare one counts most.
+    exclusive_coverage: float = 0
     # Of the best bank question whose answer is this sentence.
     bank_answer_coverage: float = 0
     subject_coverage: float = 0
     # As `subject_coverage`, for a subject with the kind of predicate that the question asks for.
     predicate_coverage: float = 0
+    sentence_adjacency: float = 0
     has_answer_wording: float = 0
     # As `sentence_coverage`, for a sentence with the answer's wording.
     worded_coverage: float = 0
@@ -48,15 +52,15 @@ def compute_features(
     entry: IndexedPassage, bm25_score: float, concepts: ConceptSet, answer_type: AnswerType | None
 ) -> Iterator[tuple[int, Features]]:
     """Yield the index and features of each sentence that has, or follows one that has, a match."""
-    passage_terms = "".join([entry.heading_terms, *entry.sentence_terms])
     heading = concepts.match_terms(entry.heading_terms)
     rows = [concepts.match_terms(terms) for terms in entry.sentence_terms]
     bank_coverages = [0.0] * len(rows)
     for index, terms in entry.question_terms:
         bank_coverages[index] = max(bank_coverages[index], sum(concepts.match_terms(terms)))
     passage_coverage = sum(map(max, heading, *rows))
+    mention_counts = [max(sum(map(bool, column)), 1) for column in zip(*rows, strict=True)]
     mean_coverage = sum(map(sum, rows)) / len(rows)
-    passage_adjacency = concepts.compute_adjacency(passage_terms)
+    passage_adjacency = concepts.compute_adjacency(entry.all_terms)
     asks_for_description = answer_type is not None and answer_type.predicate is not None
     best_sentence_coverage = best_subject_coverage = 0.0
 
@@ -76,9 +80,11 @@ def compute_features(
             passage_adjacency=passage_adjacency,
             sentence_coverage=sum(row),
             local_coverage=sum(map(max, row, heading, rows[0], preceding_row)),
+            exclusive_coverage=sum(map(truediv, row, mention_counts)),
             bank_answer_coverage=bank_coverages[index],
             subject_coverage=subject_coverage,
             predicate_coverage=predicate_coverage,
+            sentence_adjacency=concepts.compute_adjacency(entry.sentence_terms[index]),
             has_answer_wording=has_wording,
             worded_coverage=sum(row) * has_wording,
             lacks_requested_value=bool(answer_type and answer_type.is_value and not has_wording),

@@ -18,7 +18,7 @@ PassageScores = NDArray[np.float32]
 
 OPENING_TERM_COUNT = 3
 
-_PAGE_REFERENCE_PATTERN = re.compile(r"\(pp?\. [^)]*\)")
+_LOCATION_PATTERN = re.compile(r"\(pp?\. [^)]*\)|FAA-H-\S+|Chapter \d+|Glossary")
 
 
 def join_terms(terms: Iterable[str]) -> str:
@@ -50,6 +50,10 @@ class IndexedPassage:
     # Each bank question's terms, with the index of the sentence that best states its answer.
     question_terms: Sequence[tuple[int, str]]
 
+    @property
+    def all_terms(self) -> str:
+        return "".join([self.heading_terms, *self.sentence_terms])
+
 
 class PassageIndex:
     def __init__(self, passages: Sequence[Passage]) -> None:
@@ -78,10 +82,10 @@ class PassageIndex:
     def _analyze_passage(self, passage: Passage) -> IndexedPassage:
         sentences = split_sentences(passage.text)
         sentence_terms = [self._analyze_text(sentence) for sentence in sentences]
-        heading = f"{_PAGE_REFERENCE_PATTERN.sub('', passage.section)} {passage.title}"
+        heading = _LOCATION_PATTERN.sub("", f"{passage.section} {passage.title}")
         # A note opens with its topic, which a handbook's heading does not always name.
         opening_terms = sentence_terms[0].split()[:OPENING_TERM_COUNT]
-        heading_terms = self._analyze_text(heading.partition(", Chapter")[0])
+        heading_terms = self._analyze_text(heading)
         return IndexedPassage(
             passage=passage,
             sentences=sentences,

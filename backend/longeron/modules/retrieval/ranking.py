@@ -12,8 +12,8 @@ from longeron.modules.retrieval.features import Features, compute_features
 from longeron.modules.retrieval.index import IndexedPassage, PassageIndex
 from longeron.modules.retrieval.weights import RANKING_WEIGHTS, SUPPORT_BIAS, SUPPORT_WEIGHTS
 
-CANDIDATE_PASSAGE_COUNT = 12
-CONTEXT_SOURCE_BONUS = 0.5
+CANDIDATE_PASSAGE_COUNT = 10
+CONTEXT_SOURCE_BONUS = 0.35
 CONTEXT_SUPPORT_WEIGHT = 2.0
 
 
@@ -65,7 +65,7 @@ def _match_passage(
     concepts: ConceptSet,
     context: ConceptSet,
 ) -> Iterator[SentenceMatch]:
-    context_coverage = sum(context.match_terms("".join(entry.sentence_terms)))
+    context_coverage = sum(context.match_terms(entry.all_terms))
     source_bonus = CONTEXT_SOURCE_BONUS if entry.passage.id in query.context_source_ids else 0
     passage_score = context_coverage + sum(context.match_terms(entry.heading_terms)) / 2
     for index, features in compute_features(entry, bm25_score, concepts, query.answer_type):

@@ -3,7 +3,9 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, func, select
 
 from longeron.core.database import db
-from longeron.modules.content.models import IMPORTED_ID_PREFIX, Source, SourceKind
+from longeron.modules.content.models import Source, SourceKind
+
+IMPORTED_ID_PREFIX = "import-"
 
 
 def list_references(*, is_imported: bool) -> Sequence[Source]:

@@ -10,13 +10,16 @@ from longeron.modules.retrieval.lexicon import GENERIC_TERMS
 from longeron.modules.retrieval.ranking import SentenceMatch
 
 # Context is added until the text from the first source has this many words.
-TARGET_WORD_COUNT = 70
+TARGET_SOURCE_WORD_COUNT = 70
+# Other sources are added until the whole answer has this many.
+TARGET_ANSWER_WORD_COUNT = 100
+MAX_SOURCE_COUNT = 3
 # The distances from the best score within which a sentence joins the lead, or adds a source.
 MAX_LEAD_SCORE_GAP = 1.3
-MAX_SECOND_SOURCE_SCORE_GAP = 1.5
+MAX_OTHER_SOURCE_SCORE_GAP = 2.0
 # A sentence is relevant when it covers this fraction of what the best sentence covers.
 MIN_RELATIVE_COVERAGE = 0.4
-RESTATEMENT_TERM_SHARE = 0.7
+MIN_NEW_TERM_SHARE = 0.35
 
 _BACK_REFERENCE_PATTERN = re.compile(
     r"(?:It|Its|This|That|These|Those|They|Such|Otherwise|Then|The other)\b"
@@ -54,9 +57,7 @@ def select_excerpts(
     ]
     if context_indexes := _select_context(excerpts[0], lead_matches[0].sentence_index, matches):
         excerpts.append(Excerpt(excerpts[0].entry, context_indexes))
-    if not compared_matches and (second_source := _quote_second_source(matches, excerpts)):
-        excerpts.append(second_source)
-    return excerpts
+    return excerpts if compared_matches else _add_other_sources(excerpts, matches)
 
 
 def format_excerpts(excerpts: Sequence[Excerpt], *, emphasizes_measurements: bool) -> str:
@@ -94,24 +95,28 @@ def _select_context(lead: Excerpt, best_index: int, matches: Iterable[SentenceMa
     following_indexes = [
         index
         for index in range(best_index + 1, len(entry.sentences))[:2]
-        if Excerpt(entry, [index]).terms & lead.terms
+        if best_index == 0 or Excerpt(entry, [index]).terms & lead.terms
     ]
     selected_indexes = list(lead.sentence_indexes)
     for index in [*following_indexes[:1], *ranked_indexes[:3], *following_indexes]:
         word_count = len(Excerpt(entry, selected_indexes).text.split())
-        if index not in selected_indexes and word_count < TARGET_WORD_COUNT:
+        if index not in selected_indexes and word_count < TARGET_SOURCE_WORD_COUNT:
             selected_indexes.append(index)
     return sorted(selected_indexes[len(lead.sentence_indexes) :])
 
 
-def _quote_second_source(
-    matches: Sequence[SentenceMatch], excerpts: Sequence[Excerpt]
-) -> Excerpt | None:
-    quoted_terms = {term for excerpt in excerpts for term in excerpt.terms}
-    for rank, match in enumerate(_list_close_matches(matches, MAX_SECOND_SOURCE_SCORE_GAP)):
-        excerpt = _quote_matches(_select_lead(matches[rank:]))
-        is_new = len(excerpt.terms & quoted_terms) < RESTATEMENT_TERM_SHARE * len(excerpt.terms)
-        is_on_topic = match.context_coverage >= matches[0].context_coverage
-        if match.entry is not matches[0].entry and is_new and is_on_topic and match.support >= 0:
-            return excerpt
-    return None
+def _add_other_sources(excerpts: list[Excerpt], matches: Sequence[SentenceMatch]) -> list[Excerpt]:
+    """Quote the sources that score nearly as well, unless they restate the answer."""
+    for rank, match in enumerate(_list_close_matches(matches, MAX_OTHER_SOURCE_SCORE_GAP)):
+        quoted_entries = {excerpt.entry for excerpt in excerpts}
+        word_count = sum(len(excerpt.text.split()) for excerpt in excerpts)
+        if len(quoted_entries) == MAX_SOURCE_COUNT or word_count >= TARGET_ANSWER_WORD_COUNT:
+            break
+        is_on_topic = match.support >= 0 and match.context_coverage >= matches[0].context_coverage
+        if match.entry in quoted_entries or not is_on_topic:
+            continue
+        candidate = _quote_matches(_select_lead(matches[rank:]))
+        new_terms = candidate.terms.difference(*(excerpt.terms for excerpt in excerpts))
+        if len(new_terms) >= MIN_NEW_TERM_SHARE * len(candidate.terms):
+            excerpts = [*excerpts, candidate]
+    return excerpts

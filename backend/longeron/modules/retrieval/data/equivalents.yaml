@@ -134,6 +134,7 @@
 - [disc, disk]
 - [fiber, fibre]
 - [fusible plug, fuse plug, thermal plug]
+- [helicoil, heli-coil]
 - [igniter, ignitor]
 - [logbook, log book]
 - [nosewheel, nose wheel]

@@ -23,6 +23,7 @@ generic: >-
   automatically book carry catch caught choose correctly due fine finish
   frequently handle hook inside kept leave likely mess messed safe pretty quite sense skip someday
   sometimes somewhere til till went whole write
+  two three four five six
 
 # Makes and models. A question that names one is about a specific aircraft, engine or part.
 products: >-
