@@ -9,8 +9,7 @@ import { AREA_LABELS } from '@/utils/areas';
 import { formatDate } from '@/utils/dates';
 import type { GoalPlan } from '@/utils/goals/plan';
 import { projectScores } from '@/utils/goals/projection';
-
-const PASS_SCORE = 70;
+import { PASS_SCORE } from '@/utils/progress/forecast';
 
 /** The forecast so far, then up to the due date of `plan` with and without the goal. */
 export function GoalForecast({ chart, plan }: { chart: ForecastChart; plan: GoalPlan }) {
