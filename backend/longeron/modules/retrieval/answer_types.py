@@ -92,7 +92,8 @@ _ANSWER_TYPES = (
         r"because|so|since|prevents?|keeps?|caus\w+|would|otherwise|can",
     ),
     AnswerType(
-        r"types|kinds|classes|categories|steps|parts of|(?:what are|name) the|what\w* (?:\w+ ){0,3}in",
+        r"types|kinds|classes|categories|steps|parts of"
+        r"|(?:what are|name) the|what\w* (?:\w+ ){0,3}in",
         r"two|three|four|five|includes?|either|\w+, [\w -]+, [\w -]+|\w+: \w+",
     ),
     AnswerType(

@@ -79,7 +79,7 @@ def _select_lead(matches: Sequence[SentenceMatch]) -> list[SentenceMatch]:
 
 
 def _quote_matches(matches: Sequence[SentenceMatch]) -> Excerpt:
-    """Keep the order of `matches`. A sentence that refers back follows the one that it refers to."""
+    """Keep the order of `matches`. A sentence that refers back follows its antecedent."""
     indexes = []
     for match in matches:
         if match.sentence_index > 0 and _BACK_REFERENCE_PATTERN.match(match.text):
