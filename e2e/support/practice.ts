@@ -9,7 +9,7 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function getStem(page: Page) {
+function getStem(page: Page) {
   return page.getByRole('heading').and(page.getByTestId(/^question-/));
 }
 
