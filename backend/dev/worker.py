@@ -5,7 +5,7 @@ from dev.database import wait_for_database
 from longeron.core.task_queue import create_celery_app
 from longeron.registry import TASK_SCHEDULES
 
-app = create_app()
+flask_app = create_app()
 # `npm run dev` starts the worker together with the API, which creates the database.
-wait_for_database(app)
-celery_app = create_celery_app(app, TASK_SCHEDULES)
+wait_for_database(flask_app)
+celery_app = create_celery_app(flask_app, TASK_SCHEDULES)
