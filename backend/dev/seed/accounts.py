@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from dev.seed.certification import seed_apprentice_certification, seed_graduate_certification
+from dev.seed.conversations import seed_free_conversations, seed_premium_conversations
 from dev.seed.experience_log import seed_apprentice_log
 from dev.seed.goals import seed_log_goal, seed_own_goals
 from dev.seed.onboarding import onboard_free_student, onboard_premium_student
@@ -40,6 +41,7 @@ DEMO_ACCOUNTS = (
             seed_own_goals,
             seed_free_study_history,
             seed_apprentice_certification,
+            seed_free_conversations,
         ],
     ),
     DemoAccount(
@@ -50,6 +52,7 @@ DEMO_ACCOUNTS = (
             seed_own_goals,
             seed_premium_study_history,
             seed_graduate_certification,
+            seed_premium_conversations,
         ],
     ),
 )
