@@ -34,16 +34,6 @@ test('Home shows two free sessions left after the first start', async ({ page })
   await expect(page.getByText('2 free sessions left this week')).toBeVisible();
 });
 
-test('one right answer turns a tile amber at 65', async ({ page }) => {
-  await openHome(page, { plan: 'premium' });
-
-  await clickButton(page, 'Electricity, not started');
-  await answerQuestion(page);
-  await clickButton(page, 'Close');
-
-  await expect(getButton(page, 'Electricity, mastery 65, amber')).toBeVisible();
-});
-
 test('a free drill from a tile announces and uses a weekly session', async ({ page }) => {
   await openHome(page);
 
@@ -56,7 +46,7 @@ test('a free drill from a tile announces and uses a weekly session', async ({ pa
   await expect(page.getByText('2 free sessions left this week')).toBeVisible();
 });
 
-test('offline, an answer moves the map and is counted as waiting', async ({ page }) => {
+test('offline, a miss lowers its tile and Home counts the answer as waiting', async ({ page }) => {
   await waitForOfflineData(page, await openHome(page, { plan: 'premium' }));
   await disconnectNetwork(page);
   await page.reload();

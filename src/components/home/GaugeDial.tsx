@@ -4,7 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAnimatedScore } from '@/hooks/progress/useAnimatedScore';
-import { toPercent } from '@/utils/practice/mastery';
+import { AMBER_THRESHOLD, GREEN_THRESHOLD, toPercent } from '@/utils/practice/mastery';
 
 // The origin is the dial's center. Angles are in degrees, clockwise from the top.
 const VIEW_BOX = '-80 -80 160 160';
@@ -16,8 +16,8 @@ const TICK_RADIUS = 63;
 const NEEDLE_PATH = 'M 0 -68 L 6 -49 L -6 -49 Z';
 const DIMMED_OPACITY = 0.3;
 
-const AMBER_SCORE = toPercent(0.6);
-const GREEN_SCORE = toPercent(0.8);
+const AMBER_SCORE = toPercent(AMBER_THRESHOLD);
+const GREEN_SCORE = toPercent(GREEN_THRESHOLD);
 
 function getAngle(score: number): number {
   'worklet';

@@ -7,9 +7,12 @@ import { useAccount } from '@/hooks/useAccount';
 import type { Account } from '@/services/api/generated';
 import type { MergedProgress, OpenSession } from '@/types/practice';
 import { hasActivePremium } from '@/utils/billing/plans';
-import { formatTimestamp } from '@/utils/dates';
 import { isExam, isQuotaExhausted, SESSION_KIND_LABELS } from '@/utils/practice/sessionRules';
-import { describeAnswerCount, describeSessionsLeft } from '@/utils/practice/sessionText';
+import {
+  describeAnswerCount,
+  describeResetTime,
+  describeSessionsLeft,
+} from '@/utils/practice/sessionText';
 
 interface SessionActionsProps {
   progress: MergedProgress;
@@ -82,9 +85,4 @@ function listCaptions({ openSessions, sessionQuota }: MergedProgress, account: A
   captions.push(describeSessionsLeft(remainingCount));
   if (isQuotaExhausted(sessionQuota)) captions.push(describeResetTime(resetAt, account.timezone));
   return captions;
-}
-
-function describeResetTime(resetAt: string, timeZone: string): string {
-  const date = formatTimestamp(resetAt, 'longWeekdayMonthDay', timeZone);
-  return `Resets ${date} at ${formatTimestamp(resetAt, 'time', timeZone)}`;
 }
