@@ -55,6 +55,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           value={getTimeZoneCity(account.timezone)}
           onPress={() => navigation.navigate('TimeZone')}
         />
+        <ListRow
+          icon="options-outline"
+          title="Coach preferences"
+          onPress={() => navigation.navigate('GoalPreferences')}
+        />
       </ListGroup>
       <AppearanceSection />
       <AccountSection hasPassword={account.hasPassword} onSignOut={askToSignOut} />
