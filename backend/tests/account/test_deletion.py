@@ -8,7 +8,7 @@ from tests.support.database import CONTENT_TABLE_NAMES
 from tests.support.passkeys import create_passkey_proof, create_registered_authenticator
 
 # Tables that hold no user's data. Every other table must be emptied by deleting its users.
-SHARED_TABLE_NAMES = {*CONTENT_TABLE_NAMES, "content_revision"}
+SHARED_TABLE_NAMES = {*CONTENT_TABLE_NAMES, "content_revision", "insights"}
 
 
 def list_user_owned_tables():
