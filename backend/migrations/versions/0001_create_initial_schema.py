@@ -439,7 +439,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("headline", sa.Text(), nullable=False),
-        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("sentences", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["source_id"],
