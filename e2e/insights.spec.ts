@@ -52,7 +52,7 @@ test('saved news is readable after an offline restart', async ({ page }) => {
   await disconnectNetwork(page);
   await page.reload();
 
-  await expect(page.getByText('Showing the news saved on this phone')).toBeVisible();
+  await expect(page.getByText('Showing saved news')).toBeVisible();
   await page.getByRole('button', { name: MATRIX_HEADLINE }).click();
   await expect(page.getByRole('link', { name: 'Testing Matrix' })).toBeVisible();
 });

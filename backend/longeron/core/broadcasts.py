@@ -51,4 +51,4 @@ def _relay_notifications(database_url: str, stop_event: Event) -> None:
         while not stop_event.is_set():
             for notification in connection.notifies(timeout=STOP_CHECK_INTERVAL_SECONDS):
                 # Every instance is notified, so the Redis message queue would duplicate the event.
-                socketio.server.emit(notification.payload, {}, ignore_queue=True)
+                socketio.emit(notification.payload, {}, ignore_queue=True)  # type: ignore[call-arg]  # Missing from the stubs.

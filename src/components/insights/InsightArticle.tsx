@@ -1,11 +1,13 @@
 import { AiNotice, Banner, Card, SectionHeader, SourceLink, Text } from '@/components/common';
 import type { Insight } from '@/services/api/generated';
+import { makeStyles, spacing } from '@/styles';
 import { getSiteName } from '@/utils/insights';
 
 import { InsightHeading } from './InsightHeading';
 import { TOPIC_CONTENT } from './topics';
 
 export function InsightArticle({ insight }: { insight: Insight }) {
+  const styles = useStyles();
   const { caution } = TOPIC_CONTENT[insight.topic];
 
   return (
@@ -15,11 +17,13 @@ export function InsightArticle({ insight }: { insight: Insight }) {
       </Card>
       <Card>
         <Text variant="overline" tone="secondary">
-          Summary
+          Key points
         </Text>
-        <Text variant="bodyLarge" selectable>
-          {insight.summary}
-        </Text>
+        {insight.sentences.map((sentence, index) => (
+          <Text key={index} selectable style={styles.sentence}>
+            {sentence}
+          </Text>
+        ))}
         <AiNotice />
       </Card>
       <SectionHeader title="Read the source" />
@@ -32,3 +36,7 @@ export function InsightArticle({ insight }: { insight: Insight }) {
     </>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  sentence: { paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: colors.primary },
+}));

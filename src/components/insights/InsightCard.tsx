@@ -13,11 +13,16 @@ interface InsightCardProps {
 }
 
 export function InsightCard({ insight, isFeatured, onPress }: InsightCardProps) {
+  const [leadSentence, ...otherSentences] = insight.sentences;
+
   return (
     <Card variant={isFeatured ? 'navy' : 'plain'} onPress={onPress}>
       <View style={styles.texts}>
         <InsightHeading insight={insight} isLarge={isFeatured} />
-        <Text tone="secondary">{insight.summary}</Text>
+        <Text>{leadSentence}</Text>
+        <Text variant="secondary" tone="secondary">
+          {otherSentences.join(' ')}
+        </Text>
       </View>
       <Divider />
       <Row>

@@ -79,7 +79,7 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>) {
         ListHeaderComponent={
           hasInsights ? (
             <>
-              <OfflineBanner detail="Showing the news saved on this phone." />
+              <OfflineBanner detail="Showing saved news." />
               {isOnline && query.isError && !query.isFetchNextPageError && (
                 <Banner
                   message="The latest news didn’t load."

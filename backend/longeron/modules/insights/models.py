@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longeron.core.database import Base
@@ -24,5 +24,5 @@ class InsightRow(Base):
     source_url: Mapped[str]
     topic: Mapped[InsightTopic]
     headline: Mapped[str]
-    summary: Mapped[str]
+    sentences: Mapped[list[str]] = mapped_column(ARRAY(Text))
     published_at: Mapped[datetime]

@@ -75,6 +75,6 @@ def _save_insight(source: Source, summary: Summary) -> None:
     insight.source_url = source.url
     insight.topic = classify_topic([source.title, source.section, split_sentences(source.text)[0]])
     insight.headline = summary.headline
-    insight.summary = " ".join(summary.sentences)
+    insight.sentences = list(summary.sentences)
     insight.published_at = source.published_at
     repository.save_insight(insight)

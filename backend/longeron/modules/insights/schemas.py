@@ -15,6 +15,7 @@ TopicFilter = Annotated[
 
 
 class InsightQuery(RequestSchema):
+    # A factory keeps "default: null", which the inline schema forbids, out of the OpenAPI file.
     topic: TopicFilter = Field(default_factory=lambda: None)
     cursor: str = Field(
         default="",
@@ -33,6 +34,7 @@ class Insight(ResponseSchema):
     topic: InsightTopic
     headline: str
     summary: str
+    sentences: list[str] = Field(description="The sentences of `summary`.")
     sources: list[InsightSource]
     published_at: datetime = Field(
         description="The item's own date, in UTC. The first instant of a month means that month."

@@ -36,7 +36,8 @@ def _build_insight(row: InsightRow) -> Insight:
         id=row.id,
         topic=row.topic,
         headline=row.headline,
-        summary=row.summary,
+        summary=" ".join(row.sentences),
+        sentences=row.sentences,
         sources=[InsightSource(name=row.source_name, url=row.source_url)],
         published_at=row.published_at,
     )

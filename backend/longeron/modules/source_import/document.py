@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-# Identifies text within a publication, from the general to the specific: ("14 CFR Part 43", "43.9").
+# Identifies text, from the general to the specific: ("14 CFR Part 43", "43.9").
 Location = tuple[str, ...]
 
 

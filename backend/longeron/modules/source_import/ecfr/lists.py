@@ -41,7 +41,9 @@ def build_sentences(paragraphs: Iterable[str]) -> list[str]:
         elif parent_list is None:
             sentences.append(first_sentence)
         elif _can_append_item(sentences[-1], first_sentence, parent_list):
-            sentences[-1] = f"{sentences[-1].removesuffix('.')}; {first_sentence}"
+            clause = sentences[-1].removesuffix(".")
+            separator = ":" if clause.endswith(parent_list.introduction) else ";"
+            sentences[-1] = f"{clause}{separator} {first_sentence}"
         else:
             sentences.append(f"{parent_list.introduction} … {first_sentence}")
         sentences += other_sentences

@@ -19,7 +19,9 @@ def split_block_sentences(blocks: Sequence[TextBlock]) -> list[list[str]]:
     """Return the sentences of each block. A sentence belongs to the page on which it starts."""
     sentence_lists: list[list[str]] = []
     for index, block in enumerate(blocks):
-        sentences = split_sentences(_FIGURE_REFERENCE_PATTERN.sub("", _join_lines(block.lines)))
+        ends_mid_sentence = index + 1 < len(blocks) and blocks[index + 1].lines[0][0].islower()
+        text = _join_lines(block.lines, ends_mid_sentence)
+        sentences = split_sentences(_FIGURE_REFERENCE_PATTERN.sub("", text))
         continues_section = index > 0 and blocks[index - 1].heading == block.heading
         previous_sentences = sentence_lists[-1] if continues_section else []
         if sentences and previous_sentences and not has_sentence_ending(previous_sentences[-1]):
@@ -36,7 +38,7 @@ def _is_quotable(sentence: str) -> bool:
     )
 
 
-def _join_lines(lines: Sequence[str]) -> str:
+def _join_lines(lines: Sequence[str], ends_mid_sentence: bool) -> str:
     """Remove list markers, and punctuate the items that the layout alone separates."""
     text, is_item_open = "", False
     for line in lines:
@@ -47,7 +49,7 @@ def _join_lines(lines: Sequence[str]) -> str:
             text, is_item_open = f"{text}.", False
         text = _append_line(text, line)
         is_item_open = is_item_open and not text.endswith((".", ";", ",", ":", "]"))
-    return f"{text}." if is_item_open else text
+    return f"{text}." if is_item_open and not ends_mid_sentence else text
 
 
 def _append_line(text: str, line: str) -> str:
