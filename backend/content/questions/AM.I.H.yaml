@@ -355,7 +355,7 @@
   correct_index: 1
   explanation: "A foot is 12 inches, so one foot-pound equals 12 inch-pounds. The setting is 300 ÷ 12 = 25 foot-pounds."
   choice_explanations: ["30 divides by 10 instead of by 12.", null, "Multiplying by 12 converts foot-pounds to inch-pounds, the opposite direction."]
-  source_id: am-i-h-measurement-systems
+  source_id: am-i-e-torque-wrenches
   difficulty: 1
 
 - id: am-i-h-036

@@ -138,16 +138,6 @@
   source_id: am-ii-f-reservoir-servicing
   difficulty: 1
 
-- id: am-ii-f-015
-  acs_code: AM.II.F.K11
-  stem: "What happens when the element clogs in a hydraulic filter that has a bypass valve?"
-  choices: ["Flow to the system stops until the element is changed", "Fluid is dumped overboard through the bowl drain", "Unfiltered fluid continues on to the system"]
-  correct_index: 2
-  explanation: "The pressure drop across a clogged element opens the bypass valve in the filter head. Dirty fluid is a lesser hazard than no fluid."
-  choice_explanations: ["The bypass valve exists to prevent this loss of flow.", "The bypass connects the filter's inlet to its outlet, so no fluid leaves the system.", null]
-  source_id: am-ii-f-filters
-  difficulty: 2
-
 - id: am-ii-f-016
   acs_code: AM.II.F.K11
   stem: "A filter's differential pressure button is found extended after a very cold start. How is the indication verified?"

@@ -247,15 +247,6 @@
   choice_explanations: ["The two plugs in a cylinder are fed by different coil packs.", "The other coil pack still fires one plug in each cylinder.", null]
   source_id: am-iii-h-electronic-ignition
   difficulty: 3
-- id: am-iii-h-028
-  acs_code: AM.III.H.K6
-  stem: "One control channel fails in an electronic control unit of a PowerLink FADEC. What controls the fuel and ignition timing for that channel's cylinder?"
-  choices: ["The other channel in the same unit", "A standby magneto on the accessory case", "A channel in the nearest other unit"]
-  correct_index: 0
-  explanation: "Each unit has two independent channels, one for each of two opposing cylinders. If one fails, the other can operate both cylinders."
-  choice_explanations: [null, "This FADEC system has no magnetos.", "Backup control comes from the paired channel within the same unit."]
-  source_id: am-iii-h-electronic-ignition
-  difficulty: 2
 - id: am-iii-h-029
   acs_code: AM.III.H.K6
   stem: "An owner asks for the ignition timing of a PowerLink FADEC engine to be advanced by 2°. What should the mechanic explain?"

@@ -52,7 +52,7 @@
 
 - id: am-i-g-prevention-program
   title: "AC 43-4B"
-  section: "Par. 1.8 Corrosion Prevention and Control Program"
+  section: "Par. 1.8 Corrosion Control Program"
   url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43-4B_Ed_Upd_2.pdf#page=10"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -190,7 +190,7 @@
 - id: am-i-g-washing-procedure
   title: "AC 43-4B"
   section: "Pars. 4.13.2 and 4.13.3 Cleaning materials and procedures"
-  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43-4B_Ed_Upd_2.pdf#page=62"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43-4B_Ed_Upd_2.pdf#page=61"
   last_reviewed_at: 2027-01-09
   text: >-
     An aircraft wash is a corrosion control task with steps before and after the cleaning. Before

@@ -195,8 +195,8 @@
 
 - id: am-i-i-approved-and-acceptable-data
   title: "AC 43-210A"
-  section: "Par. 2.2.2 Approved data and acceptable data"
-  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43-210A_CHG_2.pdf#page=8"
+  section: "Par. 2.2 Classification of technical data: approved and acceptable data"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43-210A_CHG_2.pdf#page=7"
   last_reviewed_at: 2027-01-09
   text: >-
     Approved data are technical data that have been formally approved by the FAA, by someone with

@@ -89,7 +89,7 @@
 
 - id: am-ii-a-aluminum-alloys
   title: "FAA-H-8083-31B, Chapter 4"
-  section: "Aluminum Alloys (p. 4-29)"
+  section: "Aluminum Alloys (pp. 4-29 to 4-30)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=191"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -140,7 +140,7 @@
 
 - id: am-ii-a-rivet-selection
   title: "FAA-H-8083-31B, Chapter 4"
-  section: "Solid Shank Rivet: Description (p. 4-30)"
+  section: "Solid Shank Rivet: Description (pp. 4-30 to 4-31)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=192"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -419,7 +419,7 @@
 
 - id: am-ii-a-weld-quality
   title: "FAA-H-8083-31B, Chapter 5"
-  section: "Characteristics of a Good Weld and Welding Chrome Molybdenum (p. 5-15)"
+  section: "Characteristics of a Good Weld and Welding Chrome Molybdenum (pp. 5-15 to 5-16)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=291"
   last_reviewed_at: 2027-01-09
   text: >-

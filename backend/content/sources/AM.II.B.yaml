@@ -336,7 +336,7 @@
 
 - id: am-ii-b-ultrasonic-and-moisture-inspection
   title: "FAA-H-8083-31B, Chapter 7"
-  section: "Ultrasonic Inspection and Moisture Detector (p. 7-16)"
+  section: "Ultrasonic Inspection and Moisture Detector (pp. 7-16 to 7-18)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=353"
   last_reviewed_at: 2027-01-09
   text: >-
@@ -469,7 +469,7 @@
 
 - id: am-ii-b-window-care-and-installation
   title: "FAA-H-8083-31B, Chapter 7"
-  section: "Transparent Plastics: Drilling, Cleaning and Installation Procedures (p. 7-55)"
+  section: "Transparent Plastics: Drilling, Cleaning, Polishing and Installation Procedures (pp. 7-55 to 7-57)"
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=392"
   last_reviewed_at: 2027-01-09
   text: >-
