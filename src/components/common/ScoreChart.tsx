@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { typography } from '@/styles';
+import { spacing, typography } from '@/styles';
 import { computeScoreAxis } from '@/utils/scoreAxis';
 
 import { Row } from './Row';
@@ -36,7 +36,7 @@ const X_LABEL_WIDTH = 44;
 const MARKER_RADIUS = 4.5;
 // Keeps a marker at either end inside the plot.
 const PLOT_INSET = 6;
-// The library's own space above and below the plot.
+// Space for the top and bottom labels of the y-axis, which are centered on their lines.
 const VERTICAL_MARGIN = 24;
 
 /** A line chart of daily scores that fills the width of its parent. */
@@ -51,7 +51,8 @@ export function ScoreChart({
   const [width, setWidth] = useState(0);
 
   const dataSets = series.map(toDataSet);
-  const { minimum, step, sectionCount } = computeScoreAxis(series.flatMap(({ scores }) => scores));
+  const allScores = series.flatMap(({ scores }) => scores);
+  const { minimum, step, sectionCount } = computeScoreAxis(allScores);
   const range = step * sectionCount;
   const plotWidth = width - Y_LABEL_WIDTH;
   const intervalCount = Math.max(...dataSets.map(({ data }) => data.length - 1), 1);
@@ -77,6 +78,8 @@ export function ScoreChart({
       <View style={[styles.plot, { height: height + VERTICAL_MARGIN }]}>
         {width > 0 && (
           <LineChart
+            // The library does not recompute its lines when only `dataSet` changes.
+            key={allScores.join()}
             dataSet={dataSets}
             width={plotWidth}
             height={height}
@@ -99,7 +102,12 @@ export function ScoreChart({
             rulesColor={colors.border}
             showReferenceLine1={isReferenceVisible}
             referenceLine1Position={referenceScore}
-            referenceLine1Config={{ color: colors.textSecondary, dashWidth: 2, dashGap: 4 }}
+            referenceLine1Config={{
+              type: 'dashed',
+              color: colors.textSecondary,
+              dashWidth: 2,
+              dashGap: 4,
+            }}
             referenceLinesOverChartContent={false}
           />
         )}
@@ -143,8 +151,8 @@ function toDataSet(series: ScoreSeries): DataSet {
 }
 
 const styles = StyleSheet.create({
-  plot: { overflow: 'hidden', pointerEvents: 'none' },
-  yLabel: { alignItems: 'flex-start' },
+  plot: { overflow: 'hidden', paddingTop: spacing.sm, pointerEvents: 'none' },
+  yLabel: { justifyContent: 'flex-start' },
   xLabels: { marginLeft: Y_LABEL_WIDTH },
   middleLabel: { position: 'absolute', width: X_LABEL_WIDTH },
 });

@@ -14,12 +14,13 @@ interface EstimateChipsProps {
 export function EstimateChips({ estimate, children }: EstimateChipsProps) {
   const { expectedGain, sessionCount, minutes } = estimate;
   if (!expectedGain && sessionCount === 0 && minutes === 0) return null;
+  const duration = formatMinutes(minutes);
 
   return (
     <Row wrap>
       {expectedGain ? <Chip label={describeGain(expectedGain)} tone="success" /> : null}
       {sessionCount > 0 && <Chip label={pluralize(sessionCount, 'session')} />}
-      {minutes > 0 && <Chip label={formatMinutes(minutes)} />}
+      {minutes > 0 && <Chip label={sessionCount > 0 ? duration : `Takes ${duration}`} />}
       {children}
     </Row>
   );

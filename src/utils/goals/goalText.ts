@@ -31,7 +31,7 @@ export const DISMISS_REASON_EFFECTS: Record<DismissReason, string> = {
 /** What advances a goal of each kind. */
 export const PROGRESS_RULE_TEXTS: Record<GoalKind, string> = {
   take_diagnostic: 'This goal completes itself when you submit the diagnostic.',
-  practice_subtopic: 'Questions you answer in this subject count, in any session.',
+  practice_subtopic: 'Answers in this subject count, from any session.',
   review_missed_questions: 'A missed question counts once you get it right.',
   assess_undersampled_subtopics: 'A subject counts once you’ve answered a few of its questions.',
   complete_sessions: 'A session counts once you finish it.',

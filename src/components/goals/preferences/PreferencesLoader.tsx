@@ -16,8 +16,8 @@ interface PreferencesLoaderProps {
 
 /** Waits for current preferences: a form with cached ones could unmute a kind when it is saved. */
 export function PreferencesLoader({ title, children }: PreferencesLoaderProps) {
-  const query = useQuery(goalPreferencesQuery);
-  if (!query.data || (query.isFetching && !query.isFetchedAfterMount)) {
+  const query = useQuery({ ...goalPreferencesQuery, refetchOnMount: 'always' });
+  if (!query.data || !query.isFetchedAfterMount) {
     return (
       <Screen header={<StackHeader title={title} />}>
         <QueryFallback query={query} />

@@ -36,7 +36,6 @@ export function GoalForecast({ chart, plan }: { chart: ForecastChart; plan: Goal
       </Row>
       <ScoreChart
         label={`${title} for ${dueDateText}. ${withText}. ${withoutText}.`}
-        height={84}
         referenceScore={PASS_SCORE}
         series={[
           { ...projectedLine, scores: withoutGoal, color: colors.textSecondary, thickness: 1.5 },
