@@ -16,6 +16,8 @@ EXPERIENCE_QUESTION = "How much experience do I need for one rating?"
         ("purpose of an acumulator", "accumulator"),
         ("what does the waste gate do", "exhaust"),
         ("does my a&p license expire", "no expiration"),
+        ("What’s the passing score?", "70 percent"),
+        ("what does 65.77 say", "The experience requirement"),
         ("what is an AND gate", "every input"),
     ],
 )

@@ -133,7 +133,7 @@ export function AssistantScreen({ navigation }: TabScreenProps<'Assistant'>) {
           </>
         }
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-        ListFooterComponent={projects.length > 0 ? <AiNotice style={styles.notice} /> : null}
+        ListFooterComponent={projects.length > 0 ? <AiNotice style={styles.notice} /> : undefined}
         renderItem={({ item, index }) => (
           <ListGroupItem index={index} itemCount={projects.length}>
             <ProjectListRow project={item} onPress={() => openProject(item)} />

@@ -15,7 +15,7 @@ interface ChatSuggestionsProps {
 const STARTER_PROMPTS = [
   'Drill me on my weak subjects',
   'Explain my last miss',
-  'How much experience do I need for both ratings?',
+  'What’s the passing score?',
 ];
 
 export function ChatSuggestions({ canSend, onSend }: ChatSuggestionsProps) {

@@ -17,8 +17,8 @@ export function MessageLimitBanner({ resetAt }: { resetAt: string }) {
     <Banner
       tone="primary"
       icon="time-outline"
-      title="You’ve used today’s messages"
-      message={`They reset ${resetDay} at ${formatTimestamp(resetAt, 'time')}.`}
+      title="Daily limit reached"
+      message={`Messages reset ${resetDay} at ${formatTimestamp(resetAt, 'time')}.`}
       action={plan === 'free' ? { label: 'Upgrade', onPress: openPaywall } : undefined}
     />
   );

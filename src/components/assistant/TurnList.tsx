@@ -54,7 +54,9 @@ export function TurnList({
       onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onScrollBeginDrag={() => setDraggedTurnId(latestId)}
       onEndReached={onLoadEarlier}
-      ListFooterComponent={isLoadingEarlier ? <ActivityIndicator color={colors.primary} /> : null}
+      ListFooterComponent={
+        isLoadingEarlier ? <ActivityIndicator color={colors.primary} /> : undefined
+      }
       renderItem={({ item: { prompt, reply }, index }) => (
         <View
           onLayout={(event) => index === 0 && setLatestTurnHeight(event.nativeEvent.layout.height)}

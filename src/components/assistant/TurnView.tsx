@@ -55,8 +55,8 @@ export const TurnView = memo(function TurnView({
               key={index}
               variant="card"
               citationNumber={index + 1}
-              title={`${source.title} · ${source.section}`}
-              subtitle={`Last reviewed ${formatDate(source.lastReviewedAt, 'monthDayYear')}`}
+              title={source.title}
+              subtitle={`${source.section}\nLast reviewed ${formatDate(source.lastReviewedAt, 'monthDayYear')}`}
               url={source.url}
             />
           ))}

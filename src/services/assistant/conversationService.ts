@@ -22,6 +22,8 @@ const STREAMING_POLL_INTERVAL_MS = 5_000;
 export const projectsQuery = queryOptions({
   queryKey: ['assistant', 'projects'],
   queryFn: async () => (await listProjects()).data.items,
+  // The persisted list can miss a project that was created just before the app closed.
+  staleTime: 0,
 });
 
 // Under the `progress` root, because the weak subjects change with each answer.

@@ -18,6 +18,7 @@ PassageScores = NDArray[np.float32]
 
 OPENING_TERM_COUNT = 3
 
+_SECTION_NUMBER_PATTERN = re.compile(r"\d+\.\d+")
 _LOCATION_PATTERN = re.compile(r"\(pp?\. [^)]*\)|FAA-H-\S+|Chapter \d+|Glossary")
 
 
@@ -86,6 +87,8 @@ class PassageIndex:
         # A note opens with its topic, which a handbook's heading does not always name.
         opening_terms = sentence_terms[0].split()[:OPENING_TERM_COUNT]
         heading_terms = self._analyze_text(heading)
+        # A question about a regulation's number is answered by the first sentence.
+        sentence_terms[0] += join_terms(_SECTION_NUMBER_PATTERN.findall(passage.section))
         return IndexedPassage(
             passage=passage,
             sentences=sentences,

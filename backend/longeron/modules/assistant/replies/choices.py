@@ -34,9 +34,11 @@ SKIP_PATTERN = re.compile(
 def parse_choice(text: str, choices: Sequence[str]) -> int | None:
     """Return the index of the one choice that `text` names."""
     message = normalize_message(text)
-    normalized_choices = [normalize_message(choice) for choice in choices]
-    if message.upper() not in CHOICE_LETTERS and normalized_choices.count(message) == 1:
-        return normalized_choices.index(message)
+    # The first comparison keeps the signs and operators that distinguish some choices.
+    for normalize in (str.casefold, normalize_message):
+        normalized_choices = [normalize(choice) for choice in choices]
+        if message.upper() not in CHOICE_LETTERS and normalized_choices.count(normalize(text)) == 1:
+            return normalized_choices.index(normalize(text))
     label = _LABEL_PATTERN.fullmatch(_PREAMBLE_PATTERN.sub("", message))
     if label := label or _LEADING_LETTER_PATTERN.match(text):
         return _CHOICE_INDEXES[label[1].lower()]
