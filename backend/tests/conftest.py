@@ -10,6 +10,7 @@ from sqlalchemy import text
 
 from dev.app import load_development_settings
 from dev.database import drop_database, prepare_database
+from dev.mail_outbox import MailOutbox
 from longeron.app import create_app
 from longeron.core.database import db
 from longeron.core.rate_limits import limiter
@@ -21,7 +22,6 @@ from tests.support.api_user import ApiUser
 from tests.support.database import isolate_database
 from tests.support.language_model_stub import LanguageModelStub
 from tests.support.local_server import serve_wsgi_app
-from tests.support.mail_outbox import MailOutbox
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.authenticator import SoftwareAuthenticator
+from dev.software_authenticator import SoftwareAuthenticator
 from tests.support.passkeys import register_passkey
 
 APPLE_PATH = "/.well-known/apple-app-site-association"

@@ -2,7 +2,7 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.authenticator import SoftwareAuthenticator
+from dev.software_authenticator import SoftwareAuthenticator
 from tests.support.concurrency import run_concurrently
 from tests.support.passkeys import (
     create_registered_authenticator,

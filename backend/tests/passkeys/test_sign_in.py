@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.authenticator import USER_PRESENT_FLAG, SoftwareAuthenticator
+from dev.software_authenticator import USER_PRESENT_FLAG, SoftwareAuthenticator
 from tests.support.concurrency import run_concurrently
 from tests.support.passkeys import (
     create_passkey_proof,

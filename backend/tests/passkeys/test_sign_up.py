@@ -2,7 +2,7 @@ from uuid import UUID
 
 from webauthn.helpers import base64url_to_bytes
 
-from tests.support.authenticator import SoftwareAuthenticator
+from dev.software_authenticator import SoftwareAuthenticator
 from tests.support.passkeys import sign_in_with_passkey
 
 EMAIL = "ada@example.com"

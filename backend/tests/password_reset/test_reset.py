@@ -4,10 +4,10 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import text
 
+from dev.mail_outbox import MailOutbox
 from longeron.core.database import db
 from longeron.core.realtime import emit_to_user, socketio
 from tests.support.concurrency import run_concurrently
-from tests.support.mail_outbox import MailOutbox
 from tests.support.passkeys import create_registered_authenticator, sign_in_with_passkey
 
 NEW_PASSWORD = "safety wire pliers"

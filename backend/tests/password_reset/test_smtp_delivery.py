@@ -7,9 +7,9 @@ import socket
 import pytest
 from aiosmtpd.controller import Controller
 
+from dev.mail_outbox import MailOutbox
 from longeron.modules.mail.sender import MailMessage
 from longeron.modules.mail.smtp import configure_mail, create_mail_sender
-from tests.support.mail_outbox import MailOutbox
 
 LOOPBACK_HOST = "127.0.0.1"
 

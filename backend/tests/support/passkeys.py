@@ -1,6 +1,6 @@
 """Passkey ceremonies, run through the API as the app runs them."""
 
-from tests.support.authenticator import SoftwareAuthenticator
+from dev.software_authenticator import SoftwareAuthenticator
 
 
 def start_registration(user):

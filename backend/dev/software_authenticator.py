@@ -3,6 +3,7 @@
 import json
 import secrets
 from hashlib import sha256
+from typing import Any
 from uuid import UUID
 
 from cryptography.hazmat.primitives.asymmetric import ec
@@ -14,9 +15,11 @@ USER_PRESENT_FLAG = 0x01
 USER_VERIFIED_FLAG = 0x04
 ATTESTED_DATA_FLAG = 0x40
 
+JsonObject = dict[str, Any]
+
 
 class SoftwareAuthenticator:
-    def __init__(self):
+    def __init__(self) -> None:
         self.origin = "https://longeron.test"
         self.aaguid = UUID(int=0)
         self.flags = USER_PRESENT_FLAG | USER_VERIFIED_FLAG
@@ -25,7 +28,7 @@ class SoftwareAuthenticator:
         self.credential_id = secrets.token_bytes(16)
         self.private_key = ec.generate_private_key(ec.SECP256R1())
 
-    def create_attestation(self, challenge):
+    def create_attestation(self, challenge: JsonObject) -> JsonObject:
         """Answer a `PasskeyCreationChallenge`."""
         options = challenge["options"]
         authenticator_data = b"".join(
@@ -44,7 +47,7 @@ class SoftwareAuthenticator:
         }
         return self._build_body(challenge, response)
 
-    def create_assertion(self, challenge):
+    def create_assertion(self, challenge: JsonObject) -> JsonObject:
         """Answer a `PasskeyRequestChallenge`."""
         options = challenge["options"]
         client_data = self._build_client_data("webauthn.get", options)
@@ -57,15 +60,15 @@ class SoftwareAuthenticator:
         }
         return self._build_body(challenge, response)
 
-    def _build_authenticator_data(self, relying_party_id, extra_flags=0):
+    def _build_authenticator_data(self, relying_party_id: str, extra_flags: int = 0) -> bytes:
         relying_party_hash = sha256(relying_party_id.encode()).digest()
         return relying_party_hash + bytes([self.flags | extra_flags]) + self.sign_count.to_bytes(4)
 
-    def _build_client_data(self, ceremony_type, options):
+    def _build_client_data(self, ceremony_type: str, options: JsonObject) -> bytes:
         fields = {"type": ceremony_type, "challenge": options["challenge"], "origin": self.origin}
         return json.dumps(fields).encode()
 
-    def _encode_public_key(self):
+    def _encode_public_key(self) -> bytes:
         point = self.private_key.public_key().public_numbers()
         return encode_cbor(
             {
@@ -77,7 +80,7 @@ class SoftwareAuthenticator:
             }
         )
 
-    def _build_body(self, challenge, response):
+    def _build_body(self, challenge: JsonObject, response: dict[str, bytes]) -> JsonObject:
         credential_id = bytes_to_base64url(self.credential_id)
         return {
             "challengeId": challenge["challengeId"],
