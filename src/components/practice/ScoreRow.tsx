@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Row, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { SubtopicMastery } from '@/services/api/generated';
 import { spacing } from '@/styles';
 import { getScoreTone, toPercent } from '@/utils/practice/mastery';
@@ -15,10 +16,12 @@ interface ScoreRowProps {
 }
 
 export function ScoreRow({ title, score, children }: ScoreRowProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.container}>
-      <Row>
-        <Text weight="medium" style={styles.title}>
+      <Row wrap={isLargeText}>
+        <Text weight="medium" style={isLargeText ? styles.wrappingTitle : styles.title}>
           {title}
         </Text>
         <Text variant="secondary" tone="secondary">
@@ -51,4 +54,5 @@ export function MasteryRow({ title, mastery }: { title: string; mastery: Subtopi
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   title: { flex: 1 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });
