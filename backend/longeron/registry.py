@@ -5,6 +5,7 @@ from celery.schedules import crontab
 
 from longeron.modules.account.routes import blueprint as account_blueprint
 from longeron.modules.assistant.routes import blueprint as assistant_blueprint
+from longeron.modules.assistant.tasks import end_stale_replies
 from longeron.modules.auth.routes import blueprint as auth_blueprint
 from longeron.modules.auth.signals import request_authenticated
 from longeron.modules.auth.sockets import register_socket_authentication
@@ -59,6 +60,7 @@ BLUEPRINTS = (
 
 # Celery beat schedules by task name, in UTC.
 TASK_SCHEDULES = {
+    end_stale_replies.name: crontab(minute="*"),
     import_news_feeds.name: crontab(minute=7),
     summarize_news.name: crontab(minute="*/5"),
     refresh_google_subscriptions.name: crontab(hour=8, minute=0),

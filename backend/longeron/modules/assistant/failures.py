@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from longeron.core.database import commit_transaction
 from longeron.modules.assistant import repository
 from longeron.modules.assistant.models import MessageRow, MessageStatus
 from longeron.modules.quotas.limits import Quota
@@ -25,3 +26,10 @@ def fail_stale_replies(user: User, now: datetime) -> None:
     """Fail the replies that a stopped server process left in the `streaming` status."""
     for reply in repository.list_stale_replies(user.id, now - STALE_REPLY_AGE):
         fail_reply(reply, reply.text)
+
+
+def fail_all_stale_replies(now: datetime) -> None:
+    """Do the same for every user. Each reply is committed alone, so that locks are held briefly."""
+    for reply in repository.list_stale_replies(None, now - STALE_REPLY_AGE):
+        fail_reply(reply, reply.text)
+        commit_transaction()

@@ -28,7 +28,7 @@ class MessageRow(Base):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence_number"),
-        Index(None, "user_id", "status"),
+        Index(None, "status", "user_id"),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(

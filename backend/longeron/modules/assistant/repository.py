@@ -33,13 +33,14 @@ def lock_reply(prompt: MessageRow) -> MessageRow:
     ).one()
 
 
-def list_stale_replies(user_id: UUID, updated_before: datetime) -> Sequence[MessageRow]:
-    return db.session.scalars(
-        select(MessageRow)
-        .filter_by(user_id=user_id, status=MessageStatus.STREAMING)
-        .where(MessageRow.updated_at < updated_before)
-        .order_by(MessageRow.id)
-    ).all()
+def list_stale_replies(user_id: UUID | None, updated_before: datetime) -> Sequence[MessageRow]:
+    """A `user_id` of None is every user."""
+    statement = select(MessageRow).where(
+        MessageRow.status == MessageStatus.STREAMING, MessageRow.updated_at < updated_before
+    )
+    if user_id is not None:
+        statement = statement.filter_by(user_id=user_id)
+    return db.session.scalars(statement.order_by(MessageRow.id)).all()
 
 
 def add_message(message: MessageRow) -> None:
