@@ -12,14 +12,12 @@ async function openHome(page, userOptions = {}) {
   return user;
 }
 
-// A request from the test would update `last_active_at`, so the app must send the next one.
 async function returnAfterEightDays(page) {
   const user = await createUser();
-  await openApp(page, user, 'about:blank');
   await executeSql("UPDATE users SET last_active_at = now() - interval '8 days' WHERE id = $1", [
     user.id,
   ]);
-  await page.goto('/');
+  await openApp(page, user);
   return user;
 }
 

@@ -9,6 +9,7 @@ import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useSelectedArea } from '@/hooks/progress/useSelectedArea';
 import { useSessionControls } from '@/hooks/progress/useSessionControls';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 import { toApiError } from '@/services/api/apiError';
@@ -23,11 +24,15 @@ import { WeakestSubtopicsCard } from './WeakestSubtopicsCard';
 export function CoachReportScreen({ navigation }: ScreenProps<'CoachReport'>) {
   const isPremium = hasActivePremium(useAccount());
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const query = useQuery({ ...coachReportQuery, enabled: isPremium });
   const [selectedArea, selectArea] = useSelectedArea();
   const { startSession, pendingKey, overlays } = useSessionControls();
   const header = (
-    <StackHeader title="Coach report" trailing={<Chip label="Premium" tone="primary" />} />
+    <StackHeader
+      title="Coach report"
+      trailing={!isLargeText && <Chip label="Premium" tone="primary" />}
+    />
   );
 
   // The server answers 402 when the plan has ended since the account was cached.

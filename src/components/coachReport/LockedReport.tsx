@@ -21,7 +21,7 @@ export function LockedReport() {
         <ListRow
           icon="calendar-outline"
           title="A projected ready date"
-          subtitle={`When your forecast reaches ${READY_SCORE}% at your pace`}
+          subtitle={`When your forecast reaches ${READY_SCORE}%`}
         />
         <ListRow
           icon="trending-up-outline"

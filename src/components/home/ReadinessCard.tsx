@@ -63,7 +63,7 @@ function NotMeasuredNotice() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  sideColumn: { width: '45%' },
+  sideColumn: { width: '45%', minWidth: 118 },
   column: { gap: spacing.md },
   tightColumn: { gap: spacing.xs },
 });

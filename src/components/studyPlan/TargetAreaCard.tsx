@@ -1,9 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Chip, DateField, OptionCard, Row } from '@/components/common';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import type { Area } from '@/services/api/generated';
 import { AREA_LABELS } from '@/utils/areas';
 import type { CalendarDate } from '@/utils/dates';
+
+// The window widths from which "Powerplant" and its date fit on one line, at a font scale of 1.
+const MIN_ROW_WIDTH = 320;
+const MIN_ROW_WIDTH_WITH_YEAR = 360;
 
 interface TargetAreaCardProps {
   area: Area;
@@ -23,7 +28,9 @@ export function TargetAreaCard({
   onExamDateChange,
 }: TargetAreaCardProps) {
   const today = useToday();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const showsYear = examDate !== null && examDate.slice(0, 4) !== today.slice(0, 4);
+  const isStacked = width / fontScale < (showsYear ? MIN_ROW_WIDTH_WITH_YEAR : MIN_ROW_WIDTH);
 
   function renderExamStatus() {
     if (isPassed) return <Chip label="Passed" tone="success" icon="checkmark" />;
@@ -47,9 +54,9 @@ export function TargetAreaCard({
         title={AREA_LABELS[area]}
         selected={isSelected}
         onPress={onToggle}
-        action={!isLargeText && examStatus}
+        action={!isStacked && examStatus}
       />
-      {isLargeText && examStatus && <Row justify="flex-end">{examStatus}</Row>}
+      {isStacked && examStatus && <Row justify="flex-end">{examStatus}</Row>}
     </>
   );
 }

@@ -6,6 +6,7 @@ export const READY_SCORE = 80;
 
 // With this start, `PASS_SCORE` is at the center of the axis.
 const DEFAULT_AXIS_START = 40;
+const AXIS_STEP = 10;
 
 export const FORECAST_LABELS: Record<ForecastLabel, { text: string; tone: Tone }> = {
   likely_pass: { text: 'Likely pass', tone: 'success' },
@@ -16,5 +17,6 @@ export const FORECAST_LABELS: Record<ForecastLabel, { text: string; tone: Tone }
 
 /** Returns the lowest score of an axis that ends at 100 and contains every range. */
 export function computeAxisStart(forecasts: AreaForecast[]): number {
-  return Math.min(DEFAULT_AXIS_START, ...forecasts.flatMap(({ lowerBound }) => lowerBound ?? []));
+  const lowerBounds = forecasts.flatMap(({ lowerBound }) => lowerBound ?? []);
+  return Math.floor(Math.min(DEFAULT_AXIS_START, ...lowerBounds) / AXIS_STEP) * AXIS_STEP;
 }
