@@ -110,11 +110,11 @@
 
 - id: am-i-b-012
   acs_code: AM.I.B.R1
-  stem: "On a finished plate, hole A measures 0.498 inch, hole B 0.4995 inch and hole C 0.503 inch. Which hole is outside the drawing limits?"
-  choices: ["Hole B", "Hole C", "Hole A"]
+  stem: "On a finished plate, the left hole measures 0.498 inch, the middle hole 0.4995 inch and the right hole 0.503 inch. Which hole is outside the drawing limits?"
+  choices: ["The middle hole", "The right hole", "The left hole"]
   correct_index: 2
-  explanation: "The limits are 0.500 − 0.001 = 0.499 inch and 0.500 + 0.004 = 0.504 inch. Hole A is 0.001 inch under the minimum."
-  choice_explanations: ["Hole B is under the stated size but above the 0.499-inch minimum.", "Hole C is farthest from the stated size but below the 0.504-inch maximum.", null]
+  explanation: "The limits are 0.500 − 0.001 = 0.499 inch and 0.500 + 0.004 = 0.504 inch. The left hole is 0.001 inch under the minimum."
+  choice_explanations: ["The middle hole is under the stated size but above the 0.499-inch minimum.", "The right hole is farthest from the stated size but below the 0.504-inch maximum.", null]
   source_id: am-i-b-tolerances-and-scale
   difficulty: 3
   figure: am-i-b-dimensioned-plate.svg

@@ -274,11 +274,11 @@
 
 - id: am-i-f-028
   acs_code: AM.I.F.K8
-  stem: "Which oxygen may be used to refill an aircraft's breathing system?"
-  choices: ["Hospital-grade medical oxygen", "Aviator's breathing oxygen", "Industrial welding oxygen"]
+  stem: "Why may medical oxygen not be used to refill an aircraft's oxygen system?"
+  choices: ["It is diluted with nitrogen for patient use", "It may hold moisture that freezes at altitude", "It is stored at too high a pressure for aircraft"]
   correct_index: 1
-  explanation: "The cylinder must be marked Aviator's Breathing Oxygen. That grade is controlled for both purity and dryness."
-  choice_explanations: ["Medical oxygen may contain moisture that can freeze at altitude.", null, "Industrial oxygen may contain harmful impurities."]
+  explanation: "Moisture in medical oxygen can freeze in the cold at altitude and block the flow. Use only a cylinder marked Aviator's Breathing Oxygen, which is controlled for both purity and dryness."
+  choice_explanations: ["Medical oxygen is pure; its water content is the problem.", null, "Servicing equipment controls the filling pressure, whatever the grade."]
   source_id: am-i-f-oxygen-servicing
   difficulty: 1
 

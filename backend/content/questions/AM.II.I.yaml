@@ -355,7 +355,7 @@
   difficulty: 3
 - id: am-ii-i-040
   acs_code: AM.II.I.K17
-  stem: "An autopilot and flight director can already track a localizer and glideslope. Which system must be integrated with them to manage thrust for an automatic landing?"
+  stem: "An autopilot and flight director can already track a localizer and glideslope. Which system must be integrated with them to make an automatic landing possible?"
   choices: ["The yaw damper system", "The autothrottle system", "The engine indicating system"]
   correct_index: 1
   explanation: "The autopilot moves the flight controls, while the autothrottle controls engine thrust. Integrating both with the flight director in an automatic flight control system makes automatic landings possible."
