@@ -71,8 +71,8 @@ function Recommendations() {
           )}
           {isStaleNoticeVisible && (
             <Banner
-              title="That recommendation was out of date"
-              message="Things have changed since it was made, so your coach took another look."
+              title="That advice was out of date"
+              message="Things have changed since then, so your coach took another look."
               action={{ label: 'OK', onPress: () => setIsStaleNoticeVisible(false) }}
             />
           )}
