@@ -859,6 +859,9 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_answers_user_id_answered_at"), "answers", ["user_id", "answered_at"], unique=False
     )
+    op.create_index(
+        op.f("ix_answers_user_id_question_id"), "answers", ["user_id", "question_id"], unique=False
+    )
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -926,7 +929,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_messages_user_id_status"), "messages", ["user_id", "status"], unique=False
+        op.f("ix_messages_status_user_id"), "messages", ["status", "user_id"], unique=False
     )
     op.create_table(
         "questions",
@@ -1038,11 +1041,12 @@ def downgrade() -> None:
     op.drop_table("question_bookmarks")
     op.drop_index(op.f("ix_questions_source_id"), table_name="questions")
     op.drop_table("questions")
-    op.drop_index(op.f("ix_messages_user_id_status"), table_name="messages")
+    op.drop_index(op.f("ix_messages_status_user_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_conversations_user_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_project_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_answers_user_id_question_id"), table_name="answers")
     op.drop_index(op.f("ix_answers_user_id_answered_at"), table_name="answers")
     op.drop_table("answers")
     op.drop_table("acs_elements")
