@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from datetime import timedelta
 from functools import cache
+from uuid import uuid4
 
 from hypothesis import given, settings
 
@@ -12,6 +13,8 @@ from longeron.modules.goals.pipeline.capacity import list_open_commitments
 from longeron.modules.goals.pipeline.rendering import render_recommendation_text
 from longeron.modules.goals.pipeline.run import list_ranked_candidates
 from longeron.modules.goals.pipeline.selection import select_recommendations
+from longeron.modules.goals.recommendations.staleness import find_current_candidate
+from longeron.modules.goals.recommendations.storage import StoredRecommendation
 from tests.goals.snapshot_strategies import SEED_COUNT, build_snapshot, snapshot_seeds
 from tests.goals.supported_numbers import extract_numbers, list_card_numbers, list_summary_numbers
 
@@ -128,6 +131,16 @@ def test_recommended_size_and_due_date_are_among_those_offered(seed):
     for card in generate_case(seed)[1].cards:
         (size,) = [size for size in card.sizes if size.target_value == card.target_value]
         assert size.earliest_due_date <= card.due_date <= size.latest_due_date
+
+
+@with_every_seed
+@given(snapshot_seeds)
+def test_no_new_recommendation_is_stale(seed):
+    snapshot, advice = generate_case(seed)
+
+    for goal, card in zip(advice.plan, advice.cards, strict=True):
+        item = StoredRecommendation(id=uuid4(), scope=goal.candidate.scope, card=card)
+        assert find_current_candidate(snapshot, item) is not None
 
 
 @with_every_seed

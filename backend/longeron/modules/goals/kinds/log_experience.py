@@ -88,12 +88,9 @@ def _write_reason(snapshot: LearnerSnapshot, lagging_category: LogCategory | Non
     """Return None when the log is balanced and current."""
     totals = snapshot.log_totals
     if totals.last_entry_date is None:
+        if snapshot.experience.earned_months:
+            return "Your log is empty, and the months you still need count only with a record."
         month_count = snapshot.certification.required_experience_months
-        if earned_months := snapshot.experience.earned_months:
-            return (
-                f"You have about {earned_months} of your {month_count} months, but your log is "
-                "empty. The rest will count only if you have a record of it."
-            )
         return f"Your log is empty, and an inspector will want records for {month_count} months."
     if lagging_category:
         hours = totals.hours_by_category[lagging_category]

@@ -41,8 +41,10 @@ def explain_subtopic(
     elif area is snapshot.next_area and _has_largest_gain(snapshot, standing):
         headline, advice = "Biggest gain", f"Your quickest points are in {subject}."
     else:
-        headline = "Weak spot" if standing.mastery.band is MasteryBand.RED else "Points to gain"
-        advice = f"Put your {area.label} time into {subject}."
+        is_weak = standing.mastery.band is MasteryBand.RED and not _is_accurate(standing.mastery)
+        headline = "Weak spot" if is_weak else "Points to gain"
+        purpose = "this week" if area is snapshot.next_area else f"for {area.label}"
+        advice = f"Focus on {subject} {purpose}."
     return Explanation(headline, title, reason, advice, _list_evidence(standing))
 
 
@@ -51,7 +53,7 @@ def _write_first_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding) -
     seen_count = standing.question_count - standing.unseen_count
     if standing.unseen_count > seen_count and _is_accurate(mastery):
         coverage = f"you’ve seen only {seen_count} of the {standing.question_count} questions here"
-        if mastery.attempts > 2 * seen_count:
+        if mastery.band is MasteryBand.GREEN and mastery.attempts > 2 * seen_count:
             return f"Your mastery of {_format_score(mastery)} is mostly from repeats: {coverage}."
         return f"{results}, but {coverage}."
     if _is_accurate(mastery):

@@ -29,7 +29,10 @@ def _write_advice(snapshot: LearnerSnapshot, plan: Sequence[PlannedGoal]) -> str
         return _advise_on_open_goals(snapshot)
     if snapshot.is_exam_within(snapshot.next_area, 1):
         return "Skip the cramming, and arrive rested."
-    if snapshot.study_areas and snapshot.is_session_quota_used:
+    area = snapshot.next_area
+    if area and not any(standing.unseen_count for standing in snapshot.standings[area]):
+        return f"You’ve seen every {area.label} question here, so turn to the FAA handbook next."
+    if area and snapshot.is_session_quota_used:
         return _QUOTA_ADVICE
     recent_goals = snapshot.list_goals_closed_within(HIDDEN_DAY_COUNT)
     if snapshot.preferences.muted_kinds or any(goal.dismiss_reason for goal in recent_goals):
