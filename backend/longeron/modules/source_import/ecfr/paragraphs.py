@@ -1,6 +1,7 @@
 """Reads the regulatory text of an eCFR section, without its citations and editorial notes."""
 
 import re
+import unicodedata
 from collections.abc import Iterator
 from xml.etree.ElementTree import Element
 
@@ -11,7 +12,8 @@ _RESERVED_PARAGRAPH_PATTERN = re.compile(r"\S*\s?\[Reserved\]\.?")
 
 
 def read_text(element: Element | None) -> str:
-    return "" if element is None else " ".join("".join(element.itertext()).split())
+    text = "" if element is None else "".join(element.itertext())
+    return " ".join(unicodedata.normalize("NFC", text).split())
 
 
 def read_paragraphs(container: Element) -> Iterator[str]:
