@@ -5,7 +5,6 @@ import type { NotificationPermissionStatus, NotificationService } from '@/types/
 
 const PERMISSION_KEY = 'dev.notificationPermission';
 const GROUP_KEY_PREFIX = 'dev.reminders.';
-const TAP_EVENT_NAME = 'dev.reminderTap';
 
 async function getPermissionStatus(): Promise<NotificationPermissionStatus> {
   const status = await AsyncStorage.getItem(PERMISSION_KEY);
@@ -14,7 +13,7 @@ async function getPermissionStatus(): Promise<NotificationPermissionStatus> {
 
 /**
  * Browser stand-in. It records each group's reminders as JSON under `dev.reminders.<group>`.
- * To simulate a tap, dispatch `new CustomEvent('dev.reminderTap', { detail: url })` on `window`.
+ * To simulate a tap, open the path of a reminder's `url`.
  */
 export const fakeNotifications: NotificationService = {
   getPermissionStatus,
@@ -38,11 +37,8 @@ export const fakeNotifications: NotificationService = {
   async getInitialUrl() {
     return null;
   },
-  subscribeToUrl(listener) {
-    function handleTap(event: Event) {
-      if (event instanceof CustomEvent) listener(String(event.detail));
-    }
-    window.addEventListener(TAP_EVENT_NAME, handleTap);
-    return () => window.removeEventListener(TAP_EVENT_NAME, handleTap);
+  // In a browser, React Navigation takes links only from the address bar.
+  subscribeToUrl() {
+    return () => undefined;
   },
 };
