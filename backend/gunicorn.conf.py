@@ -1,12 +1,24 @@
 """Gunicorn configuration. Flask-SocketIO requires one worker process per instance."""
 
+from longeron.core.background import run_in_background
 from longeron.core.broadcasts import start_broadcast_relay
+from longeron.core.request_limits import MAX_SOCKET_COUNT
+from longeron.modules.content.service import get_catalog
+from longeron.modules.retrieval.service import get_indexes
+
+HTTP_THREAD_COUNT = 100
 
 wsgi_app = "longeron.wsgi:app"
 workers = 1
 # Each open WebSocket and each streaming reply occupies a thread.
-threads = 400
+threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
+# Above a proxy's usual 60-second idle timeout, so that it never reuses a closing connection.
+keepalive = 75
+control_socket_disable = True
 
 
 def post_worker_init(worker):
     start_broadcast_relay(worker.wsgi)
+    # The first assistant message would otherwise wait for the search index.
+    with worker.wsgi.app_context():
+        run_in_background(lambda: get_indexes(get_catalog()))

@@ -11,20 +11,18 @@ from longeron.core.openapi import configure_openapi
 from longeron.core.paths import MIGRATIONS_DIRECTORY
 from longeron.core.rate_limits import limiter
 from longeron.core.realtime import socketio
+from longeron.core.request_limits import MAX_REQUEST_BYTES, register_request_limits
 from longeron.core.request_logging import register_request_logging
 from longeron.core.settings import Settings
 from longeron.dependencies import Dependencies
 from longeron.registry import register_modules
 
-MAX_REQUEST_BYTES = 256 * 1024
-
 
 def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
-    app = APIFlask("longeron", title="Longeron API", docs_path=None)
+    app = APIFlask("longeron", title="Longeron API", docs_path=None, static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["dependencies"] = dependencies
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS={
@@ -53,6 +51,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_REQUEST_BYTES,
     )
+    register_request_limits(app)
     register_modules(app)
 
     proxy_count = settings.trusted_proxy_count

@@ -4,9 +4,10 @@ from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
 
-from flask import Response
+from flask import Response, current_app
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import DeclarativeBase, registry
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -63,8 +64,12 @@ def roll_back_transaction() -> None:
 
 def end_request_transaction(response: Response) -> Response:
     """Commit once per successful request, so that a refused request changes nothing."""
-    if response.status_code < 400:
-        commit_transaction()
-    else:
-        roll_back_transaction()
+    try:
+        if response.status_code < 400:
+            commit_transaction()
+        else:
+            roll_back_transaction()
+    except SQLAlchemyError as error:
+        # Flask does not pass the error of an after-request function to the error handlers.
+        return current_app.make_response(current_app.handle_user_exception(error))
     return response
