@@ -19,7 +19,7 @@ from longeron.registry import register_modules
 
 
 def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
-    app = APIFlask("longeron", title="Longeron API", docs_path=None, static_folder=None)
+    app = APIFlask("longeron", title="Longeron API", docs_path=None, static_folder=None)  # type: ignore[arg-type]  # Flask accepts None.
     app.extensions["settings"] = settings
     app.extensions["dependencies"] = dependencies
     app.config.update(
