@@ -29,3 +29,13 @@ def test_stems_that_differ_only_in_case_and_punctuation_are_duplicates(run_conte
     result = run_content_command("validate", {"stem": "Why?"}, {"id": "sample-2", "stem": "why"})
 
     assert "sample-2: stem duplicates sample-1" in result.output
+
+
+def test_figure_with_text_anchor_is_reported(run_content_command, tmp_path):
+    (tmp_path / "figures").mkdir()
+    svg = '<svg viewBox="0 0 10 10"><text text-anchor="middle">A</text></svg>'
+    (tmp_path / "figures/a.svg").write_text(svg)
+
+    result = run_content_command("validate", {})
+
+    assert "iOS ignores text-anchor" in result.output

@@ -74,3 +74,5 @@ def _find_malformed_figures(files: ContentFiles) -> Iterator[ContentFault]:
             continue
         if "viewBox" not in root.attrib:
             yield ContentFault(path, None, "the svg element must have a viewBox")
+        if "text-anchor" in svg:
+            yield ContentFault(path, None, "iOS ignores text-anchor; set x to the text's left edge")
