@@ -30,14 +30,22 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
     },
+    // Expo's template and modules declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     predictiveBackGestureEnabled: false,
   },
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-image',
-    'expo-localization',
-    'expo-secure-store',
+    // The text is English only, so a right-to-left device language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     [
