@@ -42,7 +42,7 @@ export const TurnView = memo(function TurnView({
       </View>
       <Row>
         <Logo size={22} />
-        <Text variant="overline" tone="secondary" aria-live="polite">
+        <Text variant="overline" tone="secondary" aria-live="polite" style={styles.author}>
           {isStreaming ? 'Assistant is writing…' : 'Assistant'}
         </Text>
       </Row>
@@ -85,5 +85,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomRightRadius: spacing.xs,
     backgroundColor: colors.primary,
   },
+  author: { flexShrink: 1 },
   sources: { gap: spacing.sm },
 }));

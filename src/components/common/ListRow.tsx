@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sizes, spacing, type Tone } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
@@ -51,12 +52,17 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps) {
-  const contentStyle = [styles.content, disabled && styles.disabled];
+  const isLargeText = useIsLargeText();
+  const contentStyle = [
+    styles.content,
+    isLargeText && styles.wrappingContent,
+    disabled && styles.disabled,
+  ];
   const content = (
     <>
       {leading}
       {icon && <IconBadge icon={icon} tone={destructive ? 'danger' : iconTone} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, isLargeText && styles.wideTitles]}>
         <Text
           variant="itemTitle"
           tone={destructive ? 'danger' : 'default'}
@@ -71,7 +77,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
+        <Text tone="secondary" align="right" style={!isLargeText && styles.value}>
           {value}
         </Text>
       ) : null}
@@ -81,7 +87,7 @@ export function ListRow({
   );
 
   return (
-    <Row testID={testID} style={style}>
+    <Row testID={testID} wrap={isLargeText} style={style}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}
@@ -96,7 +102,7 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? <View style={!isLargeText && styles.action}>{action}</View> : null}
     </Row>
   );
 }
@@ -112,6 +118,9 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.5 },
   titles: { flex: 1 },
+  // At large text sizes, an item that would narrow the title wraps to the next line.
+  wrappingContent: { flexWrap: 'wrap', minWidth: '70%' },
+  wideTitles: { minWidth: '50%' },
   value: { maxWidth: '45%' },
   action: { maxWidth: '60%' },
 });

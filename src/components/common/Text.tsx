@@ -1,5 +1,13 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type StyleProp,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import {
@@ -30,22 +38,41 @@ export function Text({ variant, tone, color, weight, align, style, ...textProps 
   const parentVariant = useContext(ParentVariantContext);
   const effectiveVariant = variant ?? parentVariant ?? 'body';
   const isTitle = typography[effectiveVariant].fontSize >= typography.headline.fontSize;
+  const maxFontScale =
+    textProps.maxFontSizeMultiplier ?? (isTitle ? TITLE_MAX_FONT_SCALE : MAX_FONT_SCALE);
+  // Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`.
+  const needsFixedScale =
+    Platform.OS === 'android' &&
+    textProps.allowFontScaling !== false &&
+    PixelRatio.getFontScale() > maxFontScale;
+  const textStyle = [
+    parentVariant === null && { ...typography.body, color: textColors.default },
+    variant && typography[variant],
+    tone && { color: textColors[tone] },
+    color !== undefined && { color },
+    weight && { fontFamily: fontFamilies[weight] },
+    align && { textAlign: align },
+    style,
+  ];
 
   return (
     <ParentVariantContext value={effectiveVariant}>
       <NativeText
-        maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : MAX_FONT_SCALE}
+        // React Native maps `aria-live` to this prop on `View`, but not on `Text`.
+        accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
         {...textProps}
-        style={[
-          parentVariant === null && { ...typography.body, color: textColors.default },
-          variant && typography[variant],
-          tone && { color: textColors[tone] },
-          color !== undefined && { color },
-          weight && { fontFamily: fontFamilies[weight] },
-          align && { textAlign: align },
-          style,
-        ]}
+        maxFontSizeMultiplier={maxFontScale}
+        allowFontScaling={needsFixedScale ? false : textProps.allowFontScaling}
+        style={needsFixedScale ? scaleTextStyle(textStyle, maxFontScale) : textStyle}
       />
     </ParentVariantContext>
   );
+}
+
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): StyleProp<TextStyle> {
+  const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
+  return [
+    style,
+    { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale },
+  ];
 }

@@ -60,7 +60,12 @@ export function CoachGoalCard({ goal }: { goal: Goal }) {
               style={styles.button}
             />
           )}
-          <GoalActionButton goal={goal} variant="tonal" size="medium" style={styles.button} />
+          <GoalActionButton
+            goal={goal}
+            variant="tonal"
+            size="medium"
+            style={!isButtonInline && styles.button}
+          />
         </Row>
       </Row>
       {isReplanning && <ReplanSheet goal={goal} onClose={() => setIsReplanning(false)} />}
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   progress: { flexGrow: 1, gap: spacing.xs, minWidth: 96 },
   fullWidth: { width: '100%' },
+  // Only for the full-width row: Yoga stretches a content-sized row that has a growing child.
   button: { flexGrow: 1 },
 });

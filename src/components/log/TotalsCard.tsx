@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ProgressBar, Row, Text } from '@/components/common';
 import { useExperienceEstimate } from '@/hooks/log/useExperienceEstimate';
 import type { LogEntry } from '@/services/api/generated';
+import { typography } from '@/styles';
 import { CATEGORY_OPTIONS, sumHoursByCategory } from '@/utils/log/categories';
 import { formatHours, sumHours } from '@/utils/log/hours';
 
@@ -21,7 +22,7 @@ export function TotalsCard({ entries }: { entries: LogEntry[] }) {
           </Text>
           <Text variant="display">
             {formatHours(sumHours(entries))}
-            <Text variant="section" tone="secondary">
+            <Text weight="condensedSemibold" tone="secondary" style={styles.unit}>
               {' h'}
             </Text>
           </Text>
@@ -57,4 +58,8 @@ export function TotalsCard({ entries }: { entries: LogEntry[] }) {
   );
 }
 
-const styles = StyleSheet.create({ category: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({
+  // No variant: Android would apply its smaller `lineHeight` to the line and clip the total.
+  unit: { fontSize: typography.section.fontSize },
+  category: { flexGrow: 1, minWidth: '30%' },
+});

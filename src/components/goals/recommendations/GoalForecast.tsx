@@ -59,7 +59,7 @@ function LegendItem({ text, color }: { text: string; color: string }) {
   return (
     <Row gap="xs">
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="caption" weight="semibold" color={color}>
+      <Text variant="caption" weight="semibold" color={color} style={styles.legendText}>
         {text}
       </Text>
     </Row>
@@ -69,5 +69,6 @@ function LegendItem({ text, color }: { text: string; color: string }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
   legend: { rowGap: 0 },
+  legendText: { flexShrink: 1 },
   swatch: { width: 12, height: 3, borderRadius: radii.pill },
 });
