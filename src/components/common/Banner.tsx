@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, sizes, spacing, type Tone } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
@@ -27,14 +28,16 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 export function Banner({ message, title, tone = 'warning', icon, action, style }: BannerProps) {
   const { tones } = useTheme();
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? (title ?? message) : undefined);
 
   return (
     <Row style={[styles.banner, { backgroundColor: tones[tone].container }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
       <View
         accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
+        role={isError ? 'alert' : 'status'}
+        aria-live={isError ? undefined : 'polite'}
         style={styles.texts}
       >
         {title ? (

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -14,6 +14,8 @@ import { playHaptic } from '@/utils/haptics';
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
 const ICON_SIZE = 24;
+// iOS has no trait for the `tab` role, so VoiceOver would announce a tab as static text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // Five labels share one row, so they cannot scale to 200%.
 const LABEL_MAX_FONT_SCALE = 1.2;
@@ -44,7 +46,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isFocused}
             onPress={() => selectTab(route, isFocused)}
