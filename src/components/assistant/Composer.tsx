@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { Keyboard, TextInput, useWindowDimensions } from 'react-native';
 
 import { IconButton, Row } from '@/components/common';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -22,6 +22,9 @@ export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerP
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [draft, setDraft] = useState('');
+  const { fontScale } = useWindowDimensions();
+  // Not the `rows` prop: once it has been set, Android resets it to one visible line.
+  const maxHeight = draft ? MAX_INPUT_HEIGHT : sizes.button * Math.max(fontScale, 1);
   const text = draft.trim();
   const { discardDialog } = useDiscardGuard(text !== '');
 
@@ -42,14 +45,13 @@ export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerP
         onChangeText={setDraft}
         editable={isEditable}
         multiline
-        rows={draft ? undefined : 1}
         maxLength={MAX_MESSAGE_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={placeholder}
         placeholderTextColor={isEditable ? colors.textSecondary : colors.textDisabled}
         cursorColor={colors.primary}
         keyboardAppearance={colorScheme}
-        style={[styles.input, !isEditable && styles.disabledInput]}
+        style={[styles.input, { maxHeight }, !isEditable && styles.disabledInput]}
       />
       <IconButton
         icon="arrow-up"
@@ -69,7 +71,6 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.button,
-    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.lg - 1,
     borderWidth: 1,

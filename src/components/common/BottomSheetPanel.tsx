@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { durations, makeStyles, radii, sizes, spacing } from '@/styles';
 
 import { IconButton } from './IconButton';
@@ -44,6 +45,7 @@ export function BottomSheetPanel({
 }: BottomSheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useScrollToFocusedInput();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragOffset = useSharedValue(0);
 
@@ -105,6 +107,7 @@ export function BottomSheetPanel({
           style={styles.closeButton}
         />
         <ScrollView
+          ref={scrollRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
