@@ -57,6 +57,17 @@ export function getDeviceTimeZone(): string {
   return getCalendars()[0]?.timeZone ?? 'UTC';
 }
 
+// On Hermes, each `Intl.DateTimeFormat` builds a platform formatter, which is slow.
+const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const wallClockFormat =
+    wallClockFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone });
+  wallClockFormats.set(timeZone, wallClockFormat);
+  return wallClockFormat;
+}
+
 /**
  * Returns a `Date` whose local fields are the wall-clock time of `timestamp` in `timeZone`.
  * It calls `Intl` directly, because `@date-fns/tz` requires the FormatJS polyfills on Hermes.
@@ -65,9 +76,7 @@ function toZonedDate(timestamp: Timestamp, timeZone?: string): Date {
   const date = new Date(timestamp);
   if (timeZone === undefined || timeZone === getDeviceTimeZone()) return date;
 
-  const parts = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone }).formatToParts(
-    date,
-  );
+  const parts = getWallClockFormat(timeZone).formatToParts(date);
   const getField = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((part) => part.type === type)?.value);
   // Some engines format midnight as hour 24.

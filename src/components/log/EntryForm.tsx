@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, IconButton, Row } from '@/components/common';
 import { Screen, StackHeader, type ScreenScrollRef } from '@/components/layout';
-import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useToday';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/routes';
 import type { LogEntry } from '@/services/api/generated';
 import { addEntry, editEntry } from '@/services/log/logWrites';
 import { showToast } from '@/store/toastStore';
-import { getToday } from '@/utils/dates';
 import type { LocalLogEntry } from '@/utils/log/entries';
 import {
   createEntrySchema,
@@ -31,7 +30,7 @@ interface EntryFormProps {
 
 export function EntryForm({ editedEntry, otherEntries, initialValues }: EntryFormProps) {
   const navigation = useNavigation<ScreenProps<'LogEntryForm'>['navigation']>();
-  const today = getToday(useAccount().timezone);
+  const today = useToday();
   const scrollRef = useRef<ScreenScrollRef>(null);
   const [entryToDelete, setEntryToDelete] = useState<LogEntry | null>(null);
   const schema = createEntrySchema(otherEntries, today);

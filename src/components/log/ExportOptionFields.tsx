@@ -8,8 +8,7 @@ import {
   Text,
 } from '@/components/common';
 import type { useExportOptions } from '@/hooks/log/useExportOptions';
-import { useAccount } from '@/hooks/useAccount';
-import { getToday } from '@/utils/dates';
+import { useToday } from '@/hooks/useToday';
 import { EARLIEST_ENTRY_DATE } from '@/utils/log/entrySchema';
 import { formatHours, sumHours } from '@/utils/log/hours';
 import { pluralize } from '@/utils/pluralize';
@@ -34,7 +33,7 @@ export function ExportOptionFields({
   const dateFieldProps = {
     dateFormat: 'monthDayYear',
     minimumDate: EARLIEST_ENTRY_DATE,
-    maximumDate: getToday(useAccount().timezone),
+    maximumDate: useToday(),
   } as const;
   const emptyRangeMessage =
     range && range.endDate < range.startDate

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useToday';
 import type { Progress } from '@/services/api/generated';
 import { progressQuery } from '@/services/practice/practiceQueries';
 import { refresherDismissalHandler } from '@/services/practice/sessionWrites';
@@ -10,7 +11,6 @@ import { filterWrites } from '@/services/writeQueue/writeHandler';
 import { useSessionStore } from '@/store/sessionStore';
 import { useWriteQueueStore } from '@/store/writeQueueStore';
 import type { LocalSession, MergedProgress } from '@/types/practice';
-import { getToday } from '@/utils/dates';
 import { mergeProgress } from '@/utils/practice/mergeProgress';
 
 interface ProgressState {
@@ -27,7 +27,7 @@ export function useProgress(): ProgressState {
   const isRefresherDismissed = useWriteQueueStore(
     ({ writes }) => filterWrites(writes, refresherDismissalHandler).length > 0,
   );
-  const today = useSyncExternalStore(focusManager.subscribe, () => getToday(timezone));
+  const today = useToday();
 
   const progress = useMemo(() => {
     if (!query.data) return undefined;
