@@ -7,8 +7,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-navigation',
   'standard-navigation',
   'gifted-charts-core',
-  'marked',
-  'github-slugger',
 ];
 
 /** @type {import('jest').Config} */
