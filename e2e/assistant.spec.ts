@@ -5,10 +5,11 @@ import {
   routeNextMessageToStub,
   sendMessage,
 } from './support/assistant';
+import { clickButton, getButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork } from './support/network';
-import { answerQuestion, getButton } from './support/practice';
+import { answerQuestion } from './support/practice';
 import { createUser, openApp } from './support/users';
 
 const EXPERIENCE_QUESTION = 'How much experience do I need for one rating?';
@@ -33,7 +34,7 @@ test('acceptance check 6: offline, the composer is disabled under a banner', asy
   await expect(page.getByText('Create your first project')).toBeVisible();
   await disconnectNetwork(page);
 
-  await getButton(page, 'Ask a question').click();
+  await clickButton(page, 'Ask a question');
 
   await expect(getComposer(page)).toBeDisabled();
   await expect(page.getByRole('status')).toContainText('You’re offline');
@@ -47,7 +48,7 @@ test('acceptance check 7: a fourth free project opens the upgrade prompt', async
   await openApp(page, user, '/assistant');
   await expect(page.getByText('3 of 3')).toBeVisible();
 
-  await getButton(page, 'New project').click();
+  await clickButton(page, 'New project');
 
   await expect(page.getByText('Your plan holds 3 projects')).toBeVisible();
 });
@@ -55,17 +56,17 @@ test('acceptance check 7: a fourth free project opens the upgrade prompt', async
 test('a project can be created, renamed and deleted', async ({ page }) => {
   await openApp(page, await createUser(), '/assistant');
 
-  await getButton(page, 'Create project').click();
+  await clickButton(page, 'Create project');
   await page.getByRole('textbox', { name: 'Name' }).fill('Hydraulics');
-  await getButton(page, 'Create').click();
+  await clickButton(page, 'Create');
   await expect(getButton(page, 'New conversation')).toBeVisible();
-  await getButton(page, 'Options for Hydraulics').click();
-  await getButton(page, 'Rename project').click();
+  await clickButton(page, 'Options for Hydraulics');
+  await clickButton(page, 'Rename project');
   await page.getByRole('textbox', { name: 'Name' }).fill('Landing gear');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Options for Landing gear').click();
-  await getButton(page, 'Delete project').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Options for Landing gear');
+  await clickButton(page, 'Delete project');
+  await clickButton(page, 'Delete');
 
   await expect(page.getByRole('heading', { name: 'Create your first project' })).toBeVisible();
 });
@@ -87,8 +88,8 @@ test('a conversation resumes after a restart and understands a follow-up', async
 test('a drill question is graded', async ({ page }) => {
   await openNewChat(page, await createUser());
 
-  await getButton(page, 'Drill me on my weak subjects').click();
-  await getButton(page, 'B').click();
+  await clickButton(page, 'Drill me on my weak subjects');
+  await clickButton(page, 'B');
 
   await expect(getLatestTurn(page)).toContainText(/Correct\.|Not quite\./);
   await expect(getButton(page, 'Next question')).toBeVisible();
@@ -96,10 +97,10 @@ test('a drill question is graded', async ({ page }) => {
 
 test('"Ask assistant why" explains the choice that the user made', async ({ page }) => {
   await openApp(page, await createUser(), '/practice');
-  await getButton(page, 'Start weak-area session').click();
+  await clickButton(page, 'Start weak-area session');
   const { question, chosenIndex } = await answerQuestion(page, { isCorrect: false });
 
-  await getButton(page, 'Ask assistant why').click();
+  await clickButton(page, 'Ask assistant why');
 
   await expect(getLatestTurn(page)).toContainText(question.choice_explanations[chosenIndex]);
 });
@@ -111,7 +112,7 @@ test('a dropped stream keeps its partial text and can be retried', async ({ page
   await sendMessage(page, EXPERIENCE_QUESTION);
   await expect(page.getByRole('alert')).toContainText('The connection dropped');
   await expect(getLatestTurn(page)).toContainText('Both ratings together take');
-  await getButton(page, 'Retry').click();
+  await clickButton(page, 'Retry');
 
   await expect(getLatestTurn(page)).toContainText('18 months');
   await expect(page.getByTestId('chat-turn')).toHaveCount(1);
@@ -126,7 +127,7 @@ test('the daily limit shows its reset time and an upgrade option', async ({ page
 
   await expect(page.getByText(/Messages reset \w+ at \d+:\d\d/)).toBeVisible();
   await expect(getComposer(page)).toBeDisabled();
-  await getButton(page, 'Upgrade').click();
+  await clickButton(page, 'Upgrade');
   await expect(page.getByText('That’s 20 of 20 today')).toBeVisible();
 });
 

@@ -1,11 +1,5 @@
-import {
-  addVirtualAuthenticator,
-  clickButton,
-  fillField,
-  generateEmail,
-  signInInApp,
-  signUpInApp,
-} from './support/auth';
+import { addVirtualAuthenticator, generateEmail, signInInApp, signUpInApp } from './support/auth';
+import { clickButton, fillField } from './support/controls';
 import { executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork, reconnectNetwork } from './support/network';

@@ -1,4 +1,4 @@
-import { clickButton } from './support/auth';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { completeSessionByApi, getCurrentQuestion } from './support/practice';
 import { createUser, openApp } from './support/users';

@@ -1,4 +1,5 @@
-import { clickButton, signUpInApp } from './support/auth';
+import { signUpInApp } from './support/auth';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getDrillRecommendations } from './support/goals';
 import { completeOnboarding } from './support/onboarding';

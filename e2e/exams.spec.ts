@@ -1,10 +1,10 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork, reconnectNetwork } from './support/network';
 import {
   completeSessionByApi,
   countServerAttempts,
   expectPosition,
-  getButton,
   selectChoice,
 } from './support/practice';
 import { createUser, openApp } from './support/users';

@@ -1,4 +1,4 @@
-import { clickButton, fillField } from './support/auth';
+import { clickButton, fillField, getButton } from './support/controls';
 import { executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import {
@@ -9,7 +9,6 @@ import {
 } from './support/goals';
 import { addLogEntry } from './support/log';
 import { disconnectNetwork } from './support/network';
-import { getButton } from './support/practice';
 import { createUser, openApp } from './support/users';
 
 const GOAL_TEXT_LABEL = 'What do you want to get done?';

@@ -1,9 +1,9 @@
-import { clickButton } from './support/auth';
+import { clickButton, getButton } from './support/controls';
 import { executeSql } from './support/database';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork } from './support/network';
-import { answerQuestion, expectPosition, getButton, waitForOfflineData } from './support/practice';
+import { answerQuestion, expectPosition, waitForOfflineData } from './support/practice';
 import { createUser, openApp } from './support/users';
 
 async function openHome(page, userOptions = {}) {

@@ -1,28 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton, getButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { addLogEntry, captureSharedFile, insertLogEntries } from './support/log';
 import { disconnectNetwork, reconnectNetwork } from './support/network';
 import { createUser, openApp, type TestUser } from './support/users';
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getEntryRow(page: Page, task: string) {
   return page.getByTestId('log-entry').filter({ hasText: task });
 }
 
 async function addEntryInApp(page: Page, task: string, hours: string) {
-  await getButton(page, 'New entry').click();
+  await clickButton(page, 'New entry');
   await page.getByRole('textbox', { name: 'Task' }).fill(task);
   await saveHours(page, hours);
 }
 
 async function saveHours(page: Page, hours: string) {
   await page.getByRole('textbox', { name: 'Hours' }).fill(hours);
-  await getButton(page, 'Save entry').click();
+  await clickButton(page, 'Save entry');
 }
 
 async function swipeToDelete(page: Page, task: string) {
@@ -32,8 +29,8 @@ async function swipeToDelete(page: Page, task: string) {
   await page.mouse.down();
   await page.mouse.move(x + width / 3, y + height / 2, { steps: 10 });
   await page.mouse.up();
-  await getButton(page, `Delete ${task}`).click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, `Delete ${task}`);
+  await clickButton(page, 'Delete');
 }
 
 async function listServerEntries(user: TestUser) {
@@ -41,7 +38,7 @@ async function listServerEntries(user: TestUser) {
   return items.map(({ task, hours }) => [task, hours]).sort();
 }
 
-test('acceptance 8: a CSV export of 2 entries shares a file with a header and 2 rows', async ({
+test('acceptance check 8: a CSV export of 2 entries shares a file with a header and 2 rows', async ({
   page,
 }) => {
   const user = await createUser();
@@ -49,7 +46,7 @@ test('acceptance 8: a CSV export of 2 entries shares a file with a header and 2 
   await addLogEntry(user, { task: 'Timed both magnetos', category: 'powerplant' });
   await openApp(page, user, '/log');
 
-  await getButton(page, 'Export').click();
+  await clickButton(page, 'Export');
   await page.getByRole('radio', { name: 'CSV' }).click();
   const file = await captureSharedFile(page, 'Export CSV');
 
@@ -61,7 +58,7 @@ test('acceptance 8: a CSV export of 2 entries shares a file with a header and 2 
   ]);
 });
 
-test('acceptance 9: an empty log disables Export', async ({ page }) => {
+test('acceptance check 9: an empty log disables Export', async ({ page }) => {
   await openApp(page, await createUser(), '/log');
 
   await expect(page.getByText('Nothing to export yet.')).toBeVisible();
@@ -123,10 +120,10 @@ test('going back after a change asks to save or discard', async ({ page }) => {
   await getEntryRow(page, task).click();
   await page.getByRole('textbox', { name: 'Hours' }).fill('3');
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
   await expect(getButton(page, 'Discard')).toBeVisible();
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(getEntryRow(page, task)).toContainText('3.0 h');
 });
 
@@ -154,7 +151,7 @@ test('a long record prints with the page count that it states', async ({ page })
     supervisor: 'Dana',
   });
   await openApp(page, user, '/log');
-  await getButton(page, 'Export').click();
+  await clickButton(page, 'Export');
   const { text: html } = await captureSharedFile(page, 'Export PDF');
 
   const printPage = await page.context().newPage();
@@ -180,9 +177,9 @@ test.describe('at 22:00 in Los Angeles', () => {
     }
 
     await expect(getEntryRow(page, 'Night shift')).toHaveAccessibleName(/Jan 8, 2025/);
-    await getButton(page, 'Export').click();
+    await clickButton(page, 'Export');
     expect((await captureSharedFile(page, 'Export PDF')).text).toContain('>Jan 8, 2025</td>');
-    await getButton(page, 'Export').click();
+    await clickButton(page, 'Export');
     await page.getByRole('radio', { name: 'CSV' }).click();
     expect((await captureSharedFile(page, 'Export CSV')).text).toContain(
       '2025-01-08,airframe,Night shift,,3.0',

@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork, reconnectNetwork } from './support/network';
@@ -6,7 +7,6 @@ import {
   countServerAttempts,
   expectPosition,
   finishSession,
-  getButton,
   waitForOfflineData,
 } from './support/practice';
 import { createUser, openApp } from './support/users';

@@ -1,4 +1,4 @@
-import { clickButton } from './support/auth';
+import { clickButton } from './support/controls';
 import { executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding';

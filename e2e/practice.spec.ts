@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { executeSql } from './support/database';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -6,7 +7,6 @@ import {
   countServerAttempts,
   expectPosition,
   finishSession,
-  getButton,
   getCurrentQuestion,
   selectChoice,
   startSessionByApi,

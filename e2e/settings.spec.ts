@@ -1,4 +1,5 @@
-import { addVirtualAuthenticator, clickButton, fillField } from './support/auth';
+import { addVirtualAuthenticator } from './support/auth';
+import { clickButton, fillField } from './support/controls';
 import { executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { authenticateUser, createUser, openApp } from './support/users';

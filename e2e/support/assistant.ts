@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { clickButton } from './controls';
 import { API_URL, STUB_URL } from './environment';
-import { getButton } from './practice';
 import { openApp, type TestUser } from './users';
 
 export function getComposer(page: Page) {
@@ -15,12 +15,12 @@ export function getLatestTurn(page: Page) {
 
 export async function openNewChat(page: Page, user: TestUser) {
   await openApp(page, user, '/assistant');
-  await getButton(page, 'Ask a question').click();
+  await clickButton(page, 'Ask a question');
 }
 
 export async function sendMessage(page: Page, text: string) {
   await getComposer(page).fill(text);
-  await getButton(page, 'Send').click();
+  await clickButton(page, 'Send');
   await expect(getLatestTurn(page)).toContainText(text);
 }
 

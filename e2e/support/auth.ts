@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { clickButton, fillField } from './controls';
+
 export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 /** Starts on the Welcome screen. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { clickButton } from './auth';
+import { clickButton } from './controls';
 
 /** Accepts the default plan, skips the diagnostic and ends on Home. */
 export async function completeOnboarding(page: Page) {

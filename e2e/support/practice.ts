@@ -2,12 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import { executeSql } from './database';
 import type { TestUser } from './users';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getStem(page: Page) {
   return page.getByRole('heading').and(page.getByTestId(/^question-/));

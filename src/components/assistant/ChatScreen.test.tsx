@@ -9,6 +9,7 @@ import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { mockReplyStream } from '@/testing/fakeReplyStream';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInTestUser } from '@/testing/testUser';
+import { fillField, pressButton } from '@/testing/userActions';
 
 import { ChatScreen } from './ChatScreen';
 
@@ -34,8 +35,8 @@ const SOURCE = {
 async function sendQuestion() {
   const stream = mockReplyStream();
   await renderScreen(ChatScreen);
-  await userEvent.paste(screen.getByLabelText('Message'), 'How long?');
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await fillField('Message', 'How long?');
+  await pressButton('Send');
   await act(async () => stream.sendEvent({ type: 'token', text: 'You need', index: 0 }));
   await screen.findByText('You need');
   return stream;
@@ -65,7 +66,7 @@ beforeEach(async () => {
 test('blocks a second message while a reply streams', async () => {
   await sendQuestion();
 
-  await userEvent.paste(screen.getByLabelText('Message'), 'And for both?');
+  await fillField('Message', 'And for both?');
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
@@ -93,7 +94,7 @@ test('retries with the same message id', async () => {
   await act(async () => stream.sendEvent({ type: 'failed' }));
   mockReplyStream();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   const [firstId, secondId] = fetch.mock.calls.map(([, { body }]) => JSON.parse(body).id);
   expect(secondId).toBe(firstId);

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PasskeyError } from '@/services/account/passkeyError';
 import { restoreLogin } from '@/services/authSession';
 import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { renderScreen } from '@/testing/renderScreen';
 import { createTestServices } from '@/testing/testServices';
+import { fillField, pressButton } from '@/testing/userActions';
 
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
@@ -31,13 +32,9 @@ beforeEach(async () => {
   await restoreLogin(createTestServices());
 });
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitForm(textsByLabel, buttonName) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(screen.getByLabelText(label), text);
+    await fillField(label, text);
   }
   await pressButton(buttonName);
 }

@@ -11,6 +11,7 @@ import {
 } from '@/testing/testBilling';
 import { createTestServices } from '@/testing/testServices';
 import { signInTestUser } from '@/testing/testUser';
+import { pressButton } from '@/testing/userActions';
 
 import { PaywallScreen } from './PaywallScreen';
 
@@ -23,10 +24,6 @@ async function renderPaywall(params = {}, routes = {}) {
   installFakeApi({ 'GET /billing/entitlement': () => ({ body: FREE_ENTITLEMENT }), ...routes });
   const services = createTestServices({ billing: createBilling(storeClient) });
   await renderScreen(PaywallScreen, { params, services });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 beforeEach(async () => {

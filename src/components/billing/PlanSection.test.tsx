@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBilling } from '@/services/billing/billing';
 import { installFakeApi } from '@/testing/fakeApi';
@@ -6,6 +6,7 @@ import { renderScreen } from '@/testing/renderScreen';
 import { createStoreClientMock, PREMIUM_ENTITLEMENT } from '@/testing/testBilling';
 import { createTestServices } from '@/testing/testServices';
 import { signInTestUser } from '@/testing/testUser';
+import { pressButton } from '@/testing/userActions';
 
 import { PlanSection } from './PlanSection';
 
@@ -16,8 +17,8 @@ test('shows the restored subscription', async () => {
   const services = createTestServices({ billing: createBilling(createStoreClientMock()) });
   await renderScreen(PlanSection, { services });
 
-  await userEvent.press(screen.getByRole('button', { name: /Restore purchases/ }));
-  await userEvent.press(await screen.findByRole('button', { name: 'OK' }));
+  await pressButton(/Restore purchases/);
+  await pressButton('OK');
 
   expect(await screen.findByText(/Paid through Feb 8, 2099/)).toBeOnTheScreen();
 });
@@ -26,7 +27,7 @@ test('reports a store that does not open', async () => {
   await signInTestUser({ plan: 'premium' });
   await renderScreen(PlanSection);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Manage subscription' }));
+  await pressButton('Manage subscription');
 
   expect(await screen.findByText(/The store didn’t open/)).toBeOnTheScreen();
 });

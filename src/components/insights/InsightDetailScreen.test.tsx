@@ -6,6 +6,7 @@ import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { buildInsight } from '@/testing/insightFixtures';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInTestUser } from '@/testing/testUser';
+import { pressButton } from '@/testing/userActions';
 
 import { InsightDetailScreen } from './InsightDetailScreen';
 
@@ -35,7 +36,7 @@ test('sharing sends the headline and the source URL', async () => {
   const shareSpy = jest.spyOn(Share, 'share').mockImplementation(jest.fn());
   await renderDetail();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(shareSpy).toHaveBeenCalledWith({
     message: 'Sample headline\nhttps://www.example.com/item',

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { exportRefundHandler } from '@/services/log/logExport';
 import { addEntry, logWriteHandler } from '@/services/log/logWrites';
@@ -8,6 +8,7 @@ import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { buildLogEntry, buildLogResponse } from '@/testing/logFixtures';
 import { renderScreen } from '@/testing/renderScreen';
 import { buildAccount, signInTestUser } from '@/testing/testUser';
+import { fillField, pressButton } from '@/testing/userActions';
 
 import { ExportSheet } from './ExportSheet';
 
@@ -42,10 +43,6 @@ async function renderSheet() {
   return { fileSharing: jest.mocked(services.fileSharing), onNavigate };
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(async () => {
   await signInTestUser({ fullName: 'Sam Rivera' });
   installRoutes();
@@ -68,7 +65,7 @@ test('the first PDF asks for a name', async () => {
 test('an edited name is saved to the account', async () => {
   const requests = installRoutes({ 'PATCH /account': () => ({ body: buildAccount() }) });
   await renderSheet();
-  await userEvent.paste(screen.getByLabelText('Name on the record'), ' Samantha Rivera ');
+  await fillField('Name on the record', ' Samantha Rivera ');
 
   await pressButton('Export PDF');
 

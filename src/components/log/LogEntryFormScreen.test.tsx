@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useWriteQueueStore } from '@/store/writeQueueStore';
 import { installFakeApi } from '@/testing/fakeApi';
@@ -6,19 +6,12 @@ import { buildLogEntry, buildLogResponse } from '@/testing/logFixtures';
 import { renderScreen } from '@/testing/renderScreen';
 import { createTestServices } from '@/testing/testServices';
 import { signInTestUser } from '@/testing/testUser';
+import { fillField, pressButton } from '@/testing/userActions';
 import { getDeviceTimeZone, getToday } from '@/utils/dates';
 
 import { LogEntryFormScreen } from './LogEntryFormScreen';
 
 const entry = buildLogEntry({ hours: 2, supervisor: 'José Muñoz' });
-
-async function enterText(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(async () => {
   await signInTestUser({ timezone: getDeviceTimeZone() });
@@ -35,7 +28,7 @@ test.each([
   ['Use 100 characters or fewer. This has 101.', 'Aircraft (optional)', 'x'.repeat(101)],
 ])('shows "%s" and keeps the text', async (message, label, text) => {
   await renderScreen(LogEntryFormScreen, { params: { entryId: entry.id } });
-  await enterText(label, text);
+  await fillField(label, text);
 
   await pressButton('Save entry');
 
@@ -61,7 +54,7 @@ test('shows an error for a future date', async () => {
 test('shows 1:20 as 1.33 before saving', async () => {
   await renderScreen(LogEntryFormScreen);
 
-  await enterText('Hours', '1:20');
+  await fillField('Hours', '1:20');
 
   expect(await screen.findByText('Saves as 1.33 h')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { renderScreen } from '@/testing/renderScreen';
 import { createTestServices } from '@/testing/testServices';
 import { signInTestUser } from '@/testing/testUser';
+import { fillField, pressButton } from '@/testing/userActions';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { PasskeysScreen } from './PasskeysScreen';
@@ -22,10 +23,6 @@ const PASSKEY = {
 };
 
 beforeEach(() => signInTestUser());
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function createServicesWithDeniedNotifications() {
   const services = createTestServices();
@@ -110,7 +107,7 @@ test('a wrong password at deletion keeps the user signed in', async () => {
   await renderScreen(DeleteAccountScreen);
   await pressButton('Delete my account');
 
-  await userEvent.paste(await screen.findByLabelText('Current password'), 'wrong');
+  await fillField('Current password', 'wrong');
   await pressButton('Delete permanently');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/password isn’t right/);
