@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -10,6 +11,8 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
+    // Offline, a refetch stays pending until the connection returns.
+    if (!onlineManager.isOnline()) return showToast({ message: 'Connect to refresh.' });
     setIsRefreshing(true);
     try {
       await onRefresh?.();
