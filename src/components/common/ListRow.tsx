@@ -119,8 +119,8 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
   titles: { flex: 1 },
   // At large text sizes, an item that would narrow the title wraps to the next line.
-  wrappingContent: { flexWrap: 'wrap', minWidth: '70%' },
-  wideTitles: { minWidth: '50%' },
+  wrappingContent: { flexWrap: 'wrap', flexBasis: '70%' },
+  wideTitles: { flexBasis: '50%' },
   value: { maxWidth: '45%' },
   action: { maxWidth: '60%' },
 });
