@@ -19,6 +19,7 @@ export function buildProjection(overrides: Partial<ReadinessProjection> = {}): R
     status: 'projected',
     readyDate: '2027-01-27',
     requiredQuestionCount: 75,
+    targetScore: 80,
     questionsPerWeek: 75,
     sessionsPerWeek: 5,
     ...overrides,

@@ -45,3 +45,12 @@ test('a ready date after the exam comes with the daily pace that would meet it',
 
   expect(describeRemainingWork(report, TODAY)).toContain('15 a day until your exam');
 });
+
+test('remaining work states the reachable score when the bank cannot reach 80%', () => {
+  const report = buildAreaReport({
+    examDate: null,
+    projection: buildProjection({ status: 'not_enough_questions', targetScore: 74 }),
+  });
+
+  expect(describeRemainingWork(report, TODAY)).toContain('bring your forecast to 74%');
+});

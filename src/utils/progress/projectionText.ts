@@ -50,7 +50,7 @@ export function describeProjection(report: AreaReport, today: CalendarDate): Pro
     case 'not_enough_questions':
       return {
         headline: NO_DATE_HEADLINE,
-        detail: `Practice questions alone won’t lift your forecast to ${READY_SCORE}%. Study the handbook chapters on your weakest five too.`,
+        detail: `At your rate so far, questions alone won’t lift your forecast to ${READY_SCORE}%. Study the handbook chapters on your weakest five too.`,
       };
   }
 }
@@ -73,10 +73,10 @@ export function describeExamMargin(
 /** Adds the daily pace that meets the exam date when the current pace does not. */
 export function describeRemainingWork(report: AreaReport, today: CalendarDate): string | null {
   const { isPassed, examDate } = report;
-  const { requiredQuestionCount, readyDate } = report.projection;
+  const { requiredQuestionCount, targetScore, readyDate } = report.projection;
   if (isPassed || !requiredQuestionCount) return null;
 
-  const work = `About ${requiredQuestionCount} more questions bring your forecast to ${READY_SCORE}%.`;
+  const work = `About ${requiredQuestionCount} more questions bring your forecast to ${targetScore}%.`;
   if (!examDate || examDate <= today || (readyDate && readyDate <= examDate)) return work;
   const dailyCount = Math.ceil(requiredQuestionCount / countDaysBetween(today, examDate));
   return `${work} That’s ${dailyCount} a day until your exam.`;

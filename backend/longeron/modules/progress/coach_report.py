@@ -73,6 +73,7 @@ def _build_projection(
         status=projection.status,
         ready_date=projection.ready_date,
         required_question_count=projection.required_question_count,
+        target_score=projection.target_score,
         questions_per_week=round(7 * answers_per_day),
         sessions_per_week=round(7 * answers_per_day / STANDARD_SESSION_LENGTH),
     )

@@ -57,7 +57,8 @@ class TrendPoint(ResponseSchema):
 class ReadinessProjection(ResponseSchema):
     status: ReadyStatus = Field(description="`projected`, or the reason that there is no date.")
     ready_date: date | None
-    required_question_count: int | None
+    required_question_count: int | None = Field(description="Questions to reach `targetScore`.")
+    target_score: int = Field(description="80, or less with the status `not_enough_questions`.")
     questions_per_week: int = Field(description="The user's recent pace in this area.")
     sessions_per_week: int = Field(description="The same pace in 15-question sessions.")
 
