@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from dev.seed.certification import seed_apprentice_certification, seed_graduate_certification
+from dev.seed.certification import seed_graduate_certification, seed_student_certification
 from dev.seed.conversations import seed_free_conversations, seed_premium_conversations
 from dev.seed.experience_log import seed_apprentice_log
 from dev.seed.goals import seed_log_goal, seed_own_goals
@@ -40,7 +40,7 @@ DEMO_ACCOUNTS = (
             onboard_free_student,
             seed_own_goals,
             seed_free_study_history,
-            seed_apprentice_certification,
+            seed_student_certification,
             seed_free_conversations,
         ],
     ),

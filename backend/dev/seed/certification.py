@@ -15,17 +15,16 @@ from longeron.modules.content.service import get_catalog
 from longeron.modules.users.models import User
 
 
-def seed_apprentice_certification(user: User, now: datetime) -> None:
-    """An apprentice who still needs experience and an inspector's signature."""
-    profile = CertificationProfileChanges(
-        eligibility_basis=EligibilityBasis.WORK_EXPERIENCE, prior_experience_months=28
-    )
+def seed_student_certification(user: User, now: datetime) -> None:
+    """A school student who has finished the General curriculum and may take that test."""
+    profile = CertificationProfileChanges(eligibility_basis=EligibilityBasis.SCHOOL)
     service.update_profile(user, profile, now)
     _complete_step(user, StepKey.ELIGIBILITY, timedelta(days=40), now)
+    _complete_step(user, StepKey.GENERAL_CURRICULUM, timedelta(days=12), now)
     in_progress = ChecklistItemChanges(status=StepStatus.IN_PROGRESS)
     checklist.update_item(user, StepKey.EXPERIENCE, in_progress, now)
     custom_item = ChecklistItemRequest(
-        label="Get an experience letter from my lead",
+        label="Ask my instructor for examiner names",
         planned_on=user.get_local_date(now) + timedelta(days=10),
     )
     checklist.create_item(user, custom_item, now)
