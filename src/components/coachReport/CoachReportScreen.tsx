@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { AiNotice, Button, Chip } from '@/components/common';
-import { AreaSelector } from '@/components/home/AreaSelector';
+import { AiNotice, AreaSelector, Button, Chip } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
 import { OverviewSkeleton } from '@/components/practice/OverviewSkeleton';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
+import { useStartSession } from '@/hooks/practice/useStartSession';
 import { useSelectedArea } from '@/hooks/progress/useSelectedArea';
-import { useSessionControls } from '@/hooks/progress/useSessionControls';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
@@ -27,7 +26,7 @@ export function CoachReportScreen({ navigation }: ScreenProps<'CoachReport'>) {
   const isLargeText = useIsLargeText();
   const query = useQuery({ ...coachReportQuery, enabled: isPremium });
   const [selectedArea, selectArea] = useSelectedArea();
-  const { startSession, pendingKey, overlays } = useSessionControls();
+  const { startSession, pendingKey, overlays } = useStartSession();
   const header = (
     <StackHeader
       title="Coach report"

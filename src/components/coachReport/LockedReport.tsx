@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { Card, IconBadge, ListGroup, ListRow, Text } from '@/components/common';
+import { Card, Headline, IconBadge, ListGroup, ListRow } from '@/components/common';
 import { READY_SCORE } from '@/utils/progress/forecast';
 
 export function LockedReport() {
@@ -8,14 +6,10 @@ export function LockedReport() {
     <>
       <Card variant="navy">
         <IconBadge icon="lock-closed" />
-        <View>
-          <Text role="heading" variant="headline">
-            Know when you’ll be ready
-          </Text>
-          <Text tone="secondary">
-            The coach report is part of Premium. Every answer you’ve given so far counts toward it.
-          </Text>
-        </View>
+        <Headline
+          title="Know when you’ll be ready"
+          description="The coach report is part of Premium. Every answer you’ve given so far counts toward it."
+        />
       </Card>
       <ListGroup>
         <ListRow

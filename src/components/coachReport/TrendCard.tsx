@@ -1,6 +1,5 @@
-import { Card, Chip, Divider, Row, Text } from '@/components/common';
+import { Card, Chip, Divider, Row, Statistic, Text } from '@/components/common';
 import { ScoreChart } from '@/components/common/ScoreChart';
-import { Statistic } from '@/components/home/Statistic';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AreaReport } from '@/services/api/generated';
 import type { Tone } from '@/styles';
@@ -29,7 +28,6 @@ export function TrendCard({ report, today }: { report: AreaReport; today: Calend
         label={`${AREA_LABELS[area]} readiness went from ${readiness - readinessChange} to ${readiness} in ${trend.length} days`}
         series={[{ scores, color: colors.primary, isFilled: true, hasEndMarker: true }]}
         xLabels={{ start: formatAxisDate(trend[0]?.date), end: formatAxisDate(trend.at(-1)?.date) }}
-        height={96}
       />
       <Divider />
       <Row wrap gap="md" justify="space-between">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { toggleItem } from '@/utils/toggleItem';
 import { WEEKDAYS } from '@/utils/weekdays';
 
 import { PICKER_CELL_INSET, PickerCell } from './PickerCell';
@@ -14,10 +15,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
   function toggleWeekday(isoWeekday: number) {
-    const nextValue = value.includes(isoWeekday)
-      ? value.filter((selectedWeekday) => selectedWeekday !== isoWeekday)
-      : [...value, isoWeekday];
-    onChange(nextValue.sort((left, right) => left - right));
+    onChange(toggleItem(value, isoWeekday).sort((left, right) => left - right));
   }
 
   return (

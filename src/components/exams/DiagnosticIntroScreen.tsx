@@ -40,10 +40,10 @@ export function DiagnosticIntroScreen() {
       <ExamOverview
         title="Find out where you stand"
         description="It covers every subject, fills in your knowledge map and gives your coach a starting point."
-        figures={[
-          { value: String(QUESTIONS_PER_AREA * AREAS.length), label: 'questions' },
-          { value: String(QUESTIONS_PER_AREA), label: 'per area' },
-          { value: String(progress?.mastery.length), label: 'subjects' },
+        statistics={[
+          { value: QUESTIONS_PER_AREA * AREAS.length, caption: 'questions' },
+          { value: QUESTIONS_PER_AREA, caption: 'per area' },
+          { value: progress?.mastery.length ?? 0, caption: 'subjects' },
         ]}
         rules={RULES}
       />

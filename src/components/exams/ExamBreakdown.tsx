@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import {
+  AreaSelector,
   Card,
   Chip,
   ListGroup,
   ListRow,
   SectionHeader,
-  SegmentedControl,
   Text,
 } from '@/components/common';
 import { ScoreRow } from '@/components/practice/ScoreRow';
@@ -48,14 +48,7 @@ export function ExamBreakdown({ results, bank, onReviewSubtopic }: ExamBreakdown
         </Card>
       )}
       <SectionHeader title="By subject" detail="Tap for explanations" />
-      {areas.length > 1 && (
-        <SegmentedControl
-          label="Area"
-          options={areas.map((area) => ({ value: area, label: AREA_LABELS[area] }))}
-          value={selectedArea}
-          onChange={setSelectedArea}
-        />
-      )}
+      <AreaSelector areas={areas} value={selectedArea} onChange={setSelectedArea} />
       <ListGroup>
         {subtopicScores.map(({ code, shortTitle, correctCount, questionCount, ratio }) => (
           <ListRow

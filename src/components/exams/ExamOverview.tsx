@@ -1,34 +1,32 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Divider, Icon, Row, Text, type IconName } from '@/components/common';
-import { spacing } from '@/styles';
+import {
+  Card,
+  Divider,
+  Headline,
+  Icon,
+  Row,
+  Statistic,
+  Text,
+  type IconName,
+} from '@/components/common';
 
 interface ExamOverviewProps {
   title: string;
   description: string;
-  figures: { value: string; label: string }[];
+  statistics: { value: string | number; caption: string }[];
   rules: readonly { icon: IconName; text: string }[];
 }
 
-export function ExamOverview({ title, description, figures, rules }: ExamOverviewProps) {
+export function ExamOverview({ title, description, statistics, rules }: ExamOverviewProps) {
   return (
     <>
       <Card variant="navy">
-        <View style={styles.titles}>
-          <Text role="heading" variant="headline">
-            {title}
-          </Text>
-          <Text tone="secondary">{description}</Text>
-        </View>
+        <Headline title={title} description={description} />
         <Divider />
-        <Row align="flex-start" wrap>
-          {figures.map(({ value, label }) => (
-            <View key={label} accessible style={styles.figure}>
-              <Text variant="title">{value}</Text>
-              <Text variant="secondary" tone="secondary">
-                {label}
-              </Text>
-            </View>
+        <Row wrap gap="md" justify="space-between">
+          {statistics.map((statistic) => (
+            <Statistic key={statistic.caption} {...statistic} />
           ))}
         </Row>
       </Card>
@@ -49,7 +47,5 @@ export function ExamOverview({ title, description, figures, rules }: ExamOvervie
 }
 
 const styles = StyleSheet.create({
-  titles: { gap: spacing.xs },
-  figure: { flexGrow: 1 },
   rule: { flex: 1 },
 });

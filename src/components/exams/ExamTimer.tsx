@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/common';
-import { HEADER_MAX_FONT_SCALE } from '@/components/questions/QuestionHeader';
+import { HEADER_MAX_FONT_SCALE } from '@/components/layout';
 import { useExamTimer } from '@/hooks/practice/useExamTimer';
 import { formatClock } from '@/utils/practice/sessionText';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Banner, SegmentedControl } from '@/components/common';
+import { AreaSelector, Banner } from '@/components/common';
 import { OverviewSkeleton } from '@/components/practice/OverviewSkeleton';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useProgress } from '@/hooks/practice/useProgress';
@@ -12,8 +12,6 @@ import { getStudyAreas } from '@/utils/practice/mastery';
 
 import { ExamIntroLayout } from './ExamIntroLayout';
 import { ExamOverview } from './ExamOverview';
-
-const AREA_OPTIONS = AREAS.map((area) => ({ value: area, label: AREA_LABELS[area] }));
 
 const RULES = [
   {
@@ -45,15 +43,15 @@ export function PracticeTestIntroScreen({ route }: ScreenProps<'PracticeTestIntr
         />
       }
     >
-      <SegmentedControl label="Test" options={AREA_OPTIONS} value={area} onChange={setChosenArea} />
+      <AreaSelector areas={AREAS} value={area} onChange={setChosenArea} />
       {test ? (
         <ExamOverview
           title={`Rehearse the ${AREA_LABELS[area]} test`}
           description="Full length, with each subject weighted as the FAA’s test blueprint lists it."
-          figures={[
-            { value: String(test.questionCount), label: 'questions' },
-            { value: String(test.durationMinutes), label: 'minutes' },
-            { value: `${test.passPercent}%`, label: 'to pass' },
+          statistics={[
+            { value: test.questionCount, caption: 'questions' },
+            { value: test.durationMinutes, caption: 'minutes' },
+            { value: `${test.passPercent}%`, caption: 'to pass' },
           ]}
           rules={RULES}
         />

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { DidYouPassCard } from '@/components/certification/DidYouPassCard';
-import { IconButton, Logo, SectionHeader } from '@/components/common';
+import { AreaSelector, IconButton, Logo, SectionHeader } from '@/components/common';
 import { NextGoalCard } from '@/components/goals/NextGoalCard';
 import { Screen, TabHeader } from '@/components/layout';
 import { WaitingAnswersBanner } from '@/components/practice/WaitingAnswersBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { UnsentChangesBanner } from '@/components/sync/UnsentChangesBanner';
 import { useProgress } from '@/hooks/practice/useProgress';
+import { useStartSession } from '@/hooks/practice/useStartSession';
 import { useSelectedArea } from '@/hooks/progress/useSelectedArea';
-import { useSessionControls } from '@/hooks/progress/useSessionControls';
 import { useAccount } from '@/hooks/useAccount';
 import type { TabScreenProps } from '@/navigation/routes';
 import { dismissRefresherOffer } from '@/services/practice/sessionWrites';
@@ -17,7 +17,6 @@ import { refreshProgress } from '@/services/progressService';
 import { hasActivePremium } from '@/utils/billing/plans';
 import { hasPassedAll } from '@/utils/progress/countdown';
 
-import { AreaSelector } from './AreaSelector';
 import { ForecastCard } from './ForecastCard';
 import { HomeSkeleton } from './HomeSkeleton';
 import { KnowledgeMap } from './KnowledgeMap';
@@ -32,7 +31,7 @@ import { StudyPlanCard } from './StudyPlanCard';
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const account = useAccount();
   const { progress, query } = useProgress();
-  const { startSession, resumeSession, pendingKey, overlays } = useSessionControls();
+  const { startSession, resumeSession, pendingKey, overlays } = useStartSession();
   const [selectedArea, selectArea] = useSelectedArea();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 

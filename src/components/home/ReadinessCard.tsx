@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, SegmentedProgress, Text } from '@/components/common';
+import { Card, SegmentedProgress, Statistic, Text } from '@/components/common';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/styles';
 import type { MergedProgress } from '@/types/practice';
 import { describeCountdown } from '@/utils/progress/countdown';
 
 import { ReadinessGauge } from './ReadinessGauge';
-import { Statistic } from './Statistic';
 
 interface ReadinessCardProps {
   progress: MergedProgress;

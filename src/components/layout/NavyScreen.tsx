@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import type { ComponentProps } from 'react';
 
 import { InverseThemeProvider } from '@/contexts/ThemeContext';
 
-import { Screen, type ScreenProps } from './Screen';
+import { Screen } from './Screen';
 
 /** A `Screen` on the navy surface, in both color schemes. */
-export function NavyScreen(props: ScreenProps) {
+export function NavyScreen(props: ComponentProps<typeof Screen>) {
   const isFocused = useIsFocused();
 
   return (

@@ -14,7 +14,7 @@ import { makeStyles, spacing } from '@/styles';
 
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
-export interface ScreenProps {
+interface ScreenProps {
   children: ReactNode;
   /** Fixed above the content. */
   header?: ReactNode;

@@ -27,7 +27,7 @@ interface StackHeaderProps {
 }
 
 // The header does not scroll, so its text scales less to leave height for the content.
-const HEADER_MAX_FONT_SCALE = 1.5;
+export const HEADER_MAX_FONT_SCALE = 1.5;
 
 export function StackHeader({
   title,

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, SegmentedProgress, Text } from '@/components/common';
+import { Card, Headline, SegmentedProgress, Text } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
-import { spacing } from '@/styles';
 import type { MergedProgress } from '@/types/practice';
 import { listWeakestFirst } from '@/utils/practice/mastery';
 import { isQuotaExhausted, STANDARD_SESSION_LENGTH } from '@/utils/practice/sessionRules';
@@ -23,16 +22,17 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
   return (
     <>
       <Card variant="navy">
-        <View style={styles.titles}>
-          <Text role="heading" variant="headline">
-            {isExhausted ? 'Weekly limit reached' : 'Weak-area session'}
-          </Text>
-          <Text tone="secondary">
-            {isExhausted
-              ? 'Go over your misses in the meantime, or practice without limits on Premium.'
-              : `${STANDARD_SESSION_LENGTH} questions, aimed at the subjects where you have the most to gain.`}
-          </Text>
-        </View>
+        {isExhausted ? (
+          <Headline
+            title="Weekly limit reached"
+            description="Go over your misses in the meantime, or practice without limits on Premium."
+          />
+        ) : (
+          <Headline
+            title="Weak-area session"
+            description={`${STANDARD_SESSION_LENGTH} questions, aimed at the subjects where you have the most to gain.`}
+          />
+        )}
         {limit !== null && remainingCount !== null && (
           <>
             <SegmentedProgress label="Free sessions left" value={remainingCount} max={limit} />
@@ -61,7 +61,3 @@ export function FreePracticeOverview({ progress }: { progress: MergedProgress })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { gap: spacing.xs },
-});

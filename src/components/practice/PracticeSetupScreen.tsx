@@ -25,7 +25,7 @@ import { WaitingAnswersBanner } from './WaitingAnswersBanner';
 export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>) {
   const account = useAccount();
   const { progress, query } = useProgress();
-  const { startSession, resumeSession, isStarting, overlays } = useStartSession();
+  const { startSession, resumeSession, pendingKey, overlays } = useStartSession();
   const defaultChoices: PracticeChoices = {
     mode: 'weakAreas',
     areas: getStudyAreas(account.targetAreas, account.passedAreas),
@@ -64,7 +64,7 @@ export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>
             icon={limit ? 'lock-closed' : 'play'}
             variant={limit ? 'tonal' : 'primary'}
             disabled={!isValidChoice(choices)}
-            loading={isStarting}
+            loading={pendingKey === 'practice'}
             onPress={() => startSession(toSessionOptions(choices, progress.mastery))}
           />
         </>
@@ -75,6 +75,7 @@ export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>
         <ResumeSessionCard
           key={session.id}
           session={session}
+          isResuming={pendingKey === session.id}
           onResume={() => resumeSession(session)}
         />
       ))}
@@ -92,7 +93,7 @@ export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>
         <ListRow
           icon="bookmarks-outline"
           title="Missed and saved"
-          subtitle="Go over them any time"
+          subtitle="Questions to go over again"
           onPress={() => navigation.navigate('QuestionLists')}
         />
         <ListRow

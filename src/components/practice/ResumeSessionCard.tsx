@@ -5,16 +5,25 @@ import { describeAnswerCount } from '@/utils/practice/sessionText';
 
 interface ResumeSessionCardProps {
   session: OpenSession;
+  isResuming: boolean;
   onResume: () => void;
 }
 
-export function ResumeSessionCard({ session, onResume }: ResumeSessionCardProps) {
+export function ResumeSessionCard({ session, isResuming, onResume }: ResumeSessionCardProps) {
   return (
     <ListGroup>
       <ListRow
         title={SESSION_KIND_LABELS[session.kind]}
         subtitle={describeAnswerCount(session)}
-        action={<Button label="Resume" variant="tonal" size="pill" onPress={onResume} />}
+        action={
+          <Button
+            label="Resume"
+            variant="tonal"
+            size="pill"
+            loading={isResuming}
+            onPress={onResume}
+          />
+        }
       />
     </ListGroup>
   );

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { ProgressBar, Text } from '@/components/common';
-import { StackHeader } from '@/components/layout';
+import { HEADER_MAX_FONT_SCALE, StackHeader } from '@/components/layout';
 
 interface QuestionHeaderProps extends Pick<
   ComponentProps<typeof StackHeader>,
@@ -10,9 +10,6 @@ interface QuestionHeaderProps extends Pick<
   index: number;
   questionCount: number;
 }
-
-// The header does not scroll, so its text scales less to leave height for the question.
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 export function QuestionHeader({ index, questionCount, ...headerProps }: QuestionHeaderProps) {
   return (

@@ -6,8 +6,12 @@ import { findLocalSession } from '@/store/sessionStore';
 import { showToast } from '@/store/toastStore';
 import { isExam } from '@/utils/practice/sessionRules';
 
-/** Stores a session on the phone and returns its id, or null when no question is eligible. */
-type SessionLoader = () => Promise<string | null>;
+interface OpenRequest {
+  /** Returned as `pendingKey` while `loadSession` runs. */
+  key: string;
+  /** Stores a session on the phone and returns its id, or null when no question is eligible. */
+  loadSession: () => Promise<string | null>;
+}
 
 const MUTATION_KEY = ['openSession'];
 
@@ -20,7 +24,7 @@ const ERROR_MESSAGES = {
   goal_not_open: 'That goal is already closed.',
 };
 
-/** Runs a loader and opens the session's screen. At most one loader runs in the whole app. */
+/** Loads a session and opens its screen. At most one request runs in the whole app. */
 export function useOpenSession() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -38,9 +42,9 @@ export function useOpenSession() {
     }
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: (loadSession: SessionLoader) => loadSession(),
+    mutationFn: ({ loadSession }: OpenRequest) => loadSession(),
     onSuccess: showSession,
     onError: handleError,
   });
@@ -49,9 +53,9 @@ export function useOpenSession() {
     return queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0 || !navigation.isFocused();
   }
 
-  function openSession(loadSession: SessionLoader): void {
-    if (!isBusy()) mutate(loadSession);
+  function openSession(request: OpenRequest): void {
+    if (!isBusy()) mutate(request);
   }
 
-  return { openSession, isBusy, isOpening: isPending };
+  return { openSession, isBusy, pendingKey: isPending ? variables.key : null };
 }

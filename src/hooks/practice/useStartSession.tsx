@@ -16,6 +16,8 @@ interface SessionStarter {
   startSession: (options: SessionOptions) => void;
   resumeSession: (session: OpenSession) => void;
   isStarting: boolean;
+  /** While a session opens: its id if it is resumed, else its subtopic, else its kind. */
+  pendingKey: string | null;
   /** The drill sheet and the confirmation dialog. The caller renders them. */
   overlays: ReactNode;
 }
@@ -29,7 +31,7 @@ export function useStartSession(): SessionStarter {
   const navigation = useNavigation();
   const isFreePlan = !hasActivePremium(useAccount());
   const { progress } = useProgress();
-  const { openSession, isBusy, isOpening } = useOpenSession();
+  const { openSession, isBusy, pendingKey } = useOpenSession();
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   const openSessions = progress?.openSessions ?? [];
 
@@ -55,12 +57,15 @@ export function useStartSession(): SessionStarter {
 
   function createSession(options: SessionOptions): void {
     setPrompt(null);
-    openSession(() => launchSession(options, progress));
+    openSession({
+      key: options.subtopic ?? options.kind,
+      loadSession: () => launchSession(options, progress),
+    });
   }
 
   function resumeSession(session: OpenSession): void {
     setPrompt(null);
-    openSession(() => prepareResume(session));
+    openSession({ key: session.id, loadSession: () => prepareResume(session) });
   }
 
   const overlays = (
@@ -84,5 +89,5 @@ export function useStartSession(): SessionStarter {
     </>
   );
 
-  return { startSession, resumeSession, isStarting: isOpening, overlays };
+  return { startSession, resumeSession, isStarting: pendingKey !== null, pendingKey, overlays };
 }

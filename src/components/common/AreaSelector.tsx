@@ -1,9 +1,10 @@
-import { SegmentedControl } from '@/components/common';
 import type { Area } from '@/services/api/generated';
 import { AREA_LABELS } from '@/utils/areas';
 
+import { SegmentedControl } from './SegmentedControl';
+
 interface AreaSelectorProps {
-  areas: Area[];
+  areas: readonly Area[];
   value: Area;
   onChange: (area: Area) => void;
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/common';
+import { Text } from './Text';
 
 export function Statistic({ value, caption }: { value: string | number; caption: string }) {
   return (
