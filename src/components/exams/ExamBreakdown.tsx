@@ -9,11 +9,11 @@ import {
   SectionHeader,
   Text,
 } from '@/components/common';
-import { ScoreRow } from '@/components/practice/ScoreRow';
+import { ScoreRow, ScoreValue } from '@/components/practice/ScoreRow';
 import type { Area, QuestionResult } from '@/services/api/generated';
 import type { QuestionBank } from '@/types/practice';
 import { AREA_LABELS, AREAS } from '@/utils/areas';
-import { getScoreTone, toPercent } from '@/utils/practice/mastery';
+import { getScoreTone } from '@/utils/practice/mastery';
 import { computeScore } from '@/utils/practice/sessionOutcome';
 
 interface ExamBreakdownProps {
@@ -70,10 +70,10 @@ function AreaScoreRow({ area, results }: { area: Area; results: QuestionResult[]
 
   return (
     <ScoreRow title={AREA_LABELS[area]} score={score.ratio}>
-      {score.correctCount} of {score.questionCount} ·{' '}
-      <Text weight="semibold" tone={getScoreTone(score.ratio)}>
-        {toPercent(score.ratio)}%
+      <Text variant="secondary" tone="secondary">
+        {score.correctCount} of {score.questionCount} ·
       </Text>
+      <ScoreValue score={score.ratio} unit="%" />
     </ScoreRow>
   );
 }

@@ -32,7 +32,10 @@ export function MasteryChangesCard({ changes, bank }: MasteryChangesCardProps) {
       </Text>
       {visibleChanges.map(({ subtopic, scoreBefore, scoreAfter }) => (
         <ScoreRow key={subtopic} title={getSubtopicTitle(bank, subtopic)} score={scoreAfter}>
-          {toPercent(scoreBefore)} → <ScoreValue score={scoreAfter} />
+          <Text variant="secondary" tone="secondary">
+            {toPercent(scoreBefore)} →
+          </Text>
+          <ScoreValue score={scoreAfter} />
         </ScoreRow>
       ))}
       {isCollapsed && (

@@ -11,7 +11,7 @@ interface ScoreRowProps {
   title: string;
   /** From 0 to 1. Sets the length and the color of the bar. */
   score: number;
-  /** The text at the end of the row. */
+  /** Shown at the end of the row. */
   children: ReactNode;
 }
 
@@ -24,9 +24,9 @@ export function ScoreRow({ title, score, children }: ScoreRowProps) {
         <Text weight="medium" style={isLargeText ? styles.wrappingTitle : styles.title}>
           {title}
         </Text>
-        <Text variant="secondary" tone="secondary">
+        <Row gap="xs" align="baseline">
           {children}
-        </Text>
+        </Row>
       </Row>
       <ProgressBar label={title} value={score} tone={getScoreTone(score)} />
     </View>
@@ -34,19 +34,28 @@ export function ScoreRow({ title, score, children }: ScoreRowProps) {
 }
 
 /** A score from 0 to 1 as a number from 0 to 100, in the color of its band. */
-export function ScoreValue({ score }: { score: number }) {
+export function ScoreValue({ score, unit }: { score: number; unit?: string }) {
   return (
-    <Text weight="semibold" tone={getScoreTone(score)}>
+    <Text variant="number" tone={getScoreTone(score)}>
       {toPercent(score)}
+      {unit}
+    </Text>
+  );
+}
+
+export function MasteryValue({ mastery }: { mastery: SubtopicMastery }) {
+  if (mastery.attempts > 0) return <ScoreValue score={mastery.score} />;
+  return (
+    <Text variant="secondary" tone="secondary">
+      Not started
     </Text>
   );
 }
 
 export function MasteryRow({ title, mastery }: { title: string; mastery: SubtopicMastery }) {
-  const isStarted = mastery.attempts > 0;
   return (
-    <ScoreRow title={title} score={isStarted ? mastery.score : 0}>
-      {isStarted ? <ScoreValue score={mastery.score} /> : 'Not started'}
+    <ScoreRow title={title} score={mastery.attempts > 0 ? mastery.score : 0}>
+      <MasteryValue mastery={mastery} />
     </ScoreRow>
   );
 }

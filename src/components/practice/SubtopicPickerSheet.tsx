@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { BottomSheet, Button, OptionRow, Text } from '@/components/common';
+import { BottomSheet, Button, OptionRow } from '@/components/common';
 import type { SubtopicMastery } from '@/services/api/generated';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { ScoreValue } from './ScoreRow';
+import { MasteryValue } from './ScoreRow';
 
 interface SubtopicPickerSheetProps {
   title: string;
@@ -40,18 +40,14 @@ export function SubtopicPickerSheet({
           selected={otherSubtopics.length === chosenSubtopics.length}
           onPress={() => onChange(otherSubtopics)}
         />
-        {options.map(({ subtopic, shortTitle, score, attempts }) => (
+        {options.map((mastery) => (
           <OptionRow
-            key={subtopic}
+            key={mastery.subtopic}
             role="checkbox"
-            title={shortTitle}
-            selected={chosenSubtopics.includes(subtopic)}
-            onPress={() => onChange(toggleItem(chosenSubtopics, subtopic))}
-            trailing={
-              <Text variant="secondary" tone="secondary">
-                {attempts > 0 ? <ScoreValue score={score} /> : 'Not started'}
-              </Text>
-            }
+            title={mastery.shortTitle}
+            selected={chosenSubtopics.includes(mastery.subtopic)}
+            onPress={() => onChange(toggleItem(chosenSubtopics, mastery.subtopic))}
+            trailing={<MasteryValue mastery={mastery} />}
           />
         ))}
       </View>

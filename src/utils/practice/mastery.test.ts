@@ -1,6 +1,13 @@
 import vectors from '../../../test-vectors/practice.json';
 
-import { computeNextScore, computeReadiness, getBand, gradeAnswer, isEligible } from './mastery';
+import {
+  computeNextScore,
+  computeReadiness,
+  getBand,
+  gradeAnswer,
+  isEligible,
+  toPercent,
+} from './mastery';
 
 test.each(vectors.grading)(
   'choice $chosenIndex for answer $correctIndex grades as $expected',
@@ -23,4 +30,14 @@ test.each(vectors.readiness)('readiness $name', ({ subtopics, expected }) => {
 
 test.each(vectors.sevenDayFilter)('the seven-day filter $name', (vector) => {
   expect(isEligible(vector.lastCorrectAt, new Date(vector.now))).toBe(vector.expectedEligible);
+});
+
+test.each([
+  [0.597, 59],
+  [0.6, 60],
+  [0.755, 76],
+  [0.797, 79],
+  [0.8, 80],
+])('a score of %d rounds within its band to %i', (score, expected) => {
+  expect(toPercent(score)).toBe(expected);
 });

@@ -35,9 +35,10 @@ export function getScoreTone(score: number): Tone {
   return BAND_TONES[getBand(score)];
 }
 
-/** Converts a score from 0 to 1 into the integer from 0 to 100 that the user reads. */
+/** Rounds a score from 0 to 1 to an integer percent within its band: 0.797 is amber, so it is 79. */
 export function toPercent(score: number): number {
-  return Math.round(scaleScore(score) / 100);
+  const percent = Math.round(scaleScore(score) / 100);
+  return getBand(percent / 100) === getBand(score) ? percent : percent - 1;
 }
 
 /** Returns the mean score weighted by question count, from 0 to 100. */
