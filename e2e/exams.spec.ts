@@ -1,4 +1,4 @@
-import { getButton } from './support/controls';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork, reconnectNetwork } from './support/network';
 import {
@@ -12,19 +12,25 @@ import { createUser, openApp } from './support/users';
 async function startDiagnostic(page) {
   const user = await createUser();
   await openApp(page, user, '/diagnostic');
-  await getButton(page, 'Start diagnostic').click();
+  await clickButton(page, 'Start diagnostic');
   await expectPosition(page, 1, 60);
   return user;
 }
 
+async function submitWithBlanks(page) {
+  await clickButton(page, 'All questions');
+  await clickButton(page, 'Finish');
+  await clickButton(page, 'Submit anyway');
+}
+
 test('the choice for question 37 survives an immediate restart', async ({ page }) => {
   await startDiagnostic(page);
-  await getButton(page, 'All questions').click();
-  await getButton(page, 'Question 37, blank').click();
+  await clickButton(page, 'All questions');
+  await clickButton(page, 'Question 37, blank');
   const { question, chosenIndex } = await selectChoice(page);
 
   await page.goto('/diagnostic');
-  await getButton(page, 'Resume diagnostic').click();
+  await clickButton(page, 'Resume diagnostic');
 
   await expectPosition(page, 37, 60);
   await expect(page.getByRole('radio', { checked: true })).toContainText(
@@ -35,20 +41,18 @@ test('the choice for question 37 survives an immediate restart', async ({ page }
 test('a diagnostic submitted offline shows its results and syncs later', async ({ page }) => {
   const user = await startDiagnostic(page);
   await selectChoice(page);
-  await getButton(page, 'Next question').click();
+  await clickButton(page, 'Next question');
   await selectChoice(page, { isCorrect: false });
   await disconnectNetwork(page);
 
-  await getButton(page, 'All questions').click();
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Submit anyway').click();
+  await submitWithBlanks(page);
 
   await expect(page.getByText('1 of 60 correct · 58 blank')).toBeVisible();
   await reconnectNetwork(page);
   await expect.poll(() => countServerAttempts(user)).toBe(2);
 });
 
-test('a second free diagnostic in a month is blocked until the first of the next', async ({
+test('acceptance check 3: a second free diagnostic is blocked until next month', async ({
   page,
 }) => {
   const user = await createUser();
@@ -58,6 +62,16 @@ test('a second free diagnostic in a month is blocked until the first of the next
 
   await expect(page.getByText(/^Next free diagnostic: \w+, \w+ 1$/)).toBeVisible();
   await expect(getButton(page, 'Start diagnostic')).toBeHidden();
+});
+
+test('closing the results of a submitted diagnostic returns to Home', async ({ page }) => {
+  await startDiagnostic(page);
+  await submitWithBlanks(page);
+  await expect(page.getByRole('heading', { name: 'Diagnostic results' })).toBeVisible();
+
+  await clickButton(page, 'Close');
+
+  await expect(page.getByRole('heading', { name: 'Knowledge map' })).toBeVisible();
 });
 
 test('a past practice test opens with its verdict and explanations by subject', async ({

@@ -41,3 +41,9 @@ test('starting needs a connection', async () => {
   expect(screen.getByRole('button', { name: 'Start diagnostic' })).toBeDisabled();
   expect(screen.getByText(/Starting a diagnostic needs a connection/)).toBeOnTheScreen();
 });
+
+test('a free user is told the monthly quota before starting', async () => {
+  await renderIntro();
+
+  expect(screen.getByText(/one free each month/)).toBeOnTheScreen();
+});

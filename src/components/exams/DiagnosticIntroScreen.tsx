@@ -2,6 +2,7 @@ import { Banner } from '@/components/common';
 import { useProgress } from '@/hooks/practice/useProgress';
 import { useAccount } from '@/hooks/useAccount';
 import { AREAS } from '@/utils/areas';
+import { hasActivePremium } from '@/utils/billing/plans';
 import { formatTimestamp } from '@/utils/dates';
 
 import { ExamIntroLayout } from './ExamIntroLayout';
@@ -18,8 +19,13 @@ const RULES = [
   { icon: 'reader-outline', text: 'Scores and every explanation come at the end.' },
 ] as const;
 
+const FREE_PLAN_RULE = {
+  icon: 'calendar-outline',
+  text: 'You get one free each month. It doesn’t use a weekly session.',
+} as const;
+
 export function DiagnosticIntroScreen() {
-  const { timezone } = useAccount();
+  const account = useAccount();
   const { progress } = useProgress();
   const resetAt = progress?.diagnosticQuota.resetAt;
 
@@ -31,7 +37,7 @@ export function DiagnosticIntroScreen() {
         resetAt && (
           <Banner
             icon="lock-closed-outline"
-            title={`Next free diagnostic: ${formatTimestamp(resetAt, 'weekdayMonthDay', timezone)}`}
+            title={`Next free diagnostic: ${formatTimestamp(resetAt, 'weekdayMonthDay', account.timezone)}`}
             message="You’ve used this month’s. Premium has no limit."
           />
         )
@@ -45,7 +51,7 @@ export function DiagnosticIntroScreen() {
           { value: QUESTIONS_PER_AREA, caption: 'per area' },
           { value: progress?.mastery.length ?? 0, caption: 'subjects' },
         ]}
-        rules={RULES}
+        rules={hasActivePremium(account) ? RULES : [...RULES, FREE_PLAN_RULE]}
       />
     </ExamIntroLayout>
   );

@@ -50,7 +50,9 @@ function ExamPlayer({ session, question, bank }: PlayerProps) {
 
   function submitAnswers(): void {
     submitExam(sessionId, bank);
-    navigation.dispatch(StackActions.replace('ExamResults', { sessionId }));
+    // The introduction is removed too, so that closing the results does not offer another exam.
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('ExamResults', { sessionId });
   }
 
   function handleTimeUp(): void {

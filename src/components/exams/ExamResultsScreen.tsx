@@ -8,7 +8,7 @@ import { useSessionOutcome } from '@/hooks/practice/useSessionOutcome';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatTimestamp } from '@/utils/dates';
-import { getExamTitle } from '@/utils/practice/sessionText';
+import { formatClock, getExamTitle } from '@/utils/practice/sessionText';
 
 import { ExamBreakdown } from './ExamBreakdown';
 import { ExamScoreCard } from './ExamScoreCard';
@@ -19,7 +19,8 @@ export function ExamResultsScreen({ navigation, route }: ScreenProps<'ExamResult
   const { bank, outcome, query } = useSessionOutcome(sessionId);
   if (!bank || !outcome) return <OutcomeFallbackScreen query={query} />;
 
-  const { results } = outcome;
+  const { results, completedAt, elapsedSeconds } = outcome;
+  const date = formatTimestamp(completedAt, 'monthDayYear', timezone);
   const missCount = results.filter(({ correct }) => !correct).length;
   const test = bank.tests.find(({ area }) => area === outcome.area);
 
@@ -29,15 +30,7 @@ export function ExamResultsScreen({ navigation, route }: ScreenProps<'ExamResult
         <StackHeader
           leading="close"
           title={`${getExamTitle(outcome)} results`}
-          subtitle={formatTimestamp(outcome.completedAt, 'monthDayYear', timezone)}
-          actions={
-            <Button
-              label="Home"
-              variant="text"
-              size="medium"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-            />
-          }
+          subtitle={elapsedSeconds ? `${date} · Time ${formatClock(elapsedSeconds)}` : date}
         />
       }
       footer={
@@ -51,7 +44,6 @@ export function ExamResultsScreen({ navigation, route }: ScreenProps<'ExamResult
       <ExamScoreCard outcome={outcome} passPercent={test?.passPercent} />
       <WaitingAnswersBanner />
       <UnsentChangesBanner />
-      <SessionGoalCards sessionId={sessionId} hidePrompt />
       <ListGroup>
         {missCount > 0 && (
           <ListRow
@@ -66,6 +58,7 @@ export function ExamResultsScreen({ navigation, route }: ScreenProps<'ExamResult
           onPress={() => navigation.navigate('AnswerReview', { sessionId })}
         />
       </ListGroup>
+      <SessionGoalCards sessionId={sessionId} hidePrompt />
       <ExamBreakdown
         results={results}
         bank={bank}

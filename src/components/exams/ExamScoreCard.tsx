@@ -5,7 +5,6 @@ import { ReadinessChange } from '@/components/practice/ReadinessChange';
 import { spacing } from '@/styles';
 import { toPercent } from '@/utils/practice/mastery';
 import { computeScore, type SessionOutcome } from '@/utils/practice/sessionOutcome';
-import { formatClock } from '@/utils/practice/sessionText';
 
 interface ExamScoreCardProps {
   outcome: SessionOutcome;
@@ -17,11 +16,6 @@ export function ExamScoreCard({ outcome, passPercent }: ExamScoreCardProps) {
   const { correctCount, questionCount, ratio } = computeScore(outcome.results);
   const percent = toPercent(ratio);
   const blankCount = outcome.results.filter(({ chosenIndex }) => chosenIndex === null).length;
-  const details = [
-    `${correctCount} of ${questionCount} correct`,
-    blankCount > 0 && `${blankCount} blank`,
-    outcome.elapsedSeconds && `Time\u00A0${formatClock(outcome.elapsedSeconds)}`,
-  ];
 
   return (
     <Card variant="navy" style={styles.card}>
@@ -36,7 +30,7 @@ export function ExamScoreCard({ outcome, passPercent }: ExamScoreCardProps) {
         ))}
       <View>
         <Text weight="medium" align="center">
-          {details.filter(Boolean).join(' · ')}
+          {correctCount} of {questionCount} correct{blankCount > 0 && ` · ${blankCount} blank`}
         </Text>
         <ReadinessChange outcome={outcome} />
       </View>

@@ -5,10 +5,9 @@ import { OverviewSkeleton } from '@/components/practice/OverviewSkeleton';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useProgress } from '@/hooks/practice/useProgress';
 import { useQuestionBank } from '@/hooks/practice/useQuestionBank';
-import { useAccount } from '@/hooks/useAccount';
+import { useSelectedArea } from '@/hooks/progress/useSelectedArea';
 import type { ScreenProps } from '@/navigation/routes';
 import { AREA_LABELS, AREAS } from '@/utils/areas';
-import { getStudyAreas } from '@/utils/practice/mastery';
 
 import { ExamIntroLayout } from './ExamIntroLayout';
 import { ExamOverview } from './ExamOverview';
@@ -16,19 +15,19 @@ import { ExamOverview } from './ExamOverview';
 const RULES = [
   {
     icon: 'timer-outline',
-    text: 'The clock pauses if you leave. When it runs out, your answers are submitted.',
+    text: 'The countdown pauses when you leave, unlike the real test’s. At zero, your answers are submitted.',
   },
   { icon: 'flag-outline', text: 'Skip, flag and change answers. A blank counts as wrong.' },
   { icon: 'reader-outline', text: 'Your score and every explanation come at the end.' },
 ] as const;
 
 export function PracticeTestIntroScreen({ route }: ScreenProps<'PracticeTestIntro'>) {
-  const { targetAreas, passedAreas } = useAccount();
+  const [defaultArea] = useSelectedArea();
   const { progress } = useProgress();
   const { bank, query } = useQuestionBank();
   const [chosenArea, setChosenArea] = useState(route.params?.area);
   const openTest = progress?.openSessions.find(({ kind }) => kind === 'practice_test');
-  const area = chosenArea ?? openTest?.area ?? getStudyAreas(targetAreas, passedAreas)[0] ?? 'G';
+  const area = chosenArea ?? openTest?.area ?? defaultArea;
   const test = bank?.tests.find((item) => item.area === area);
 
   return (
@@ -47,7 +46,7 @@ export function PracticeTestIntroScreen({ route }: ScreenProps<'PracticeTestIntr
       {test ? (
         <ExamOverview
           title={`Rehearse the ${AREA_LABELS[area]} test`}
-          description="Full length, with each subject weighted as the FAA’s test blueprint lists it."
+          description="Full length, weighted by subject like the FAA’s test blueprint."
           statistics={[
             { value: test.questionCount, caption: 'questions' },
             { value: test.durationMinutes, caption: 'minutes' },
