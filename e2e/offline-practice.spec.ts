@@ -1,4 +1,4 @@
-import { getButton } from './support/controls';
+import { clickButton, getButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork, reconnectNetwork } from './support/network';
@@ -22,14 +22,14 @@ test('answers given online, offline and after a restart are each counted once', 
   page,
 }) => {
   const user = await openSyncedApp(page);
-  await getButton(page, 'Start weak-area session').click();
+  await clickButton(page, 'Start weak-area session');
   await answerQuestions(page, 5);
   await disconnectNetwork(page);
   await answerQuestions(page, 5);
 
   await page.goto('/practice');
   await reconnectNetwork(page);
-  await getButton(page, 'Resume').click();
+  await clickButton(page, 'Resume');
   await expectPosition(page, 11, 15);
   await finishSession(page);
 
@@ -41,7 +41,7 @@ test('a whole session runs after an offline restart, and syncs on reconnect', as
   await disconnectNetwork(page);
   await page.reload();
 
-  await getButton(page, 'Start weak-area session').click();
+  await clickButton(page, 'Start weak-area session');
   await finishSession(page, { missCount: 3 });
   await expect(page.getByRole('heading', { name: '12 of 15 correct' })).toBeVisible();
   const banner = page.getByRole('status').filter({ hasText: 'waiting to sync' });
@@ -58,10 +58,10 @@ test('an offline drill moves its tile on the knowledge map', async ({ page }) =>
   await disconnectNetwork(page);
   await page.goto('/');
 
-  await getButton(page, 'Electricity, not started').click();
-  await getButton(page, 'Start drill').click();
+  await clickButton(page, 'Electricity, not started');
+  await clickButton(page, 'Start drill');
   await answerQuestions(page, 1);
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
 
   await expect(getButton(page, 'Electricity, mastery 65, amber')).toBeVisible();
 });
@@ -73,7 +73,7 @@ test('a start whose reply is lost continues on the phone and uses one session', 
   const dropReply = (route) => route.fetch().then(() => route.abort('connectionreset'));
   await page.route(`${API_URL}/sessions`, dropReply, { times: 1 });
 
-  await getButton(page, 'Start weak-area session').click();
+  await clickButton(page, 'Start weak-area session');
   await answerQuestions(page, 2);
 
   await expect.poll(() => countServerAttempts(user)).toBe(2);

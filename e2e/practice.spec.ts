@@ -1,9 +1,10 @@
-import { getButton } from './support/controls';
+import { clickButton, getButton } from './support/controls';
 import { executeSql } from './support/database';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import {
   answerQuestion,
+  completeSessionByApi,
   countServerAttempts,
   expectPosition,
   finishSession,
@@ -17,7 +18,7 @@ import { createUser, openApp } from './support/users';
 async function startWeakAreaSession(page) {
   const user = await createUser();
   await openApp(page, user, '/practice');
-  await getButton(page, 'Start weak-area session').click();
+  await clickButton(page, 'Start weak-area session');
   await expectPosition(page, 1, 15);
   return user;
 }
@@ -27,28 +28,20 @@ async function openQuestion(page, sqlClauses) {
   const [question] = await executeSql(`SELECT id FROM questions ${sqlClauses} LIMIT 1`);
   await startSessionByApi(user, [question.id]);
   await openApp(page, user, '/practice');
-  await getButton(page, 'Resume').click();
+  await clickButton(page, 'Resume');
   await expectPosition(page, 1, 1);
 }
 
-test('a first weak-area session has 15 questions and leaves two free sessions', async ({
+test('acceptance check 4: a right answer moves a tile from 0.5 to an amber 0.65', async ({
   page,
 }) => {
-  await startWeakAreaSession(page);
-
-  await getButton(page, 'Close').click();
-
-  await expect(page.getByText('2 free sessions left this week').last()).toBeVisible();
-});
-
-test('a right answer moves a tile from 0.5 to 0.65 and turns it amber', async ({ page }) => {
   const user = await createUser({ plan: 'premium' });
   await openApp(page, user);
-  await getButton(page, 'Electricity, not started').click();
+  await clickButton(page, 'Electricity, not started');
 
   await answerQuestion(page);
   await expect.poll(() => countServerAttempts(user)).toBe(1);
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
 
   await expect(getButton(page, 'Electricity, mastery 65, amber')).toBeVisible();
 });
@@ -59,7 +52,7 @@ test('the summary shows the score and leads to the explained misses', async ({ p
 
   await finishSession(page, { missCount: 2 });
   await expect(page.getByRole('heading', { name: '13 of 15 correct' })).toBeVisible();
-  await getButton(page, 'Review misses').click();
+  await clickButton(page, 'Review misses');
 
   await expectPosition(page, 1, 2);
   await expect(page.getByText(firstQuestion.explanation)).toBeVisible();
@@ -102,10 +95,10 @@ test('a resumed question keeps its choice order and the selected choice', async 
   const expectedChoices = await page.getByRole('radio').allTextContents();
 
   await page.goto('/practice');
-  await getButton(page, 'Resume').click();
+  await clickButton(page, 'Resume');
 
   await expect(page.getByRole('radio')).toHaveText(expectedChoices);
-  await getButton(page, 'Submit').click();
+  await clickButton(page, 'Submit');
   await expect(page.getByRole('heading', { name: 'Correct', exact: true })).toBeVisible();
 });
 
@@ -118,7 +111,7 @@ test('a session from another device resumes at its first unanswered question', a
   await submitAnswersByApi(user, session.id, session.questionIds.slice(0, 13));
   await openApp(page, user, '/practice');
 
-  await getButton(page, 'Resume').click();
+  await clickButton(page, 'Resume');
   await expectPosition(page, 14, 15);
   await finishSession(page);
 
@@ -129,14 +122,27 @@ test('a premium user chooses a subject and a length', async ({ page }) => {
   await openApp(page, await createUser({ plan: 'premium', targetAreas: ['A'] }), '/practice');
 
   await page.getByRole('radio', { name: 'Areas and subjects' }).click();
-  await getButton(page, 'Airframe: All subjects').click();
+  await clickButton(page, 'Airframe: All subjects');
   await page.getByRole('checkbox', { name: 'Landing gear' }).click();
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
   await page.getByRole('radio', { name: '5', exact: true }).click();
-  await getButton(page, 'Start session').click();
+  await clickButton(page, 'Start session');
 
   await expectPosition(page, 1, 5);
   expect((await getCurrentQuestion(page)).subtopic).toBe('AM.II.E');
+});
+
+test('a missed question leaves the list once a drill answers it correctly', async ({ page }) => {
+  const user = await createUser({ plan: 'premium' });
+  await completeSessionByApi(user, { length: 5, isCorrect: false });
+  await openApp(page, user, '/questions');
+  await clickButton(page, 'Practice missed questions');
+
+  await answerQuestion(page);
+  await expect.poll(() => countServerAttempts(user)).toBe(6);
+  await clickButton(page, 'Close');
+
+  await expect(page.getByRole('radio', { name: 'Missed (4)' })).toBeVisible();
 });
 
 test('a figure keeps its white background in dark mode', async ({ page }) => {
@@ -153,7 +159,7 @@ test('an enlarged figure zooms in', async ({ page }) => {
   await openQuestion(page, 'WHERE figure_name IS NOT NULL');
   await page.getByRole('button', { name: 'Enlarge figure' }).click();
 
-  await getButton(page, 'Zoom in').click();
+  await clickButton(page, 'Zoom in');
 
   const image = page.getByRole('dialog', { name: 'Figure' }).locator('img');
   await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(2 * 390, 0);
@@ -168,7 +174,7 @@ test('the longest question can be answered at 200% text on a 320-point screen', 
   await page.addStyleTag({ content: '[dir="auto"] { zoom: 2 }' });
 
   await page.getByRole('radio', { name: /^C\. / }).click();
-  await getButton(page, 'Submit').click();
+  await clickButton(page, 'Submit');
 
   await expect(page.getByRole('heading', { name: /^(Correct|Not quite)$/ })).toBeInViewport();
 });

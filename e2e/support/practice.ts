@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './controls';
+import { clickButton } from './controls';
 import { executeSql } from './database';
 import type { TestUser } from './users';
 
@@ -31,7 +31,7 @@ export async function selectChoice(page: Page, { isCorrect = true } = {}) {
 
 export async function answerQuestion(page: Page, { isCorrect = true } = {}) {
   const selection = await selectChoice(page, { isCorrect });
-  await getButton(page, 'Submit').click();
+  await clickButton(page, 'Submit');
   const verdict = isCorrect ? 'Correct' : 'Not quite';
   await expect(page.getByRole('heading', { name: verdict, exact: true })).toBeVisible();
   return selection;

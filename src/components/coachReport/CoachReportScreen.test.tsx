@@ -27,3 +27,9 @@ test('the report locks when the server says that the plan has ended', async () =
 
   expect(await screen.findByText('Upgrade to Premium')).toBeOnTheScreen();
 });
+
+test('an area without answers has no trend', async () => {
+  await renderReport({ body: { areas: [buildAreaReport({ answerCount: 0 })] } });
+
+  expect(await screen.findByText('No trend yet')).toBeOnTheScreen();
+});

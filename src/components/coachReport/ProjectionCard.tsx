@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, Divider, Row, Text } from '@/components/common';
 import type { AreaReport } from '@/services/api/generated';
+import { spacing } from '@/styles';
 import { AREA_LABELS } from '@/utils/areas';
 import type { CalendarDate } from '@/utils/dates';
 import {
@@ -14,13 +15,14 @@ export function ProjectionCard({ report, today }: { report: AreaReport; today: C
   const { headline, detail } = describeProjection(report, today);
   const examMargin = describeExamMargin(report, today);
   const remainingWork = describeRemainingWork(report, today);
+  const isReady = report.isPassed || report.projection.status === 'already_ready';
 
   return (
     <Card variant="navy">
       <Row wrap justify="space-between">
         <View accessible style={styles.summary}>
           <Text variant="overline" tone="secondary">
-            {report.isPassed ? `${AREA_LABELS[report.area]} test` : 'Projected ready'}
+            {isReady ? `${AREA_LABELS[report.area]} test` : 'Projected ready'}
           </Text>
           <Text variant="display">{headline}</Text>
           <Text variant="secondary" tone="secondary">
@@ -40,5 +42,5 @@ export function ProjectionCard({ report, today }: { report: AreaReport; today: C
 }
 
 const styles = StyleSheet.create({
-  summary: { flexShrink: 1 },
+  summary: { flexShrink: 1, gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { Card, Chip, Divider, Row, Statistic, Text } from '@/components/common';
+import { Card, CardHeading, Chip, Divider, Row, Statistic, Text } from '@/components/common';
 import { ScoreChart } from '@/components/common/ScoreChart';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AreaReport } from '@/services/api/generated';
@@ -16,6 +16,17 @@ export function TrendCard({ report, today }: { report: AreaReport; today: Calend
     return date === today ? 'Today' : formatDate(date, 'monthDay');
   }
 
+  if (report.answerCount === 0) {
+    return (
+      <Card>
+        <CardHeading
+          icon="trending-up-outline"
+          title="No trend yet"
+          subtitle={`It starts with your first ${AREA_LABELS[area]} answer.`}
+        />
+      </Card>
+    );
+  }
   return (
     <Card>
       <Row wrap justify="space-between">

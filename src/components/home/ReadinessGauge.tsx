@@ -1,13 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text, Touchable } from '@/components/common';
+import { spacing } from '@/styles';
 
 import { GaugeDial } from './GaugeDial';
 
 const FULL_WIDTH = 160;
 const FULL_HEIGHT = 128;
-// In a narrower window the gauge shrinks in proportion.
-const FULL_SIZE_WINDOW_WIDTH = 390;
+// The gauge fits in half of the window, less the gutter, the card's padding and a gap.
+const HORIZONTAL_INSET = 2 * spacing.lg + spacing.sm;
 
 interface ReadinessGaugeProps {
   readiness: number;
@@ -17,7 +18,8 @@ interface ReadinessGaugeProps {
 
 /** The text is part of the drawing, so it scales with the dial and not with the system text size. */
 export function ReadinessGauge({ readiness, isMeasured, onPress }: ReadinessGaugeProps) {
-  const scale = Math.min(useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH, 1);
+  const availableWidth = useWindowDimensions().width / 2 - HORIZONTAL_INSET;
+  const scale = Math.min(availableWidth / FULL_WIDTH, 1);
 
   return (
     <Touchable

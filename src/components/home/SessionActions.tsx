@@ -83,6 +83,8 @@ function listCaptions({ openSessions, sessionQuota }: MergedProgress, account: A
   if (hasActivePremium(account) || remainingCount === null) return captions;
 
   captions.push(describeSessionsLeft(remainingCount));
-  if (isQuotaExhausted(sessionQuota)) captions.push(describeResetTime(resetAt, account.timezone));
+  if (isQuotaExhausted(sessionQuota) && openSessions.length === 0) {
+    captions.push(describeResetTime(resetAt, account.timezone));
+  }
   return captions;
 }

@@ -47,6 +47,9 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = contentHeight - contentPadding.paddingBottom > viewportHeight;
 
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -66,6 +69,8 @@ export function Screen({
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={styles.fill}
             contentContainerStyle={[
               screenStyles.content,
@@ -79,7 +84,7 @@ export function Screen({
             <KeyboardStickyView
               offset={{ opened: tabBarHeight ?? insets.bottom }}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={styles.footer}
+              style={[styles.footer, hasOverflow && styles.dividedFooter]}
             >
               {footer}
             </KeyboardStickyView>
@@ -111,6 +116,10 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  // Indicates that the content scrolls, when the footer's edge falls between two cards.
+  dividedFooter: { borderTopColor: colors.border },
 }));

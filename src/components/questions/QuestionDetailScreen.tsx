@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
+import { DoubleTapGuard } from '@/components/practice/DoubleTapGuard';
 import { useQuestionBank } from '@/hooks/practice/useQuestionBank';
 import { useQuestionScroll } from '@/hooks/practice/useQuestionScroll';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,7 +16,7 @@ import { QuestionPrompt } from './QuestionPrompt';
 import { SaveQuestionButton } from './SaveQuestionButton';
 
 /** One question outside a session. A choice made here is not recorded. */
-export function QuestionDetailScreen({ route }: ScreenProps<'QuestionDetail'>) {
+export function QuestionDetailScreen({ navigation, route }: ScreenProps<'QuestionDetail'>) {
   const { questionId } = route.params;
   const { bank, query } = useQuestionBank();
   const { scrollRef, scrollToExplanation } = useQuestionScroll(questionId);
@@ -38,7 +39,15 @@ export function QuestionDetailScreen({ route }: ScreenProps<'QuestionDetail'>) {
           actions={<SaveQuestionButton questionId={questionId} />}
         />
       }
-      footer={!isRevealed && <Button label="Show answer" onPress={() => setIsRevealed(true)} />}
+      footer={
+        isRevealed ? (
+          <DoubleTapGuard>
+            <Button label="Done" onPress={navigation.goBack} />
+          </DoubleTapGuard>
+        ) : (
+          <Button label="Show answer" onPress={() => setIsRevealed(true)} />
+        )
+      }
     >
       <QuestionPrompt question={question} bank={bank} />
       <ChoiceList {...answerProps} isRevealed={isRevealed} onChoose={setChosenIndex} />

@@ -8,7 +8,6 @@ import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useQuestionBank } from '@/hooks/practice/useQuestionBank';
 import { useMissedQuestions, useSavedQuestions } from '@/hooks/practice/useQuestionLists';
 import { useStartSession } from '@/hooks/practice/useStartSession';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { ScreenProps } from '@/navigation/routes';
 import type { MissedQuestion, SavedQuestion } from '@/services/api/generated';
@@ -60,7 +59,7 @@ export function QuestionListsScreen({ navigation }: ScreenProps<'QuestionLists'>
   const savedRows = buildRows(saved.items, bank);
   const rows = listName === 'missed' ? missedRows : savedRows;
   const { query } = listName === 'missed' ? missed : saved;
-  const refreshControl = useRefreshControl(useIsOnline() ? query.refetch : undefined);
+  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
 
   function startDrill(): void {
     const focusQuestionIds = rows.slice(0, MAX_FOCUS_QUESTION_COUNT).map(({ id }) => id);
@@ -99,7 +98,9 @@ export function QuestionListsScreen({ navigation }: ScreenProps<'QuestionLists'>
         contentContainerStyle={screenStyles.gaplessContent}
         refreshControl={refreshControl}
         ListHeaderComponent={
-          <OfflineBanner detail="You can still read and practice these." style={styles.banner} />
+          rows.length > 0 ? (
+            <OfflineBanner detail="Practice still works." style={styles.banner} />
+          ) : undefined
         }
         renderItem={({ item: row, index }) => (
           <ListGroupItem index={index} itemCount={rows.length}>
@@ -113,7 +114,14 @@ export function QuestionListsScreen({ navigation }: ScreenProps<'QuestionLists'>
         )}
         ListEmptyComponent={
           bank && query.data ? (
-            <EmptyState {...EMPTY_STATES[listName]} />
+            <EmptyState
+              {...EMPTY_STATES[listName]}
+              action={{
+                label: 'Go to practice',
+                variant: 'tonal',
+                onPress: () => navigation.popTo('PracticeSetup'),
+              }}
+            />
           ) : (
             <QueryFallback query={bank ? query : bankQuery} />
           )

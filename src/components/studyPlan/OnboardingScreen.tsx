@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStudyPlanForm } from '@/hooks/useStudyPlanForm';
 
 import { StudyPlanFields } from './StudyPlanFields';
@@ -13,7 +15,7 @@ type Destination = 'diagnostic' | 'home';
 /** Saving the plan replaces this screen with the tabs, so the diagnostic opens on top of Home. */
 export function OnboardingScreen() {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const isOnline = useIsOnline();
   const [destination, setDestination] = useState<Destination>('home');
   const form = useStudyPlanForm(() => {
     if (destination === 'diagnostic') navigation.navigate('DiagnosticIntro');
@@ -24,20 +26,14 @@ export function OnboardingScreen() {
     void form.submitForm();
   }
 
-  const diagnosticHint = (
-    <Text variant="secondary" tone="secondary" align="center">
-      The 60-question diagnostic maps where you stand.
-    </Text>
-  );
-
   return (
     <Screen
+      contentStyle={styles.content}
       footer={
         <>
-          {!isLargeText && diagnosticHint}
           <Button
             label="Take diagnostic"
-            disabled={form.isSubmitting}
+            disabled={form.isSubmitting || !isOnline}
             loading={form.isSubmitting && destination === 'diagnostic'}
             onPress={() => submitPlan('diagnostic')}
           />
@@ -45,15 +41,23 @@ export function OnboardingScreen() {
             label="Skip"
             variant="textSecondary"
             size="medium"
-            disabled={form.isSubmitting}
+            disabled={form.isSubmitting || !isOnline}
             loading={form.isSubmitting && destination === 'home'}
             onPress={() => submitPlan('home')}
           />
         </>
       }
     >
+      <OfflineBanner detail="Connect to save." />
       <StudyPlanFields form={form} />
-      {isLargeText && diagnosticHint}
+      <Text variant="secondary" tone="secondary" align="center" style={styles.hint}>
+        The 60-question diagnostic maps where you stand.
+      </Text>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  hint: { marginTop: 'auto' },
+});

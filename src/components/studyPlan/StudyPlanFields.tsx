@@ -2,7 +2,6 @@ import type { FormikProps } from 'formik';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError, NumberPicker, SectionHeader, Text } from '@/components/common';
-import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { useAccount } from '@/hooks/useAccount';
 import type { Area } from '@/services/api/generated';
 import { spacing } from '@/styles';
@@ -27,7 +26,6 @@ export function StudyPlanFields({ form }: { form: FormikProps<StudyPlanValues> }
 
   return (
     <>
-      <OfflineBanner detail="Connect to save your plan." />
       <View style={styles.heading}>
         <Text role="heading" variant="title">
           Which tests are ahead?

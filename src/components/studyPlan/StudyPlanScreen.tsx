@@ -1,5 +1,4 @@
-import { Button } from '@/components/common';
-import { Screen, StackHeader } from '@/components/layout';
+import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useStudyPlanForm } from '@/hooks/useStudyPlanForm';
 
@@ -14,12 +13,9 @@ export function StudyPlanScreen() {
   }
 
   return (
-    <Screen
-      header={<StackHeader title="Study plan" />}
-      footer={<Button label="Save plan" loading={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <OnlineFormScreen title="Study plan" submitLabel="Save plan" form={form}>
       <StudyPlanFields form={form} />
       {discardDialog}
-    </Screen>
+    </OnlineFormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { installFakeApi } from '@/testing/fakeApi';
@@ -38,4 +39,16 @@ test('a passed area has no date field', async () => {
 
   expect(screen.getByText('Passed')).toBeOnTheScreen();
   expect(screen.queryByText('Add date')).toBeNull();
+});
+
+test.each([
+  ['Take diagnostic', OnboardingScreen],
+  ['Save plan', StudyPlanScreen],
+])('%s is disabled offline', async (name, component) => {
+  await signInTestUser();
+  onlineManager.setOnline(false);
+
+  await renderScreen(component);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import type { MissedQuestion } from '@/services/api/generated';
@@ -22,7 +23,9 @@ export function useSavedQuestions() {
 
 /** Returns the questions whose latest answer was wrong, with unsent sessions applied. */
 export function useMissedQuestions() {
-  const query = useQuery({ ...missedQuestionsQuery, refetchOnMount: 'always' });
+  // An answer does not invalidate this query, so it is refetched whenever its screen gains focus.
+  const subscribed = useIsFocused();
+  const query = useQuery({ ...missedQuestionsQuery, subscribed, refetchOnMount: 'always' });
   const writes = useWriteQueueStore((state) => state.writes);
   const answers = useSessionStore((state) => state.sessions)
     .filter(({ id }) => writes.some(({ entityId }) => entityId === id))

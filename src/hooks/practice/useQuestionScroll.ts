@@ -15,6 +15,7 @@ export function useQuestionScroll(questionId: string) {
 
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.flashScrollIndicators();
   }, [questionId]);
 
   /** An `onLayout` handler for the explanation, which must be a direct child of the screen. */

@@ -29,6 +29,8 @@ export const bankSyncQuery = queryOptions({
     queryClient.setQueryData(questionBankQuery.queryKey, bank);
     return bank.cursor;
   },
+  // A retry would restart a failed `questionBankQuery`, and replace its error state on screen.
+  retry: false,
   meta: { persist: false },
 });
 
