@@ -4,6 +4,7 @@ import { useCallback, useContext, useId, useLayoutEffect, useSyncExternalStore }
 import { Keyboard } from 'react-native';
 
 import { closeOverlay, upsertOverlay, type OverlayEntry } from '@/store/overlayStore';
+import { hideToast } from '@/store/toastStore';
 
 type OverlayPortalProps = Pick<OverlayEntry, 'renderContent' | 'onRequestClose'>;
 
@@ -27,6 +28,8 @@ function OverlayPortal({ renderContent, onRequestClose }: OverlayPortalProps) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast would cover the overlay's buttons.
+    hideToast();
     return () => {
       Keyboard.dismiss();
       closeOverlay(id);

@@ -70,5 +70,5 @@ const useStyles = makeStyles(({ colors }) => ({
   segment: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: 3 },
   equalWidth: { flexBasis: 0 },
   surface: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.tile },
-  selectedSurface: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  selectedSurface: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
 }));
