@@ -122,6 +122,7 @@ test('an ended subscription downgrades to the free limits', async ({ page }) => 
   await clickButton(page, /End now/);
 
   await expect(page.getByTestId('plan-status')).toContainText('Premium ended');
+  await clickButton(page, /Free plan/);
   await expect(page.getByText('0 of 3 used')).toBeVisible();
   expect(await getPlan(user)).toBe('free');
 });

@@ -1,6 +1,7 @@
 import { ChatScreen } from '@/components/assistant/ChatScreen';
 import { ProjectScreen } from '@/components/assistant/ProjectScreen';
 import { PaywallScreen } from '@/components/billing/PaywallScreen';
+import { PlanScreen } from '@/components/billing/PlanScreen';
 import { CertificationProfileScreen } from '@/components/certification/CertificationProfileScreen';
 import { ChecklistItemFormScreen } from '@/components/certification/ChecklistItemFormScreen';
 import { ChecklistItemScreen } from '@/components/certification/ChecklistItemScreen';
@@ -44,6 +45,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
       <Stack.Screen name="CoachReport" component={CoachReportScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />

@@ -24,6 +24,7 @@ export type StackParamList = {
   ResetPassword: { email: string };
   StudyPlan: undefined;
   Settings: undefined;
+  Plan: undefined;
   Reminders: undefined;
   TimeZone: undefined;
   Passkeys: undefined;

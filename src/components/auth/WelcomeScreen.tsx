@@ -7,6 +7,7 @@ import { useAuthRequest } from '@/hooks/useAuthRequest';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ScreenProps } from '@/navigation/routes';
 import { signInWithPasskey } from '@/services/account/passkeyService';
+import { useAccountStore } from '@/store/accountStore';
 import { useAuthStore } from '@/store/authStore';
 import { spacing } from '@/styles';
 import { INDEPENDENCE_DISCLAIMER } from '@/utils/account/disclaimer';
@@ -23,6 +24,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const passkeyRequest = useAuthRequest(() => signInWithPasskey(passkeys));
   const hasLargeHeadline = useWindowDimensions().width >= LARGE_HEADLINE_MIN_WIDTH;
   const secondaryButtonStyle = useIsLargeText() ? styles.fullButton : styles.halfButton;
+  const email = useAccountStore(({ account }) => (isLoginExpired && account ? account.email : ''));
+
+  const signUpAction = { label: 'Create account', onPress: () => navigation.navigate('SignUp') };
+  const signInAction = {
+    label: 'Sign in',
+    onPress: () => navigation.navigate('SignIn', { email }),
+  };
 
   return (
     <NavyScreen>
@@ -44,23 +52,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View style={styles.actions}>
         {isLoginExpired && (
           <Banner
+            tone="primary"
             icon="log-out-outline"
             title="You were signed out"
-            message="Sign in again to continue. Any unsent work is still on this phone."
+            message="Unsent work is still on this phone."
           />
         )}
         <AuthErrorBanner error={passkeyRequest.error} onRetry={passkeyRequest.sendRequest} />
-        <Button
-          label="Create account"
-          variant="onNavy"
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <Button {...(isLoginExpired ? signInAction : signUpAction)} variant="onNavy" />
         <Row wrap>
           <Button
-            label="Sign in"
+            {...(isLoginExpired ? signUpAction : signInAction)}
             variant="onNavyTonal"
             style={secondaryButtonStyle}
-            onPress={() => navigation.navigate('SignIn')}
           />
           <Button
             label="Passkey"
@@ -82,7 +86,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.xs },
   // The drawing takes spare height before the introduction does.
-  drawing: { flexGrow: 20, minHeight: 120, maxHeight: 270, marginHorizontal: -spacing.lg },
+  drawing: { flexGrow: 20, minHeight: 88, maxHeight: 270, marginHorizontal: -spacing.lg },
   introduction: { flexGrow: 1, gap: spacing.sm },
   largeHeadline: { fontSize: 34, lineHeight: 38 },
   actions: { gap: spacing.sm },

@@ -3,9 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { PasskeyError } from '@/services/account/passkeyError';
 import { restoreLogin } from '@/services/authSession';
+import { useAuthStore } from '@/store/authStore';
 import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { renderScreen } from '@/testing/renderScreen';
 import { createTestServices } from '@/testing/testServices';
+import { signInTestUser } from '@/testing/testUser';
 import { fillField, pressButton } from '@/testing/userActions';
 
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
@@ -52,6 +54,16 @@ test('Welcome states that the app is independent', async () => {
   await renderScreen(WelcomeScreen);
 
   expect(screen.getByText(/not affiliated with the FAA.*not the real test/)).toBeOnTheScreen();
+});
+
+test('after a forced sign-out, sign-in opens with the same e-mail', async () => {
+  await signInTestUser(params);
+  useAuthStore.setState({ status: 'expired' });
+  const { onNavigate } = await renderScreen(WelcomeScreen);
+
+  await pressButton('Sign in');
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'SignIn', params });
 });
 
 test('a phone without a passkey is told to use the password', async () => {

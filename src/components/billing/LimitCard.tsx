@@ -7,21 +7,26 @@ import type { LimitText } from '@/utils/billing/limitText';
 const DEFAULT_CONTENT = {
   icon: 'speedometer-outline',
   title: 'Study at your own pace',
-  detail: 'No weekly limit between you and test day.',
+  detail: 'No weekly session limit.',
 } as const;
 
-/** States the limit that opened the paywall. `limit` is null when the user opened it. */
-export function LimitCard({ limit }: { limit: LimitText | null }) {
+interface LimitCardProps {
+  /** The limit that opened the paywall, or null when the user opened it. */
+  limit: LimitText | null;
+  compact: boolean;
+}
+
+export function LimitCard({ limit, compact }: LimitCardProps) {
   const { icon, title, detail } = limit ?? DEFAULT_CONTENT;
 
   return (
     <Card variant="navy" style={styles.card}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={compact ? 'headline' : 'title'}>
         {title}
       </Text>
       <Row>
         <Icon name={icon} size={18} tone="secondary" />
-        <Text tone="secondary" style={styles.detail}>
+        <Text variant={compact ? 'secondary' : 'body'} tone="secondary" style={styles.detail}>
           {detail}
         </Text>
       </Row>

@@ -18,12 +18,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   useQuery({ ...accountQuery, refetchOnMount: 'always' });
 
   const isPremium = hasActivePremium(account);
+  // After a purchase, `route.params` describes a limit of the previous plan.
   const [hasShownUpgrade, setHasShownUpgrade] = useState(false);
   if (!isPremium && !hasShownUpgrade) setHasShownUpgrade(true);
 
   const limit = describeLimit({ ...route.params, isPremium, usage, timeZone: account.timezone });
   if (!isPremium) return <UpgradeView limit={limit} />;
-  if (limit && !hasShownUpgrade)
+  if (limit && !hasShownUpgrade) {
     return <PremiumLimitView limit={limit} onClose={navigation.goBack} />;
+  }
   return <PremiumActiveView onClose={navigation.goBack} />;
 }

@@ -10,7 +10,7 @@ import { describePlan } from '@/utils/billing/planText';
 
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
-export function PlanStatusCard() {
+export function PlanStatusCard({ onPress }: { onPress?: () => void }) {
   const navigation = useNavigation();
   const account = useAccount();
   const isPremium = hasActivePremium(account);
@@ -18,7 +18,12 @@ export function PlanStatusCard() {
 
   return (
     <Card testID="plan-status" style={styles.card}>
-      <ListRow icon={isPremium ? 'ribbon' : 'ribbon-outline'} title={title} subtitle={detail} />
+      <ListRow
+        icon={isPremium ? 'ribbon' : 'ribbon-outline'}
+        title={title}
+        subtitle={detail}
+        onPress={onPress}
+      />
       {isPremium ? (
         <ManageSubscriptionButton />
       ) : (

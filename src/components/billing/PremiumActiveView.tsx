@@ -12,7 +12,6 @@ export function PremiumActiveView({ onClose }: { onClose: () => void }) {
 
   return (
     <Screen
-      testID="paywall"
       header={<StackHeader leading="close" />}
       footer={<Button label="Continue" onPress={onClose} />}
     >

@@ -10,7 +10,6 @@ interface PremiumLimitViewProps {
 export function PremiumLimitView({ limit, onClose }: PremiumLimitViewProps) {
   return (
     <Screen
-      testID="paywall"
       header={<StackHeader leading="close" />}
       footer={<Button label="Got it" onPress={onClose} />}
     >

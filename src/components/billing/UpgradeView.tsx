@@ -33,7 +33,7 @@ export function UpgradeView({ limit }: { limit: LimitText | null }) {
 
   const offers = offersQuery.data ?? [];
   const offer = offers.find(({ planId }) => planId === selectedPlanId) ?? offers[0];
-  const showBenefitsFirst = height >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
+  const isCompact = height < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const benefitList = <BenefitList limits={entitlement?.premiumLimits} />;
   const purchaseFooter = <PurchaseFooter offer={offer} actions={actions} />;
   const restoreButton = (
@@ -49,22 +49,21 @@ export function UpgradeView({ limit }: { limit: LimitText | null }) {
 
   return (
     <Screen
-      testID="paywall"
       header={<StackHeader leading="close" actions={restoreButton} />}
       footer={!isLargeText && purchaseFooter}
     >
-      <LimitCard limit={limit} />
+      <LimitCard limit={limit} compact={isCompact} />
       <Text role="heading" variant="section">
-        {limit ? 'Keep going with Premium' : 'What Premium adds'}
+        {limit ? 'Keep going with Premium' : 'Get more with Premium'}
       </Text>
-      {showBenefitsFirst && benefitList}
+      {!isCompact && benefitList}
       <OfferList
         query={offersQuery}
         selectedPlanId={offer?.planId}
         disabled={actions.runningAction !== null || actions.isAwaitingConfirmation}
         onSelect={setSelectedPlanId}
       />
-      {!showBenefitsFirst && benefitList}
+      {isCompact && benefitList}
       {isLargeText && purchaseFooter}
     </Screen>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
-import { Button, FormTextField, Text } from '@/components/common';
-import { Screen, StackHeader } from '@/components/layout';
-import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { FormTextField, Text } from '@/components/common';
+import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useAccount } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -30,11 +29,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   }
 
   return (
-    <Screen
-      header={<StackHeader title={hasPassword ? 'Change password' : 'Add a password'} />}
-      footer={<Button label="Continue" onPress={form.submitForm} />}
+    <OnlineFormScreen
+      title={hasPassword ? 'Change password' : 'Add a password'}
+      submitLabel="Continue"
+      form={form}
     >
-      <OfflineBanner detail="Connect to save a password." />
       <Text tone="secondary">Choose the password you’ll use with {email}.</Text>
       <FormTextField
         {...NEW_PASSWORD_INPUT_PROPS}
@@ -50,6 +49,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         confirmLabel="Save password"
         onConfirm={saveAndClose}
       />
-    </Screen>
+    </OnlineFormScreen>
   );
 }

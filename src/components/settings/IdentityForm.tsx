@@ -33,6 +33,7 @@ export function IdentityForm({ message, confirmLabel, destructive, onConfirm }: 
     onSubmit: passwordRequest.sendRequest,
   });
   const confirmVariant = destructive ? 'destructive' : 'primary';
+  const secondaryVariant = destructive ? 'destructiveTonal' : 'tonal';
 
   return (
     <>
@@ -68,7 +69,7 @@ export function IdentityForm({ message, confirmLabel, destructive, onConfirm }: 
         <Button
           label="Confirm with a passkey"
           icon="key-outline"
-          variant={hasPassword ? 'tonal' : confirmVariant}
+          variant={hasPassword ? secondaryVariant : confirmVariant}
           loading={passkeyRequest.isPending}
           onPress={passkeyRequest.sendRequest}
         />

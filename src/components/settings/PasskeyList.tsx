@@ -1,4 +1,5 @@
 import { EmptyState, IconButton, ListGroup, ListRow, Text } from '@/components/common';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PasskeySummary } from '@/services/api/generated';
 import { formatTimeAgo, formatTimestamp } from '@/utils/dates';
 
@@ -15,6 +16,7 @@ function describePasskey({ createdAt, lastUsedAt }: PasskeySummary): string {
 }
 
 export function PasskeyList({ passkeys, onRemove }: PasskeyListProps) {
+  const isOnline = useIsOnline();
   if (passkeys.length === 0) {
     return <EmptyState icon="key-outline" title="No passkeys yet" message={EXPLANATION} />;
   }
@@ -36,6 +38,7 @@ export function PasskeyList({ passkeys, onRemove }: PasskeyListProps) {
                   icon="trash-outline"
                   label={`Remove ${name}`}
                   tone="secondary"
+                  disabled={!isOnline}
                   onPress={() => onRemove(passkey.id)}
                 />
               }

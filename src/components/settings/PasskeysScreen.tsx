@@ -49,7 +49,7 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>) {
   return (
     <Screen
       header={<StackHeader title="Passkeys" />}
-      onRefresh={query.refetch}
+      onRefresh={() => query.refetch({ throwOnError: true })}
       footer={
         <Button
           label="Add a passkey"

@@ -85,7 +85,6 @@ export function RemindersScreen() {
       )}
       <ListGroup>
         <ListRow
-          icon="time-outline"
           title="Time"
           action={
             <TimeField

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { PlanSection } from '@/components/billing/PlanSection';
+import { PlanStatusCard } from '@/components/billing/PlanStatusCard';
 import { ListGroup, ListRow, SectionHeader } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
@@ -38,7 +38,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen header={<StackHeader title="Settings" subtitle={account.email} />}>
       <OfflineBanner detail="Account changes need a connection." />
       <UnsentChangesBanner />
-      <PlanSection />
+      <SectionHeader variant="overline" title="Plan and usage" />
+      <PlanStatusCard onPress={() => navigation.navigate('Plan')} />
       <StudyPlanSection account={account} onEdit={() => navigation.navigate('StudyPlan')} />
       <WrittenTestsSection passedAreas={account.passedAreas} />
       <SectionHeader variant="overline" title="Preferences" />

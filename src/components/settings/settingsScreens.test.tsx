@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { useAuthStore } from '@/store/authStore';
 import { useReminderStore } from '@/store/reminderStore';
@@ -20,6 +21,9 @@ const PASSKEY = {
   providerName: 'Bitwarden',
   createdAt: '2027-01-02T12:00:00Z',
   lastUsedAt: null,
+};
+const PASSKEY_ROUTE = {
+  'GET /account/passkeys': () => ({ body: { items: [PASSKEY], nextCursor: null } }),
 };
 
 beforeEach(() => signInTestUser());
@@ -91,15 +95,23 @@ test('a permission that was revoked later is reported', async () => {
 
 test('removing the only sign-in method leads to adding a password', async () => {
   await signInTestUser({ hasPassword: false });
-  installFakeApi({
-    'GET /account/passkeys': () => ({ body: { items: [PASSKEY], nextCursor: null } }),
-  });
+  installFakeApi(PASSKEY_ROUTE);
   const { onNavigate } = await renderScreen(PasskeysScreen);
 
   await pressButton('Remove Bitwarden');
   await pressButton('Add a password');
 
   expect(onNavigate).toHaveBeenCalledWith({ name: 'ChangePassword' });
+});
+
+test('a passkey cannot be removed offline', async () => {
+  installFakeApi(PASSKEY_ROUTE);
+  await renderScreen(PasskeysScreen);
+  const removeButton = await screen.findByRole('button', { name: 'Remove Bitwarden' });
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(removeButton).toBeDisabled();
 });
 
 test('a wrong password at deletion keeps the user signed in', async () => {

@@ -8,14 +8,14 @@ import { createTestServices } from '@/testing/testServices';
 import { signInTestUser } from '@/testing/testUser';
 import { pressButton } from '@/testing/userActions';
 
-import { PlanSection } from './PlanSection';
+import { PlanScreen } from './PlanScreen';
 
 beforeEach(() => signInTestUser());
 
 test('shows the restored subscription', async () => {
   installFakeApi({ 'POST /billing/verify': () => ({ body: PREMIUM_ENTITLEMENT }) });
   const services = createTestServices({ billing: createBilling(createStoreClientMock()) });
-  await renderScreen(PlanSection, { services });
+  await renderScreen(PlanScreen, { services });
 
   await pressButton(/Restore purchases/);
   await pressButton('OK');
@@ -25,7 +25,7 @@ test('shows the restored subscription', async () => {
 
 test('reports a store that does not open', async () => {
   await signInTestUser({ plan: 'premium' });
-  await renderScreen(PlanSection);
+  await renderScreen(PlanScreen);
 
   await pressButton('Manage subscription');
 

@@ -1,14 +1,9 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import {
-  BottomSheet,
-  Button,
-  Dialog,
-  ListGroup,
-  ListRow,
-  SectionHeader,
-} from '@/components/common';
+import { BottomSheet, Button, Dialog, ListGroup, ListRow } from '@/components/common';
+import { Screen, StackHeader } from '@/components/layout';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -17,7 +12,7 @@ import { CancellationInstructions } from './CancellationInstructions';
 import { PlanStatusCard } from './PlanStatusCard';
 import { UsageCard } from './UsageCard';
 
-export function PlanSection() {
+export function PlanScreen() {
   const { colors } = useTheme();
   const { runAction, runningAction, notice, dismissNotice } = useBillingActions();
   const [isCancellationVisible, setIsCancellationVisible] = useState(false);
@@ -25,15 +20,14 @@ export function PlanSection() {
   const isRestoring = runningAction === 'restore';
 
   return (
-    <>
-      <SectionHeader variant="overline" title="Plan" />
+    <Screen header={<StackHeader title="Plan and usage" />}>
+      <OfflineBanner detail="Usage may be out of date." />
       <PlanStatusCard />
       <UsageCard />
       <ListGroup>
         <ListRow
           icon="refresh-outline"
           title="Restore purchases"
-          subtitle={isOnline ? undefined : 'Needs a connection'}
           trailing={isRestoring && <ActivityIndicator color={colors.primary} />}
           showChevron={false}
           disabled={isRestoring || !isOnline}
@@ -57,6 +51,6 @@ export function PlanSection() {
       >
         <CancellationInstructions />
       </BottomSheet>
-    </>
+    </Screen>
   );
 }
