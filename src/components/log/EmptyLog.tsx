@@ -14,6 +14,7 @@ export function EmptyLog({ category, isMissingSupervisorOnly, onAddEntry }: Empt
   if (isMissingSupervisorOnly) {
     return (
       <EmptyState
+        compact
         icon="checkmark-done-outline"
         tone="success"
         title="Ready for signatures"
@@ -23,7 +24,12 @@ export function EmptyLog({ category, isMissingSupervisorOnly, onAddEntry }: Empt
   }
   if (category) {
     return (
-      <EmptyState icon="construct-outline" title={`No ${category} work yet`} action={addAction} />
+      <EmptyState
+        compact
+        icon="construct-outline"
+        title={`No ${category} work yet`}
+        action={addAction}
+      />
     );
   }
   return (

@@ -26,7 +26,7 @@ interface EntryFieldsProps {
   today: CalendarDate;
 }
 
-const COMMON_HOURS = ['0.5', '1', '2', '3', '4', '8'];
+const COMMON_HOURS = ['0.5', '1', '2', '4', '8'];
 
 export function EntryFields({ form, recentEntries, today }: EntryFieldsProps) {
   const hoursRef = useRef<TextInputInstance>(null);

@@ -23,7 +23,7 @@ function explainEstimate({
   return sentences.filter(Boolean).join(' ');
 }
 
-/** The last row of the totals card. `estimate` is null unless the user qualifies by experience. */
+/** The last row of the totals card. Without `estimate`, it offers to set one up. */
 export function EstimateLink({ estimate }: { estimate: ExperienceEstimate | null }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -52,7 +52,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.xs,
     paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.surfaceMuted,

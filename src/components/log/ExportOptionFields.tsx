@@ -1,3 +1,5 @@
+import type { FormikProps } from 'formik';
+
 import {
   Banner,
   DateField,
@@ -7,11 +9,19 @@ import {
   SegmentedControl,
   Text,
 } from '@/components/common';
-import type { useExportOptions } from '@/hooks/log/useExportOptions';
 import { useToday } from '@/hooks/useToday';
+import type { LogEntry } from '@/services/api/generated';
 import { EARLIEST_ENTRY_DATE } from '@/utils/log/entrySchema';
+import type { ExportFormValues } from '@/utils/log/exportSchema';
 import { formatHours, sumHours } from '@/utils/log/hours';
 import { pluralize } from '@/utils/pluralize';
+
+interface ExportOptionFieldsProps {
+  form: FormikProps<ExportFormValues>;
+  /** Newest first. */
+  includedEntries: LogEntry[];
+  rejectedCount: number;
+}
 
 const FORMAT_OPTIONS = [
   { format: 'pdf', title: 'PDF record', subtitle: 'With totals and lines for signatures' },
@@ -24,16 +34,17 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 export function ExportOptionFields({
-  selection,
-}: {
-  selection: ReturnType<typeof useExportOptions>;
-}) {
-  const { options, range, includedEntries, rejectedCount, setFormat, setRange, setHasRange } =
-    selection;
+  form,
+  includedEntries,
+  rejectedCount,
+}: ExportOptionFieldsProps) {
+  const today = useToday();
+  const { range } = form.values;
+  const defaultRange = { startDate: includedEntries.at(-1)?.date ?? today, endDate: today };
   const dateFieldProps = {
     dateFormat: 'monthDayYear',
     minimumDate: EARLIEST_ENTRY_DATE,
-    maximumDate: useToday(),
+    maximumDate: today,
   } as const;
   const emptyRangeMessage =
     range && range.endDate < range.startDate
@@ -47,15 +58,15 @@ export function ExportOptionFields({
           key={format}
           {...texts}
           role="radio"
-          selected={format === options.format}
-          onPress={() => setFormat(format)}
+          selected={format === form.values.format}
+          onPress={() => form.setFieldValue('format', format)}
         />
       ))}
       <SegmentedControl
         label="Entries to export"
         options={PERIOD_OPTIONS}
         value={range ? 'range' : 'all'}
-        onChange={(value) => setHasRange(value === 'range')}
+        onChange={(value) => form.setFieldValue('range', value === 'range' ? defaultRange : null)}
       />
       {range && (
         <Row wrap justify="center">
@@ -63,14 +74,14 @@ export function ExportOptionFields({
             {...dateFieldProps}
             label="Start date"
             value={range.startDate}
-            onChange={(startDate) => setRange({ ...range, startDate })}
+            onChange={(startDate) => form.setFieldValue('range.startDate', startDate)}
           />
           <Text tone="secondary">to</Text>
           <DateField
             {...dateFieldProps}
             label="End date"
             value={range.endDate}
-            onChange={(endDate) => setRange({ ...range, endDate })}
+            onChange={(endDate) => form.setFieldValue('range.endDate', endDate)}
           />
         </Row>
       )}

@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { exportRefundHandler } from '@/services/log/logExport';
 import { addEntry, logWriteHandler } from '@/services/log/logWrites';
 import { flushWriteQueue, startWriteQueue } from '@/services/writeQueue/writeQueue';
+import { showToast } from '@/store/toastStore';
 import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { buildLogEntry, buildLogResponse } from '@/testing/logFixtures';
 import { renderScreen } from '@/testing/renderScreen';
@@ -148,4 +149,24 @@ test('a new export is disabled offline', async () => {
   await act(() => onlineManager.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+});
+
+test('a date range starts at the oldest entry', async () => {
+  const requests = installRoutes();
+  await renderSheet();
+  await userEvent.press(screen.getByRole('radio', { name: 'Date range' }));
+
+  await pressButton('Export PDF');
+
+  expect(requests.find(({ route }) => route === 'POST /export')?.body).toMatchObject({
+    startDate: entry.date,
+  });
+});
+
+test('opening the sheet hides an earlier toast', async () => {
+  showToast({ message: 'Entry added' });
+
+  await renderSheet();
+
+  expect(screen.queryByText('Entry added')).toBeNull();
 });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { TextInputInstance } from 'react-native';
 
-import { Banner, BottomSheet, Button, EmptyState, Text, TextField } from '@/components/common';
+import { Banner, BottomSheet, Button, EmptyState, FormTextField, Text } from '@/components/common';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
-import { useExportOptions } from '@/hooks/log/useExportOptions';
+import { useExportForm } from '@/hooks/log/useExportForm';
 import { useLogEntries } from '@/hooks/log/useLogEntries';
-import { useLogExport } from '@/hooks/log/useLogExport';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usageQuery } from '@/services/accountService';
@@ -25,17 +26,20 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
   const navigation = useNavigation();
   const { plan, timezone } = useAccount();
   const isOnline = useIsOnline();
-  const quota = useQuery({ ...usageQuery, enabled: visible }).data?.exports;
+  const quota = useQuery(usageQuery).data?.exports;
   const { entries, hasSynced, syncQuery } = useLogEntries();
-  const selection = useExportOptions(entries);
-  const { nameField, nameInputRef, isExporting, errorMessage, startExport, closeExport } =
-    useLogExport(selection.options, closeSheet);
-  const { format } = selection.options;
+  const { form, errorMessage, closeForm } = useExportForm(onClose);
+  const nameInputRef = useRef<TextInputInstance>(null);
+  const { format, range } = form.values;
+  const entriesInRange = range
+    ? entries.filter(({ date }) => range.startDate <= date && date <= range.endDate)
+    : entries;
+  const includedEntries = entriesInRange.filter((entry) => !entry.rejectionReason);
 
-  function closeSheet() {
-    // A retained range would leave later entries out of the next export.
-    selection.setRange(null);
-    onClose();
+  async function submitForm() {
+    const errors = await form.validateForm();
+    if (errors.fullName) nameInputRef.current?.focus();
+    await form.submitForm();
   }
 
   function openPaywall() {
@@ -62,10 +66,15 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
     return (
       <>
         <OfflineBanner detail="A new export needs a connection." />
-        <ExportOptionFields selection={selection} />
+        <ExportOptionFields
+          form={form}
+          includedEntries={includedEntries}
+          rejectedCount={entriesInRange.length - includedEntries.length}
+        />
         {format === 'pdf' && (
-          <TextField
-            {...nameField}
+          <FormTextField
+            form={form}
+            name="fullName"
             ref={nameInputRef}
             label="Name on the record"
             placeholder="Your full legal name"
@@ -89,9 +98,9 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
         <Button
           label={`Export ${format.toUpperCase()}`}
           icon="share-outline"
-          loading={isExporting}
-          disabled={!isOnline || selection.includedEntries.length === 0}
-          onPress={startExport}
+          loading={form.isSubmitting}
+          disabled={!isOnline || includedEntries.length === 0}
+          onPress={submitForm}
         />
         {quota && (
           <Text variant="secondary" tone="secondary" align="center">
@@ -107,7 +116,7 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
       visible={visible}
       title="Export your log"
       footer={renderFooter()}
-      onClose={closeExport}
+      onClose={closeForm}
     >
       {renderContent()}
       <LastExportRow />

@@ -1,7 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { certificationQuery } from '@/services/certificationService';
 import { addEntry, logWriteHandler } from '@/services/log/logWrites';
+import { queryClient } from '@/services/queryClient';
 import { flushWriteQueue, startWriteQueue } from '@/services/writeQueue/writeQueue';
+import { buildCertification } from '@/testing/certificationFixtures';
 import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import { buildLogEntry, buildLogResponse } from '@/testing/logFixtures';
 import { renderScreen } from '@/testing/renderScreen';
@@ -43,6 +46,23 @@ test('the missingSupervisor filter lists only entries without a supervisor', asy
 
   expect(await screen.findByTestId('log-entry')).toHaveTextContent(/Magnetos/);
 });
+
+test.each([
+  [null, 1],
+  ['school', 0],
+])(
+  'eligibilityBasis %s shows %i offers to set up the estimate',
+  async (eligibilityBasis, expectedCount) => {
+    const certification = buildCertification();
+    certification.profile.eligibilityBasis = eligibilityBasis;
+    queryClient.setQueryData(certificationQuery.queryKey, certification);
+    await renderScreen(LogScreen);
+
+    await screen.findByTestId('log-totals');
+
+    expect(screen.queryAllByText('Set up')).toHaveLength(expectedCount);
+  },
+);
 
 test('marks an entry that the server rejected', async () => {
   installFakeApi({

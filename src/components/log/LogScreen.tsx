@@ -10,7 +10,6 @@ import { useLogEntries } from '@/hooks/log/useLogEntries';
 import type { TabScreenProps } from '@/navigation/routes';
 import { syncLog } from '@/services/log/logSync';
 import { flushWriteQueue } from '@/services/writeQueue/writeQueue';
-import { hideToast } from '@/store/toastStore';
 
 import { EmptyLog } from './EmptyLog';
 import { EntryList } from './EntryList';
@@ -37,16 +36,11 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
     navigation.navigate('LogEntryForm', { category });
   }
 
-  function openExport() {
-    // The toast of a save would cover the sheet's button.
-    hideToast();
-    setIsExportVisible(true);
-  }
-
   function renderEmptyList() {
     if (isReadingStorage) return <LogSkeleton />;
-    if (!hasSynced && !hasEntries)
+    if (!hasSynced && !hasEntries) {
       return <QueryFallback query={syncQuery} skeleton={<LogSkeleton />} />;
+    }
     return (
       <EmptyLog
         category={hasEntries ? category : undefined}
@@ -64,7 +58,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
         size="pill"
         variant="tonal"
         disabled={!hasEntries}
-        onPress={openExport}
+        onPress={() => setIsExportVisible(true)}
       />
       <IconButton icon="add" label="New entry" variant="muted" onPress={openNewEntry} />
     </>

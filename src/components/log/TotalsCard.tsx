@@ -1,17 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ProgressBar, Row, Text } from '@/components/common';
-import { useExperienceEstimate } from '@/hooks/log/useExperienceEstimate';
 import type { LogEntry } from '@/services/api/generated';
+import { certificationQuery } from '@/services/certificationService';
 import { typography } from '@/styles';
 import { CATEGORY_OPTIONS, sumHoursByCategory } from '@/utils/log/categories';
+import { estimateExperience, getExperienceRequirement } from '@/utils/log/estimate';
 import { formatHours, sumHours } from '@/utils/log/hours';
 
 import { EstimateLink } from './EstimateLink';
 
 export function TotalsCard({ entries }: { entries: LogEntry[] }) {
   const hoursByCategory = sumHoursByCategory(entries);
-  const estimate = useExperienceEstimate(hoursByCategory);
+  const { data: certification } = useQuery(certificationQuery);
+  const requirement = certification && getExperienceRequirement(certification);
+  const estimate = requirement ? estimateExperience(hoursByCategory, requirement) : null;
+  const needsProfile = certification?.profile.eligibilityBasis === null;
 
   return (
     <Card variant="navy" testID="log-totals">
@@ -53,7 +58,7 @@ export function TotalsCard({ entries }: { entries: LogEntry[] }) {
           </View>
         ))}
       </Row>
-      {estimate !== undefined && <EstimateLink estimate={estimate} />}
+      {(estimate || needsProfile) && <EstimateLink estimate={estimate} />}
     </Card>
   );
 }

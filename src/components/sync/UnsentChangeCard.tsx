@@ -1,10 +1,11 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Row, Text } from '@/components/common';
+import { Button, Card, ListRow, Row } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
 import { findWriteHandler, retryWrite } from '@/services/writeQueue/writeQueue';
 import type { QueuedWrite } from '@/store/writeQueueStore';
+import { spacing } from '@/styles';
 import { formatTimestamp } from '@/utils/dates';
 
 interface UnsentChangeCardProps {
@@ -40,14 +41,17 @@ export function UnsentChangeCard({ write, onDiscard }: UnsentChangeCardProps) {
 
   return (
     <Card>
-      <View>
-        <Text variant="itemTitle">{description?.title ?? 'Unsent change'}</Text>
-        <Text variant="secondary" tone="secondary">
-          {isDeferred
+      <ListRow
+        icon={isDeferred ? 'time-outline' : 'alert-circle-outline'}
+        iconTone={isDeferred ? 'warning' : 'danger'}
+        title={description?.title ?? 'Unsent change'}
+        subtitle={
+          isDeferred
             ? describeDeferral(write.error?.resetAt, timezone)
-            : (description?.reason ?? 'This couldn’t be saved to your account.')}
-        </Text>
-      </View>
+            : (description?.reason ?? 'This couldn’t be saved to your account.')
+        }
+        style={styles.summary}
+      />
       <Row justify="flex-end" wrap>
         <Button label="Discard" variant="textSecondary" size="medium" onPress={onDiscard} />
         <Button {...getAction()} variant="tonal" size="medium" />
@@ -55,3 +59,5 @@ export function UnsentChangeCard({ write, onDiscard }: UnsentChangeCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ summary: { marginVertical: -spacing.md } });

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { ConfirmDialog, EmptyState } from '@/components/common';
+import { ConfirmDialog, EmptyState, Text } from '@/components/common';
 import { Screen, screenStyles, StackHeader } from '@/components/layout';
 import { useRefusedWrites } from '@/hooks/useRefusedWrites';
+import type { ScreenProps } from '@/navigation/routes';
 import { discardEntityWrites } from '@/services/writeQueue/writeQueue';
 
 import { UnsentChangeCard } from './UnsentChangeCard';
 
-export function UnsentChangesScreen() {
+export function UnsentChangesScreen({ navigation }: ScreenProps<'UnsentChanges'>) {
   const writes = useRefusedWrites();
   const [entityIdToDiscard, setEntityIdToDiscard] = useState<string | null>(null);
 
@@ -22,6 +23,11 @@ export function UnsentChangesScreen() {
       <FlatList
         data={writes}
         contentContainerStyle={screenStyles.content}
+        ListHeaderComponent={
+          writes.length > 0 ? (
+            <Text tone="secondary">These are on this phone, but not in your account yet.</Text>
+          ) : undefined
+        }
         renderItem={({ item }) => (
           <UnsentChangeCard write={item} onDiscard={() => setEntityIdToDiscard(item.entityId)} />
         )}
@@ -31,6 +37,7 @@ export function UnsentChangesScreen() {
             tone="success"
             title="Nothing needs your attention"
             message="Your changes sync by themselves whenever you’re online."
+            action={{ label: 'Done', variant: 'tonal', onPress: navigation.goBack }}
           />
         }
       />

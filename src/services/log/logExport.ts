@@ -12,7 +12,7 @@ import { getToday } from '@/utils/dates';
 
 import { logWriteHandler } from './logWrites';
 
-export type ExportOptions = Omit<ExportRequest, 'id'>;
+type ExportOptions = Omit<ExportRequest, 'id'>;
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const MIME_TYPES = { csv: 'text/csv', pdf: 'application/pdf' };

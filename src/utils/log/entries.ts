@@ -9,7 +9,7 @@ export interface LocalLogEntry extends LogEntry {
   rejectionReason?: string;
 }
 
-export interface MonthSection {
+interface MonthSection {
   /** The first day of the month. */
   key: string;
   data: LocalLogEntry[];

@@ -1,4 +1,4 @@
-import type { Area, LogCategory } from '@/services/api/generated';
+import type { Area, Certification, LogCategory } from '@/services/api/generated';
 
 import { AREA_CATEGORIES, type HoursByCategory } from './categories';
 import { sumHours } from './hours';
@@ -18,6 +18,22 @@ export interface ExperienceEstimate extends ExperienceRequirement {
   /** The ratings sought that have no logged work. Empty when `priorMonths` suffices. */
   missingCategories: LogCategory[];
   isMet: boolean;
+}
+
+/** Returns null unless the user qualifies by experience. */
+export function getExperienceRequirement(
+  certification: Certification,
+): ExperienceRequirement | null {
+  const { eligibilityBasis, hasJsamtccCertificate, priorExperienceMonths } = certification.profile;
+  const qualifiesByExperience =
+    eligibilityBasis === 'work_experience' ||
+    (eligibilityBasis === 'military' && !hasJsamtccCertificate);
+  if (!qualifiesByExperience) return null;
+  return {
+    soughtRatings: certification.soughtRatings,
+    requiredMonths: certification.requiredExperienceMonths,
+    priorMonths: priorExperienceMonths,
+  };
 }
 
 /** Repeats the server's rule to include unsent entries. test-vectors/experience.json checks both. */
