@@ -26,7 +26,7 @@ test('acceptance check 5: an answer streams, then shows a dated source', async (
     /Last reviewed \w{3} \d+, \d{4}/,
   );
   await expect(getLatestTurn(page)).toContainText('AI output may contain errors');
-  await expect(page.getByText('My questions · 19 messages left today')).toBeVisible();
+  await expect(page.getByText('19 messages left today · My questions')).toBeVisible();
 });
 
 test('acceptance check 6: offline, the composer is disabled under a banner', async ({ page }) => {
@@ -85,11 +85,23 @@ test('a conversation resumes after a restart and understands a follow-up', async
   await expect(page.getByTestId('chat-turn')).toHaveCount(2);
 });
 
-test('a drill question is graded', async ({ page }) => {
+test('deleting a conversation closes it despite a draft', async ({ page }) => {
+  await openNewChat(page, await createUser());
+  await sendMessage(page, EXPERIENCE_QUESTION);
+  await getComposer(page).fill('and for');
+
+  await clickButton(page, `Options for ${EXPERIENCE_QUESTION}`);
+  await clickButton(page, 'Delete conversation');
+  await clickButton(page, 'Delete');
+
+  await expect(getButton(page, /^My questions/)).toContainText('No conversations yet');
+});
+
+test('a tapped drill choice is graded', async ({ page }) => {
   await openNewChat(page, await createUser());
 
   await clickButton(page, 'Drill me on my weak subjects');
-  await clickButton(page, 'B');
+  await clickButton(page, /^B /);
 
   await expect(getLatestTurn(page)).toContainText(/Correct\.|Not quite\./);
   await expect(getButton(page, 'Next question')).toBeVisible();

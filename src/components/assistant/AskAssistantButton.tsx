@@ -1,28 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/common';
-import type { ButtonProps } from '@/components/common/Button';
 
-interface AskAssistantButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface AskAssistantButtonProps {
   questionId: string;
   /** In the bank's order. Null for a question that was left blank. */
   chosenIndex: number | null;
 }
 
-export function AskAssistantButton({
-  questionId,
-  chosenIndex,
-  variant = 'tonal',
-  style,
-}: AskAssistantButtonProps) {
+export function AskAssistantButton({ questionId, chosenIndex }: AskAssistantButtonProps) {
   const navigation = useNavigation();
   return (
     <Button
       label="Ask assistant why"
       icon="chatbubbles-outline"
       size="medium"
-      variant={variant}
-      style={style}
+      variant="tonal"
       onPress={() => navigation.navigate('Chat', { question: { questionId, chosenIndex } })}
     />
   );

@@ -51,6 +51,7 @@ function ProjectListRow({ project, onPress }: { project: Project; onPress: () =>
           name={name}
           onRename={(newName) => saveProjectName(id, newName)}
           onDelete={() => removeProject(id)}
+          onDeleted={() => showToast({ message: 'Project deleted' })}
         />
       }
     />
@@ -60,9 +61,9 @@ function ProjectListRow({ project, onPress }: { project: Project; onPress: () =>
 export function AssistantScreen({ navigation }: TabScreenProps<'Assistant'>) {
   const isOnline = useIsOnline();
   const query = useQuery(projectsQuery);
-  const { data: usage, refetch: refetchUsage } = useQuery(usageQuery);
+  const { data: usage } = useQuery(usageQuery);
   const { summary: quotaSummary } = useMessageQuota();
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchUsage()]));
+  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
   const [isCreating, setIsCreating] = useState(false);
   const projects = query.data ?? [];
 
@@ -70,13 +71,8 @@ export function AssistantScreen({ navigation }: TabScreenProps<'Assistant'>) {
   const openProject = ({ id }: Project) => navigation.navigate('Project', { projectId: id });
 
   function requestNewProject() {
-    if (!usage || projects.length < usage.projectLimit) {
-      setIsCreating(true);
-    } else if (usage.plan === 'free') {
-      navigation.navigate('Paywall', { limitCode: 'project_limit_reached' });
-    } else {
-      showToast({ message: `You can keep ${usage.projectLimit} projects. Delete one first.` });
-    }
+    if (!usage || projects.length < usage.projectLimit) setIsCreating(true);
+    else navigation.navigate('Paywall', { limitCode: 'project_limit_reached' });
   }
 
   const emptyState = (

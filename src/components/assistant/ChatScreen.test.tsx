@@ -138,3 +138,12 @@ test('says that a conversation was deleted on another device', async () => {
 
   expect(await screen.findByText('This conversation was deleted')).toBeOnTheScreen();
 });
+
+test('says that the project of a new conversation was deleted', async () => {
+  installFakeApi({ 'POST /conversations': () => buildErrorResponse(404, 'not_found') });
+  await renderScreen(ChatScreen, { params: { projectId: CONVERSATION.projectId } });
+
+  await pressButton('Explain my last miss');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/project was deleted/);
+});

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/common';
@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useChat } from '@/hooks/assistant/useChat';
 import { useMessageQuota } from '@/hooks/assistant/useMessageQuota';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -37,6 +38,10 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const isAvailable = isOnline && !limitResetAt;
   const canSend = isAvailable && !chat.isReplying && !chat.isHistoryMissing;
   const sendText = useCallback((text: string) => sendMessage({ text }), [sendMessage]);
+  const [draft, setDraft] = useState('');
+  const { discardDialog, allowNavigation } = useDiscardGuard(
+    draft.trim() !== '' && !chat.isDeleted,
+  );
 
   const hasSentQuestion = useRef(false);
   useEffect(() => {
@@ -46,6 +51,11 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   }, [canSend, question, sendMessage]);
 
   if (chat.isDeleted) return <DeletedScreen kind="conversation" />;
+
+  function closeChat() {
+    allowNavigation();
+    navigation.goBack();
+  }
 
   function renderEmptyChat() {
     if (chat.isHistoryMissing) {
@@ -68,18 +78,15 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
       header={
         <StackHeader
           title={conversation?.title ?? (conversationId ? 'Conversation' : 'New conversation')}
-          subtitle={[project?.name, quotaSummary].filter(Boolean).join(' · ')}
+          subtitle={[quotaSummary, project?.name].filter(Boolean).join(' · ')}
           actions={
             conversation && (
               <OptionsMenu
                 kind="conversation"
                 name={conversation.title}
                 onRename={(title) => saveConversationTitle(conversation.id, title)}
-                onDelete={() =>
-                  removeConversation(conversation.id, conversation.projectId).then(
-                    navigation.goBack,
-                  )
-                }
+                onDelete={() => removeConversation(conversation.id, conversation.projectId)}
+                onDeleted={closeChat}
               />
             )
           }
@@ -90,6 +97,8 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           <OfflineBanner detail="The assistant needs a connection." />
           {isOnline && limitResetAt ? <MessageLimitBanner resetAt={limitResetAt} /> : null}
           <Composer
+            draft={draft}
+            onChangeDraft={setDraft}
             placeholder={turns.length > 0 ? 'Ask a follow-up' : 'Ask a question'}
             isEditable={isAvailable}
             canSend={canSend}
@@ -117,6 +126,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           {renderEmptyChat()}
         </ScrollView>
       )}
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { Keyboard, TextInput, useWindowDimensions } from 'react-native';
 
 import { IconButton, Row } from '@/components/common';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { zMessageRequest } from '@/services/api/generated/zod.gen';
 import { makeStyles, MAX_FONT_SCALE, sizes, spacing, typography } from '@/styles';
 import { playHaptic } from '@/utils/haptics';
 
 interface ComposerProps {
+  draft: string;
+  onChangeDraft: (draft: string) => void;
   placeholder: string;
   isEditable: boolean;
   canSend: boolean;
@@ -18,21 +18,26 @@ interface ComposerProps {
 const MAX_MESSAGE_LENGTH = zMessageRequest.shape.text.maxLength ?? undefined;
 const MAX_INPUT_HEIGHT = 132;
 
-export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerProps) {
+export function Composer({
+  draft,
+  onChangeDraft,
+  placeholder,
+  isEditable,
+  canSend,
+  onSend,
+}: ComposerProps) {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
-  const [draft, setDraft] = useState('');
   const { fontScale } = useWindowDimensions();
   // Not the `rows` prop: once it has been set, Android resets it to one visible line.
   const maxHeight = draft ? MAX_INPUT_HEIGHT : sizes.button * Math.max(fontScale, 1);
   const text = draft.trim();
-  const { discardDialog } = useDiscardGuard(text !== '');
 
   function sendDraft() {
     playHaptic('selection');
     // The keyboard would cover most of the reply.
     Keyboard.dismiss();
-    setDraft('');
+    onChangeDraft('');
     onSend(text);
   }
 
@@ -42,7 +47,7 @@ export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerP
         aria-label="Message"
         aria-disabled={!isEditable}
         value={draft}
-        onChangeText={setDraft}
+        onChangeText={onChangeDraft}
         editable={isEditable}
         multiline
         maxLength={MAX_MESSAGE_LENGTH}
@@ -61,7 +66,6 @@ export function Composer({ placeholder, isEditable, canSend, onSend }: ComposerP
         disabled={!canSend || text === ''}
         onPress={sendDraft}
       />
-      {discardDialog}
     </Row>
   );
 }

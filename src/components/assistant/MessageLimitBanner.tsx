@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate, formatTimestamp, getCalendarDateInZone } from '@/utils/dates';
 
 export function MessageLimitBanner({ resetAt }: { resetAt: string }) {
   const navigation = useNavigation();
-  const { plan } = useAccount();
-  const resetDay = formatRelativeDate(getCalendarDateInZone(resetAt));
+  const { plan, timezone } = useAccount();
+  const resetDay = formatRelativeDate(getCalendarDateInZone(resetAt, timezone), useToday());
 
   function openPaywall() {
     navigation.navigate('Paywall', { limitCode: 'assistant_message_limit_reached', resetAt });
@@ -18,7 +19,7 @@ export function MessageLimitBanner({ resetAt }: { resetAt: string }) {
       tone="primary"
       icon="time-outline"
       title="Daily limit reached"
-      message={`Messages reset ${resetDay} at ${formatTimestamp(resetAt, 'time')}.`}
+      message={`Messages reset ${resetDay} at ${formatTimestamp(resetAt, 'time', timezone)}.`}
       action={plan === 'free' ? { label: 'Upgrade', onPress: openPaywall } : undefined}
     />
   );

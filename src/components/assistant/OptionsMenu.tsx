@@ -1,32 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ActionSheet, ConfirmDialog, IconButton } from '@/components/common';
-import { useErrorHandler } from '@/hooks/useErrorHandler';
+import { ActionSheet, IconButton } from '@/components/common';
+import { DeleteDialog, type DeletionProps } from '@/components/sync/DeleteDialog';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { NameSheet } from './NameSheet';
 
-interface OptionsMenuProps {
+interface OptionsMenuProps extends Pick<DeletionProps, 'onDelete' | 'onDeleted'> {
   kind: 'project' | 'conversation';
   name: string;
   onRename: (name: string) => Promise<unknown>;
-  onDelete: () => Promise<unknown>;
 }
 
 const DELETED_CONTENTS = { project: 'conversations', conversation: 'messages' };
 
 /** A button that opens the rename and delete actions of a project or a conversation. */
-export function OptionsMenu({ kind, name, onRename, onDelete }: OptionsMenuProps) {
+export function OptionsMenu({ kind, name, onRename, onDelete, onDeleted }: OptionsMenuProps) {
   const isOnline = useIsOnline();
-  const handleError = useErrorHandler();
   const [overlay, setOverlay] = useState<'actions' | 'rename' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
-  const deletion = useMutation({
-    mutationFn: onDelete,
-    onError: handleError,
-    onSettled: closeOverlay,
-  });
 
   return (
     <>
@@ -58,15 +50,13 @@ export function OptionsMenu({ kind, name, onRename, onDelete }: OptionsMenuProps
         onSubmit={onRename}
         onClose={closeOverlay}
       />
-      <ConfirmDialog
+      <DeleteDialog
         visible={overlay === 'delete'}
-        title={`Delete this ${kind}?`}
+        noun={kind}
         message={`“${name}” and its ${DELETED_CONTENTS[kind]} will be deleted. This can’t be undone.`}
-        confirmLabel="Delete"
-        destructive
-        loading={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
-        onCancel={closeOverlay}
+        onDelete={onDelete}
+        onDeleted={onDeleted}
+        onClose={closeOverlay}
       />
     </>
   );

@@ -52,7 +52,8 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
                 kind="project"
                 name={project.name}
                 onRename={(name) => saveProjectName(projectId, name)}
-                onDelete={() => removeProject(projectId).then(navigation.goBack)}
+                onDelete={() => removeProject(projectId)}
+                onDeleted={navigation.goBack}
               />
             )
           }
@@ -78,6 +79,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
           <ListGroupItem index={index} itemCount={conversations.length}>
             <ListRow
               title={item.title}
+              icon="chatbubble-outline"
               titleLineCount={2}
               subtitle={`Updated ${formatTimeAgo(item.updatedAt)}`}
               onPress={() => navigation.navigate('Chat', { conversationId: item.id, projectId })}

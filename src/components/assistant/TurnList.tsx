@@ -5,7 +5,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { spacing } from '@/styles';
 import type { ChatTurn, Prompt } from '@/utils/assistant/turns';
 
-import { PromptChips } from './PromptChips';
 import { TurnView } from './TurnView';
 
 interface TurnListProps {
@@ -57,15 +56,17 @@ export function TurnList({
       ListFooterComponent={
         isLoadingEarlier ? <ActivityIndicator color={colors.primary} /> : undefined
       }
-      renderItem={({ item: { prompt, reply }, index }) => (
+      renderItem={({ item: turn, index }) => (
         <View
           onLayout={(event) => index === 0 && setLatestTurnHeight(event.nativeEvent.layout.height)}
-          style={styles.turn}
         >
-          <TurnView prompt={prompt} reply={reply} canRetry={canSend} onRetry={onRetry} />
-          {index === 0 && (
-            <PromptChips prompts={reply.followUps} canSend={canSend} onSend={onSend} />
-          )}
+          <TurnView
+            {...turn}
+            isLatest={index === 0}
+            canSend={canSend}
+            onSend={onSend}
+            onRetry={onRetry}
+          />
         </View>
       )}
     />
@@ -80,5 +81,4 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     paddingHorizontal: spacing.lg,
   },
-  turn: { gap: spacing.sm },
 });

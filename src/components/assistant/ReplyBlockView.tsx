@@ -1,8 +1,14 @@
 import { View } from 'react-native';
 
-import { Chip, Row, Text } from '@/components/common';
+import { Card, Chip, Row, Text } from '@/components/common';
 import { makeStyles, radii, spacing } from '@/styles';
-import { parseReply, type ReplyBlock, type ReplySpan } from '@/utils/assistant/replyMarkup';
+import type { ReplyBlock, ReplySpan } from '@/utils/assistant/replyMarkup';
+
+interface ReplyBlockViewProps extends ReplyBlock {
+  showsCitations: boolean;
+  /** Makes a choice pressable. Receives its letter. */
+  onChoose?: (letter: string) => void;
+}
 
 function Span({ kind, text }: ReplySpan) {
   const styles = useStyles();
@@ -20,11 +26,18 @@ function Span({ kind, text }: ReplySpan) {
   );
 }
 
-function Block({ kind, marker, spans }: ReplyBlock) {
+export function ReplyBlockView({
+  kind,
+  marker,
+  spans,
+  showsCitations,
+  onChoose,
+}: ReplyBlockViewProps) {
   const styles = useStyles();
+  const visibleSpans = spans.filter((span) => showsCitations || span.kind !== 'citation');
   const content = (
     <Text variant={kind === 'quote' ? 'body' : 'bodyLarge'} style={styles.content}>
-      {spans.map((span, index) => (
+      {visibleSpans.map((span, index) => (
         <Span key={index} {...span} />
       ))}
     </Text>
@@ -32,22 +45,20 @@ function Block({ kind, marker, spans }: ReplyBlock) {
 
   if (kind === 'paragraph') return content;
   if (kind === 'quote') return <View style={styles.quote}>{content}</View>;
+  if (kind === 'choice') {
+    return (
+      <Card onPress={onChoose && (() => onChoose(marker))} style={styles.choice}>
+        <Chip label={marker} tone={onChoose ? 'primary' : 'neutral'} />
+        {content}
+      </Card>
+    );
+  }
   return (
     <Row align="flex-start">
-      {kind === 'choice' ? <Chip label={marker} /> : <Text variant="bodyLarge">{marker}</Text>}
+      <Text variant="bodyLarge">{marker}</Text>
       {content}
     </Row>
   );
-}
-
-export function ReplyText({ text, showsCitations }: { text: string; showsCitations: boolean }) {
-  return parseReply(text).map((block, index) => (
-    <Block
-      key={index}
-      {...block}
-      spans={block.spans.filter((span) => showsCitations || span.kind !== 'citation')}
-    />
-  ));
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -58,5 +69,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.chip - 2,
     backgroundColor: colors.primaryContainer,
   },
+  choice: { flexDirection: 'row', padding: spacing.md, borderRadius: radii.button },
   quote: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.surfaceMuted },
 }));
