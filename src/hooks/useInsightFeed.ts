@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import type { InsightTopic } from '@/services/api/generated';
 import {
-  buildInsightFeedQuery,
+  createInsightFeedQuery,
   getSavedInsights,
   invalidateInsights,
 } from '@/services/insightService';
@@ -11,7 +11,7 @@ import { subscribeToLiveUpdate } from '@/services/liveUpdates';
 
 /** Returns the Insights saved on the phone until the feed has loaded. */
 export function useInsightFeed(topic: InsightTopic | undefined) {
-  const query = useInfiniteQuery(buildInsightFeedQuery(topic));
+  const query = useInfiniteQuery(createInsightFeedQuery(topic));
   useEffect(() => subscribeToLiveUpdate('insights_changed', invalidateInsights), []);
 
   const insights = query.data?.pages.flatMap((page) => page.items) ?? getSavedInsights(topic);

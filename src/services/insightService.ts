@@ -14,7 +14,7 @@ const FEED_KEY = [...ROOT_KEY, 'feed'];
 // A feed grows with each page, so only a copy of the first page is persisted for offline reading.
 const FIRST_PAGE_KEY = [...ROOT_KEY, 'firstPage'];
 
-export function buildInsightFeedQuery(topic: InsightTopic | undefined) {
+export function createInsightFeedQuery(topic: InsightTopic | undefined) {
   return infiniteQueryOptions({
     queryKey: [...FEED_KEY, topic],
     async queryFn({ pageParam: cursor, signal }) {
@@ -28,7 +28,7 @@ export function buildInsightFeedQuery(topic: InsightTopic | undefined) {
   });
 }
 
-export function buildInsightQuery(insightId: string) {
+export function createInsightQuery(insightId: string) {
   return queryOptions({
     queryKey: [...ROOT_KEY, 'detail', insightId],
     queryFn: async () => (await getInsight({ path: { insight_id: insightId } })).data,

@@ -30,9 +30,7 @@ export function InsightArticle({ insight }: { insight: Insight }) {
       {insight.sources.map(({ name, url }) => (
         <SourceLink key={url} variant="card" title={name} subtitle={getSiteName(url)} url={url} />
       ))}
-      {caution ? (
-        <Banner tone="primary" icon="information-circle-outline" message={caution} />
-      ) : null}
+      {caution ? <Banner tone="primary" message={caution} /> : null}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/sync/QueryFallback';
 import type { ScreenProps } from '@/navigation/routes';
 import { toApiError } from '@/services/api/apiError';
 import type { Insight } from '@/services/api/generated';
-import { buildInsightQuery, getSavedInsights } from '@/services/insightService';
+import { createInsightQuery, getSavedInsights } from '@/services/insightService';
 import { showToast } from '@/store/toastStore';
 import { buildShareMessage } from '@/utils/insights';
 
@@ -25,7 +25,7 @@ async function shareInsight(insight: Insight): Promise<void> {
 }
 
 export function InsightDetailScreen({ navigation, route }: ScreenProps<'InsightDetail'>) {
-  const query = useQuery(buildInsightQuery(route.params.insightId));
+  const query = useQuery(createInsightQuery(route.params.insightId));
   const isRemoved = toApiError(query.error).status === 404;
   const insight = isRemoved ? undefined : query.data;
 

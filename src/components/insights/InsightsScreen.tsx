@@ -22,15 +22,11 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>) {
   const isOnline = useIsOnline();
   const [topic, setTopic] = useState<InsightTopic>();
   const { query, insights } = useInsightFeed(topic);
+  const refreshFeed = () => query.refetch();
   const refreshControl = useRefreshControl(refreshFeed);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const hasInsights = insights.length > 0;
-
-  async function refreshFeed() {
-    // Offline, a refetch would stay pending until the connection returns.
-    if (isOnline) await query.refetch();
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && query.isSuccess && !query.isFetching) void query.fetchNextPage();

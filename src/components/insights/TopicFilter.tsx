@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
 
 import { ValueChip } from '@/components/common';
 import type { InsightTopic } from '@/services/api/generated';
@@ -15,6 +16,13 @@ interface TopicFilterProps {
 }
 
 export function TopicFilter({ value, onChange }: TopicFilterProps) {
+  const scrollRef = useRef<ScrollViewInstance>(null);
+
+  // The empty state's button can select "All" while that chip is out of view.
+  useEffect(() => {
+    if (!value) scrollRef.current?.scrollTo({ x: 0 });
+  }, [value]);
+
   function selectTopic(topic: InsightTopic | undefined) {
     playHaptic('selection');
     onChange(topic);
@@ -22,6 +30,7 @@ export function TopicFilter({ value, onChange }: TopicFilterProps) {
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label="Topic"
