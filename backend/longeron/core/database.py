@@ -6,8 +6,8 @@ from enum import StrEnum
 
 from flask import Response, current_app
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy import DateTime, Enum, MetaData, Text, select
+from sqlalchemy.exc import IntegrityError, SQLAlchemyError
 from sqlalchemy.orm import DeclarativeBase, registry
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -44,6 +44,20 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def ping_database() -> None:
+    db.session.execute(select(1))
+
+
+def try_insert_row(row: Base) -> bool:
+    """Return False when `row` violates a constraint. The transaction must then be rolled back."""
+    db.session.add(row)
+    try:
+        db.session.flush()
+    except IntegrityError:
+        return False
+    return True
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

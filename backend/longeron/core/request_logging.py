@@ -12,6 +12,8 @@ logger = logging.getLogger("longeron.request")
 def configure_logging() -> None:
     logging.basicConfig(stream=sys.stdout, format="%(asctime)s %(levelname)s %(name)s %(message)s")
     logging.getLogger("longeron").setLevel(logging.INFO)
+    # At INFO, httpx logs each URL, which may contain a purchase token or the key of a feed.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 def register_request_logging(app: Flask) -> None:

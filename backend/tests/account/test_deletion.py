@@ -4,6 +4,7 @@ from dev.seed.accounts import DEMO_ACCOUNTS, DEMO_PASSWORD, seed_demo_accounts
 from longeron.core.clock import get_current_time
 from longeron.core.database import db
 from longeron.core.realtime import emit_to_user, socketio
+from tests.support.concurrency import run_during_transaction
 from tests.support.database import CONTENT_TABLE_NAMES
 from tests.support.passkeys import create_passkey_proof, create_registered_authenticator
 
@@ -75,6 +76,14 @@ def test_deletion_revokes_access_and_refresh_tokens(client, user):
     assert (
         client.post("/auth/refresh", json={"refreshToken": user.refresh_token}).status_code == 401
     )
+
+
+def test_write_that_is_concurrent_with_deletion_returns_401(app, user):
+    response = run_during_transaction(
+        app, "DELETE FROM users", lambda: user.post("/projects", json={"name": "General"})
+    )
+
+    assert response.status_code == 401
 
 
 def test_deletion_stops_events_to_open_sockets(app, user):

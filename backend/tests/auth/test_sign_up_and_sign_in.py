@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, run_during_transaction
 
 CREDENTIALS = {"email": "ada@example.com", "password": "torque wrench"}
 
@@ -75,6 +75,28 @@ def test_eleventh_password_guess_is_rate_limited(client):
         sign_in(client, password="wrong")
 
     assert sign_in(client, email=" ADA@example.com").status_code == 429
+
+
+def test_simultaneous_password_guesses_are_rate_limited(app):
+    responses = run_concurrently(lambda: sign_in(app.test_client(), password="wrong"), 11)
+
+    assert {response.status_code for response in responses} == {401, 429}
+
+
+def test_successful_sign_ins_are_not_rate_limited(client):
+    sign_up(client)
+
+    assert {sign_in(client).status_code for _ in range(11)} == {200}
+
+
+def test_old_password_does_not_sign_in_during_a_password_change(app, client):
+    sign_up(client)
+
+    response = run_during_transaction(
+        app, "UPDATE users SET password_hash = NULL", lambda: sign_in(client)
+    )
+
+    assert response.status_code == 401
 
 
 def test_guesses_at_one_account_do_not_block_another(client, user):

@@ -95,6 +95,15 @@ def test_api_failure_leaves_the_plan_unchanged(user, google_play, failure_respon
     assert get_plan(user) == "premium"
 
 
+def test_api_failure_is_logged_without_the_purchase_token(user, google_play, caplog):
+    google_play.failure_response = ("", 403)
+
+    buy_subscription(user, google_play)
+
+    (message,) = [record.message for record in caplog.records if record.levelname == "ERROR"]
+    assert TOKEN not in message
+
+
 def test_access_token_is_reused_until_it_expires(user, google_play, set_time):
     buy_subscription(user, google_play)
     send_receipt(user, "google", TOKEN)

@@ -1,23 +1,15 @@
-import time
-
 import pytest
 
 from longeron.core.broadcasts import start_broadcast_relay
 from longeron.core.realtime import socketio
 from longeron.core.text import split_sentences
+from tests.support.concurrency import wait_until
 from tests.support.insights import NEWS_TEXT
 
 LISTENER_QUERY = (
     "SELECT 1 FROM pg_stat_activity"
     " WHERE datname = current_database() AND query LIKE 'LISTEN %' AND state = 'idle'"
 )
-
-
-def wait_until(get_result, timeout_seconds=30):
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := get_result()) and time.monotonic() < deadline:
-        time.sleep(0.02)
-    return result
 
 
 def test_shipped_news_gives_at_least_twelve_complete_insights(run_job, list_insights):

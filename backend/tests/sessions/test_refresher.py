@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.practice import (
     answer_session,
     get_progress,
@@ -51,6 +52,14 @@ def test_offer_can_be_taken_once(user, set_days_away):
     response = request_session(user, "refresher")
 
     assert (response.status_code, response.json["code"]) == (409, "refresher_not_offered")
+
+
+def test_simultaneous_starts_take_the_offer_once(user, set_days_away):
+    set_days_away(8)
+
+    statuses = run_concurrently(lambda: request_session(user, "refresher").status_code, 4)
+
+    assert sorted(statuses) == [201, 409, 409, 409]
 
 
 def test_refresher_has_five_missed_questions(user, catalog, set_days_away):

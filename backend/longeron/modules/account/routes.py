@@ -6,7 +6,6 @@ from longeron.core.clock import get_current_time
 from longeron.modules.account import service, time_zones
 from longeron.modules.account.schemas import IdentityProof, PasswordChange, TimeZoneList
 from longeron.modules.auth.guard import get_current_login, get_current_user, token_auth
-from longeron.modules.auth.rate_limits import limit_failed_confirmations
 from longeron.modules.passkeys import service as passkeys
 from longeron.modules.passkeys.schemas import (
     PasskeyAttestation,
@@ -39,7 +38,6 @@ def update_account(changes: AccountChanges) -> Account:
 
 @blueprint.delete("/account")
 @blueprint.auth_required(token_auth)
-@limit_failed_confirmations
 @blueprint.input(IdentityProof, arg_name="proof")
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(responses=[429])
@@ -50,7 +48,6 @@ def delete_account(proof: IdentityProof) -> str:
 
 @blueprint.put("/account/password")
 @blueprint.auth_required(token_auth)
-@limit_failed_confirmations
 @blueprint.input(PasswordChange, arg_name="change")
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(responses=[429])
@@ -69,7 +66,6 @@ def list_passkeys() -> PasskeyList:
 
 @blueprint.post("/account/passkeys/options")
 @blueprint.auth_required(token_auth)
-@limit_failed_confirmations
 @blueprint.input(IdentityProof, arg_name="proof")
 @blueprint.output(PasskeyCreationChallenge)
 @blueprint.doc(responses=[409, 429, 503])

@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from longeron.core.errors import InvalidInputError
+from longeron.core.rate_limits import limit_failed_attempts
 from longeron.core.realtime import evict_user_connections
 from longeron.modules.account.schemas import IdentityProof, PasswordChange
 from longeron.modules.auth import service as auth
@@ -34,7 +35,8 @@ def start_passkey_registration(
 
 def _verify_identity(user: User, proof: IdentityProof, now: datetime) -> None:
     """A failure has status 422, because clients treat 401 as an expired access token."""
-    if proof.passkey is not None:
-        passkeys.finish_confirmation(user, proof.passkey, now)
-    elif proof.password is None or not verify_password(proof.password, user.password_hash):
-        raise InvalidInputError("incorrect_password", "password is incorrect", field="password")
+    with limit_failed_attempts(str(user.id)):
+        if proof.passkey is not None:
+            passkeys.finish_confirmation(user, proof.passkey, now)
+        elif proof.password is None or not verify_password(proof.password, user.password_hash):
+            raise InvalidInputError("incorrect_password", "password is incorrect", field="password")

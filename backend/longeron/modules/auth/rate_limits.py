@@ -11,7 +11,6 @@ from werkzeug import Response
 
 from longeron.core.rate_limits import limiter
 from longeron.core.settings import get_settings
-from longeron.modules.auth.guard import get_current_user
 from longeron.modules.auth.schemas import EmailRequest
 
 
@@ -27,21 +26,7 @@ def _is_unauthorized(response: Response) -> bool:
     return response.status_code == HTTPStatus.UNAUTHORIZED
 
 
-def _is_invalid_input(response: Response) -> bool:
-    return response.status_code == HTTPStatus.UNPROCESSABLE_ENTITY
-
-
 limit_signups_per_address = limiter.shared_limit(
     lambda: f"{get_settings().signups_per_hour} per hour", scope="signup"
 )
-limit_failures_per_email = limiter.limit(
-    "10 per 15 minutes", key_func=get_request_email, deduct_when=_is_unauthorized
-)
 limit_failures_per_address = limiter.limit("150 per 15 minutes", deduct_when=_is_unauthorized)
-# Apply below `auth_required`, which sets the current user.
-limit_failed_confirmations = limiter.shared_limit(
-    "10 per 15 minutes",
-    scope="identity_confirmation",
-    key_func=lambda: str(get_current_user().id),
-    deduct_when=_is_invalid_input,
-)

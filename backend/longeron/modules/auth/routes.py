@@ -4,7 +4,6 @@ from longeron.core.clock import get_current_time
 from longeron.modules.auth import service
 from longeron.modules.auth.rate_limits import (
     limit_failures_per_address,
-    limit_failures_per_email,
     limit_signups_per_address,
 )
 from longeron.modules.auth.schemas import (
@@ -28,7 +27,6 @@ def sign_up(body: SignUpRequest) -> Authentication:
 
 
 @blueprint.post("/login")
-@limit_failures_per_email
 @limit_failures_per_address
 @blueprint.input(SignInRequest, arg_name="body")
 @blueprint.output(Authentication)

@@ -13,14 +13,12 @@ class EmailRequest(RequestSchema):
     email: EmailAddress
 
 
-class SignUpRequest(RequestSchema):
-    email: EmailAddress
+class SignUpRequest(EmailRequest):
     password: NewPassword
     timezone: TimezoneName
 
 
-class SignInRequest(RequestSchema):
-    email: EmailAddress
+class SignInRequest(EmailRequest):
     password: Password
 
 

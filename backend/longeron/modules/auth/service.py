@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 
 from longeron.core.database import commit_transaction
 from longeron.core.errors import AuthenticationError
+from longeron.core.rate_limits import limit_failed_attempts
 from longeron.core.realtime import evict_user_connections
 from longeron.modules.auth import repository
 from longeron.modules.auth.models import DeviceLogin
@@ -25,10 +26,12 @@ def register_user(request: SignUpRequest, now: datetime) -> User:
 
 
 def verify_credentials(request: SignInRequest) -> User:
-    user = users.find_user_by_email(request.email)
-    is_match = verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_match:
-        raise AuthenticationError("invalid_credentials", "email or password is incorrect")
+    with limit_failed_attempts(request.email):
+        # Without the lock, a concurrent password change would not revoke this login.
+        user = users.lock_user_by_email(request.email)
+        is_match = verify_password(request.password, user.password_hash if user else None)
+        if user is None or not is_match:
+            raise AuthenticationError("invalid_credentials", "email or password is incorrect")
     return user
 
 

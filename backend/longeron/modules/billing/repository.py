@@ -7,11 +7,6 @@ from sqlalchemy import func, select
 from longeron.core.database import db
 from longeron.modules.billing.models import Subscription
 from longeron.modules.billing.receipts import Store
-from longeron.modules.users.models import User
-
-
-def reload_plan(user: User) -> None:
-    db.session.refresh(user, ["plan", "plan_expires_at", "trial_used"])
 
 
 def lock_subscription(store: Store, subscription_id: str) -> Subscription | None:

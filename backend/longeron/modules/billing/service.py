@@ -44,7 +44,6 @@ def apply_receipt(user: User, store: Store, receipt: str, now: datetime) -> None
     purchase = verifier.verify_receipt(receipt, now)
 
     users.lock_user(user)
-    repository.reload_plan(user)
     previous_expiry = _get_subscription_expiry(user)
     _record_purchase(user, store, purchase, now)
     _update_plan(user, previous_expiry)

@@ -1,9 +1,8 @@
 from typing import Literal
 
 from apiflask import APIBlueprint
-from sqlalchemy import select
 
-from longeron.core.database import db
+from longeron.core.database import ping_database
 from longeron.core.schemas import ResponseSchema
 
 blueprint = APIBlueprint("health", __name__)
@@ -17,5 +16,5 @@ class Health(ResponseSchema):
 @blueprint.output(Health)
 def check_health() -> Health:
     """Return 200 when the database answers and 503 when it does not."""
-    db.session.execute(select(1))
+    ping_database()
     return Health(status="ok")

@@ -3,9 +3,8 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
-from sqlalchemy.exc import IntegrityError
 
-from longeron.core.database import db
+from longeron.core.database import db, try_insert_row
 from longeron.modules.passkeys.models import ChallengePurpose, Passkey, PasskeyChallenge
 
 
@@ -23,12 +22,7 @@ def find_passkey_for_update(credential_id: str) -> Passkey | None:
 
 def insert_passkey(passkey: Passkey) -> bool:
     """Return False when `passkey.credential_id` is already registered."""
-    try:
-        with db.session.begin_nested():
-            db.session.add(passkey)
-    except IntegrityError:
-        return False
-    return True
+    return try_insert_row(passkey)
 
 
 def delete_passkey(passkey_id: UUID) -> None:

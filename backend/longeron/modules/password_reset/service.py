@@ -34,9 +34,10 @@ def request_code(email: str, now: datetime) -> None:
 
 
 def reset_password(request: PasswordResetRequest, now: datetime) -> User:
-    """Set the password, and revoke every login and passkey that an intruder may have created."""
-    user = users.find_user_by_email(request.email)
-    is_match = verify_password(request.code, _consume_attempt(user, now) if user else None)
+    """Set the password, and revoke every login and passkey that an attacker may have created."""
+    user = users.lock_user_by_email(request.email)
+    code_hash = repository.consume_attempt(user.id, now) if user else None
+    is_match = verify_password(request.code, code_hash)
     if user is None or not is_match:
         # Commit now: the error response would roll the consumed attempt back.
         commit_transaction()
@@ -49,19 +50,13 @@ def reset_password(request: PasswordResetRequest, now: datetime) -> User:
     return user
 
 
-def _consume_attempt(user: User, now: datetime) -> str | None:
-    users.lock_user(user)
-    return repository.consume_attempt(user.id, now)
-
-
 def _send_code(mail_sender: MailSender, email: str, now: datetime) -> None:
     code = generate_code()
     # Hash before the lookup, so that an unknown `email` causes the same CPU load.
     code_hash = hash_password(code)
-    user = users.find_user_by_email(email)
+    user = users.lock_user_by_email(email)
     if user is None:
         return
-    users.lock_user(user)
     repository.save_code(
         PasswordResetCode(
             user_id=user.id,

@@ -17,6 +17,7 @@ from longeron.modules.sessions.selection.weak_areas import (
     STANDARD_SESSION_LENGTH,
     select_weak_area_session,
 )
+from longeron.modules.users import service as users
 from longeron.modules.users.models import User
 
 PREPARED_SESSION_COUNT = 3
@@ -24,6 +25,7 @@ MAX_BACKDATING = timedelta(days=14)
 
 
 def prepare_offline_practice(user: User, now: datetime) -> OfflinePractice:
+    users.lock_user(user)
     refresher.record_activity(user, now)
     picker = create_picker(user, get_catalog(), user.id.int, now)
     refresher_ids = select_refresher(picker) if refresher.find_offer(user) else []

@@ -8,19 +8,17 @@ from longeron.modules.sessions.selection.practice import REFRESHER_LENGTH
 from longeron.modules.users import service as users
 from longeron.modules.users.models import User
 
-MIN_TIME_AWAY = timedelta(days=7)
+MIN_INACTIVE_DURATION = timedelta(days=7)
 # Most reads would otherwise write the user's row.
 ACTIVITY_RESOLUTION = timedelta(minutes=1)
 
 
 def record_activity(user: User, now: datetime) -> None:
-    """Decide the refresher offer from `user.last_active_at`, then update it."""
-    time_away = now - user.last_active_at
-    if time_away > MIN_TIME_AWAY:
-        # Writers lock the user before the offer; the same order here prevents a deadlock.
-        users.lock_user(user)
-        repository.save_pending_refresher(user.id, time_away.days)
-    if time_away > ACTIVITY_RESOLUTION:
+    """Decide the offer from `user.last_active_at`, then update it. The caller has locked `user`."""
+    inactive_duration = now - user.last_active_at
+    if inactive_duration > MIN_INACTIVE_DURATION:
+        repository.save_pending_refresher(user.id, inactive_duration.days)
+    if inactive_duration > ACTIVITY_RESOLUTION:
         user.last_active_at = now
 
 

@@ -4,9 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import Row, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 
-from longeron.core.database import db
+from longeron.core.database import db, try_insert_row
 from longeron.modules.sessions.models import (
     EXAM_KINDS,
     PendingRefresher,
@@ -33,13 +32,8 @@ def find_session(session_id: UUID) -> StudySession | None:
 
 
 def insert_session(session: StudySession) -> bool:
-    """Return False when `session.id` is taken. The transaction must then be rolled back."""
-    db.session.add(session)
-    try:
-        db.session.flush()
-    except IntegrityError:
-        return False
-    return True
+    """Return False when `session.id` is taken."""
+    return try_insert_row(session)
 
 
 def list_open_sessions(user_id: UUID) -> Sequence[StudySession]:

@@ -2,10 +2,9 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, select
-from sqlalchemy.exc import IntegrityError
 
 from longeron.core.areas import Area
-from longeron.core.database import db
+from longeron.core.database import db, try_insert_row
 from longeron.modules.users.models import ExamDate, User
 
 
@@ -19,21 +18,18 @@ def find_user_by_email(email: str) -> User | None:
 
 def insert_user(user: User) -> bool:
     """Return False when `user.email` is already registered."""
-    try:
-        with db.session.begin_nested():
-            db.session.add(user)
-    except IntegrityError:
-        return False
-    return True
+    return try_insert_row(user)
 
 
 def delete_user(user_id: UUID) -> None:
     db.session.execute(delete(User).where(User.id == user_id))
 
 
-def lock_user(user_id: UUID) -> None:
+def lock_user(**column_values: object) -> User | None:
+    """Lock the matching user and reload its attributes."""
     # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
-    db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    statement = select(User).filter_by(**column_values).with_for_update(key_share=True)
+    return db.session.scalar(statement.execution_options(populate_existing=True))
 
 
 def get_exam_dates(user_id: UUID) -> dict[Area, date]:

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from longeron.core.areas import Area
-from longeron.core.errors import ConflictError, InvalidInputError
+from longeron.core.errors import AuthenticationError, ConflictError, InvalidInputError
 from longeron.modules.users import repository
 from longeron.modules.users.models import User
 from longeron.modules.users.schemas import Account, AccountChanges, AreaExamDate
@@ -57,8 +57,13 @@ def find_user_by_email(email: str) -> User | None:
 
 
 def lock_user(user: User) -> None:
-    """Serialize this user's concurrent writes until the transaction ends."""
-    repository.lock_user(user.id)
+    """Serialize this user's writes until the transaction ends, and reload `user`."""
+    if repository.lock_user(id=user.id) is None:
+        raise AuthenticationError("unauthorized", f"user {user.id} was deleted")
+
+
+def lock_user_by_email(email: str) -> User | None:
+    return repository.lock_user(email=email)
 
 
 def get_exam_dates(user: User) -> dict[Area, date]:

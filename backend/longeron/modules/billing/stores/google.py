@@ -96,7 +96,8 @@ class GoogleReceiptVerifier:
                 raise InvalidReceiptError("purchase token is unknown for this package name")
             return response.raise_for_status().json()
         except (httpx.HTTPError, ValueError) as error:
-            logger.error("Google Play Developer API request failed: %r", error)
+            cause = repr(error).replace(purchase_token, "<purchase token>")
+            logger.error("Google Play Developer API request failed: %s", cause)
             raise ServiceUnavailableError(
                 "store_unavailable", "the Google Play Developer API is unavailable; retry"
             ) from error
