@@ -16,7 +16,6 @@ interface CardProps {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-  'aria-label'?: string;
 }
 
 export function Card({

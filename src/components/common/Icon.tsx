@@ -11,21 +11,10 @@ interface IconProps {
   tone?: TextTone;
   /** A theme color. Overrides `tone`. */
   color?: string;
-  /** The accessible name. Without it, the icon is hidden from screen readers. */
-  label?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'default', color, label }: IconProps) {
+export function Icon({ name, size = 20, tone = 'default', color }: IconProps) {
   const { textColors } = useTheme();
 
-  return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color ?? textColors[tone]}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-    />
-  );
+  return <Ionicons name={name} size={size} color={color ?? textColors[tone]} aria-hidden />;
 }

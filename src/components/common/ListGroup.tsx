@@ -1,22 +1,17 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/styles';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-interface ListGroupProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** A card of rows with a divider between each two direct children. */
-export function ListGroup({ children, style }: ListGroupProps) {
+export function ListGroup({ children }: PropsWithChildren) {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

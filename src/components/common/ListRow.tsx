@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'testID' | 'style'
+  'role' | 'aria-label' | 'aria-checked' | 'style'
 > {
   title: string;
   subtitle?: string;
@@ -48,7 +48,6 @@ export function ListRow({
   destructive = false,
   disabled = false,
   titleLineCount,
-  testID,
   style,
   ...accessibilityProps
 }: ListRowProps) {
@@ -87,7 +86,7 @@ export function ListRow({
   );
 
   return (
-    <Row testID={testID} wrap={isLargeText} style={style}>
+    <Row wrap={isLargeText} style={style}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}

@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 export interface OptionRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'trailing' | 'action' | 'disabled' | 'testID' | 'style'
+  'title' | 'subtitle' | 'trailing' | 'action' | 'disabled' | 'style'
 > {
   role: 'checkbox' | 'radio';
   selected: boolean;

@@ -17,12 +17,7 @@ export function OverlayBackdrop({ progress, onPress }: OverlayBackdropProps) {
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
     >
-      <Pressable
-        testID="overlay-backdrop"
-        accessible={false}
-        onPress={() => onPress()}
-        style={StyleSheet.absoluteFill}
-      />
+      <Pressable accessible={false} onPress={() => onPress()} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }

@@ -28,9 +28,9 @@ interface ScoreChartProps {
   xLabels: { start: string; end: string; middle?: { index: number; text: string } };
   /** Drawn as a dotted line when it is within the y-axis. */
   referenceScore?: number;
-  height?: number;
 }
 
+const PLOT_HEIGHT = 96;
 const Y_LABEL_WIDTH = 28;
 const X_LABEL_WIDTH = 44;
 const MARKER_RADIUS = 4.5;
@@ -40,13 +40,7 @@ const PLOT_INSET = 6;
 const VERTICAL_MARGIN = 24;
 
 /** A line chart of daily scores that fills the width of its parent. */
-export function ScoreChart({
-  label,
-  series,
-  xLabels,
-  referenceScore,
-  height = 96,
-}: ScoreChartProps) {
+export function ScoreChart({ label, series, xLabels, referenceScore }: ScoreChartProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
@@ -75,14 +69,14 @@ export function ScoreChart({
       aria-label={label}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View style={[styles.plot, { height: height + VERTICAL_MARGIN }]}>
+      <View style={[styles.plot, { height: PLOT_HEIGHT + VERTICAL_MARGIN }]}>
         {width > 0 && (
           <LineChart
             // The library does not recompute its lines when only `dataSet` changes.
             key={allScores.join()}
             dataSet={dataSets}
             width={plotWidth}
-            height={height}
+            height={PLOT_HEIGHT}
             spacing={pointSpacing}
             initialSpacing={PLOT_INSET}
             endSpacing={0}

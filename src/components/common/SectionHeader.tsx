@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '@/styles';
@@ -13,7 +12,6 @@ interface SectionHeaderProps {
   variant?: 'section' | 'overline';
   /** Secondary text at the end of the row. */
   detail?: string;
-  trailing?: ReactNode;
   expanded?: boolean;
   /** Makes the header a button with a chevron that reflects `expanded`. */
   onToggle?: () => void;
@@ -24,7 +22,6 @@ export function SectionHeader({
   title,
   variant = 'section',
   detail,
-  trailing,
   expanded = false,
   onToggle,
   style,
@@ -44,7 +41,6 @@ export function SectionHeader({
           {detail}
         </Text>
       ) : null}
-      {trailing}
     </>
   );
 

@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { makeStyles, radii } from '@/styles';
 
@@ -11,10 +11,9 @@ interface SegmentedProgressProps {
   value: number;
   /** The number of segments. */
   max: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentedProgress({ label, value, max, style }: SegmentedProgressProps) {
+export function SegmentedProgress({ label, value, max }: SegmentedProgressProps) {
   const styles = useStyles();
 
   return (
@@ -26,7 +25,6 @@ export function SegmentedProgress({ label, value, max, style }: SegmentedProgres
       aria-valuemax={max}
       aria-valuenow={Math.min(value, max)}
       gap="xs"
-      style={style}
     >
       {Array.from({ length: max }, (_, index) => (
         <View key={index} style={[styles.segment, index < value && styles.filledSegment]} />

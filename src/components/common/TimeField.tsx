@@ -7,17 +7,15 @@ interface TimeFieldProps {
   label: string;
   value: TimeOfDay;
   onChange: (value: TimeOfDay) => void;
-  disabled?: boolean;
 }
 
-export function TimeField({ label, value, onChange, disabled }: TimeFieldProps) {
+export function TimeField({ label, value, onChange }: TimeFieldProps) {
   return (
     <DatePickerChip
       mode="time"
       label={label}
       text={formatTimeOfDay(value)}
       value={parseTimeOfDay(value)}
-      disabled={disabled}
       onConfirm={(date) => onChange(toTimeOfDay(date))}
     />
   );

@@ -26,7 +26,6 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScreenScrollRef>;
   contentStyle?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 // Space below the caret of a focused field, for the field's padding and error message.
@@ -40,7 +39,6 @@ export function Screen({
   onRefresh,
   scrollRef,
   contentStyle,
-  testID,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,7 +58,7 @@ export function Screen({
   };
 
   return (
-    <View testID={testID} style={[styles.screen, safeAreaStyle]}>
+    <View style={[styles.screen, safeAreaStyle]}>
       {header}
       {scroll ? (
         <>
