@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton, fillField, getButton } from './support/controls';
 import { executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork } from './support/network';
@@ -18,11 +19,7 @@ async function openHomeAfterExamDate(page: Page) {
   await openApp(page, user);
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-test('marking Airframe as passed ends its milestones', async ({ page }) => {
+test('acceptance check 12: marking Airframe as passed ends its milestones', async ({ page }) => {
   const user = await createUser();
   await openChecklist(page, user);
 
@@ -39,7 +36,7 @@ test('Undo reopens a step that was checked off', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Eligibility' }).click();
   await expect(page.getByText('1 of 8')).toBeVisible();
 
-  await getButton(page, 'Undo').click();
+  await clickButton(page, 'Undo');
 
   await expect(page.getByText('0 of 8')).toBeVisible();
 });
@@ -47,10 +44,10 @@ test('Undo reopens a step that was checked off', async ({ page }) => {
 test('the checklist of a mechanic adding a rating has no General test', async ({ page }) => {
   await openChecklist(page, await createUser());
 
-  await getButton(page, 'Choose your path').click();
+  await clickButton(page, 'Choose your path');
   await page.getByRole('radio', { name: 'Work experience' }).click();
   await page.getByRole('radio', { name: 'Airframe' }).click();
-  await getButton(page, 'Save path').click();
+  await clickButton(page, 'Save path');
 
   await expect(page.getByRole('heading', { name: 'Powerplant rating' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'General written test' })).toBeHidden();
@@ -58,15 +55,15 @@ test('the checklist of a mechanic adding a rating has no General test', async ({
 
 test('a result is saved after its unknown code is corrected', async ({ page }) => {
   await openChecklist(page, await createUser());
-  await getButton(page, /^General written test/).click();
-  await getButton(page, 'Record a result').click();
+  await clickButton(page, /^General written test/);
+  await clickButton(page, 'Record a result');
   await page.getByLabel('Score in percent').fill('88');
   await page.getByLabel('Missed ACS codes').fill('am.i.a.k1,\nAM.I.C.K99');
-  await getButton(page, 'Save result').click();
+  await clickButton(page, 'Save result');
   await expect(page.getByRole('alert')).toContainText('Not an ACS code: AM.I.C.K99.');
 
   await page.getByLabel('Missed ACS codes').fill('am.i.a.k1,\nAM.I.C.K9');
-  await getButton(page, 'Save result').click();
+  await clickButton(page, 'Save result');
 
   await expect(getButton(page, /Passed · 88%/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Missed codes · 2' })).toBeVisible();
@@ -76,28 +73,28 @@ test('deleting a result reopens its test', async ({ page }) => {
   const user = await createUser();
   await user.callApi('PATCH', '/checklist/written_general', { status: 'done' });
   await openChecklist(page, user);
-  await getButton(page, /^General written test/).click();
-  await getButton(page, /no score yet/).click();
+  await clickButton(page, /^General written test/);
+  await clickButton(page, /no score yet/);
 
-  await getButton(page, 'Delete result').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Delete result');
+  await clickButton(page, 'Delete');
 
   await expect(getButton(page, 'Record a result')).toBeVisible();
 });
 
 test('a custom step can be added, renamed and deleted', async ({ page }) => {
   await openChecklist(page, await createUser());
-  await getButton(page, /Add your own step/).click();
-  await page.getByRole('textbox', { name: 'Step name' }).fill('Call the FSDO');
-  await getButton(page, 'Add step').click();
+  await clickButton(page, /Add your own step/);
+  await fillField(page, 'Step name', 'Call the FSDO');
+  await clickButton(page, 'Add step');
 
-  await getButton(page, /^Call the FSDO/).click();
-  await page.getByRole('textbox', { name: 'Step name' }).fill('Visit the FSDO');
-  await getButton(page, 'Save step').click();
+  await clickButton(page, /^Call the FSDO/);
+  await fillField(page, 'Step name', 'Visit the FSDO');
+  await clickButton(page, 'Save step');
 
-  await getButton(page, /^Visit the FSDO/).click();
-  await getButton(page, 'Delete step').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, /^Visit the FSDO/);
+  await clickButton(page, 'Delete step');
+  await clickButton(page, 'Delete');
 
   await expect(page.getByRole('checkbox')).toHaveCount(8);
 });
@@ -115,9 +112,9 @@ test('the checklist is read-only offline', async ({ page }) => {
 test('a fail after the exam date shows the retest rule and ends the prompt', async ({ page }) => {
   await openHomeAfterExamDate(page);
 
-  await getButton(page, 'Not this time').click();
+  await clickButton(page, 'Not this time');
   await expect(page.getByRole('link', { name: '14 CFR 65.19' })).toBeVisible();
-  await getButton(page, 'Save result').click();
+  await clickButton(page, 'Save result');
 
   await expect(page.getByText('Result saved')).toBeVisible();
   await expect(page.getByTestId('did-you-pass')).toHaveCount(0);
@@ -126,12 +123,13 @@ test('a fail after the exam date shows the retest rule and ends the prompt', asy
 test('a new date for a test that was not taken ends the prompt', async ({ page }) => {
   await openHomeAfterExamDate(page);
 
-  await getButton(page, 'Not taken yet').click();
-  await getButton(page, /New test date/).click();
+  await clickButton(page, 'Not taken yet');
+  await clickButton(page, /^Test date/);
   await page.getByTestId('date-picker-input').fill(`${new Date().getFullYear() + 1}-06-01`);
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Save date');
 
-  await expect(page.getByText('Test moved to Jun 1')).toBeVisible();
+  await expect(page.getByText('General test set for Jun 1')).toBeVisible();
   await expect(page.getByTestId('did-you-pass')).toHaveCount(0);
 });
 
@@ -141,9 +139,9 @@ test('a missed code of a passed test starts a drill of its subject', async ({ pa
   const result = { area: 'G', takenOn, isPassed: true, missedAcsCodes: 'AM.I.C.K2' };
   await user.callApi('POST', '/test-results', result);
   await openChecklist(page, user);
-  await getButton(page, /^Oral tests/).click();
+  await clickButton(page, /^Oral tests/);
 
-  await getButton(page, /^Drill Weight/).click();
+  await clickButton(page, /^Drill Weight/);
 
   await expect(page.getByText('1/15')).toBeVisible();
 });

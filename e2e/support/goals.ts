@@ -18,6 +18,13 @@ export async function acceptGoalByApi(user: TestUser, kind: string) {
   return user.callApi('POST', `/goals/recommendations/${id}/accept`, {});
 }
 
+/** Mutes every other kind, so that a card of `kind` shows whatever its rank. */
+export async function muteOtherKinds(user: TestUser, kind: string) {
+  const { kinds } = await user.callApi('GET', '/goals/preferences');
+  const mutedKinds = kinds.map((option) => option.kind).filter((other) => other !== kind);
+  await user.callApi('PATCH', '/goals/preferences', { mutedKinds });
+}
+
 export function getDrillRecommendations(page: Page) {
   return page.getByTestId('recommendation-practice_subtopic');
 }

@@ -11,6 +11,7 @@ import {
 } from '@/components/common';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
+import { RefreshErrorBanner } from '@/components/sync/RefreshErrorBanner';
 import { certificationQuery } from '@/services/certificationService';
 import { radii } from '@/styles';
 import { describeProfile } from '@/utils/certification/checklistText';
@@ -42,6 +43,7 @@ export function CertificationSection() {
   return (
     <>
       <OfflineBanner detail="Connect to change your checklist." />
+      <RefreshErrorBanner query={query} />
       <CertificateProgressCard certification={certification} requiredItems={requiredItems} />
       {!profile.eligibilityBasis && <ProfilePromptCard onPress={openProfile} />}
       <ChecklistTimeline

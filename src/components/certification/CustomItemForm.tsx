@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { FormTextField } from '@/components/common';
 import { DeleteAction } from '@/components/sync/DeleteAction';
@@ -16,20 +16,12 @@ import {
   saveChecklistItem,
 } from '@/services/certificationService';
 import { CERTIFICATION_ERROR_MESSAGES } from '@/utils/certification/checklistText';
+import { createTextSchema } from '@/utils/textSchema';
 
 import { ItemProgressFields } from './ItemProgressFields';
 
-const labelSchema = zChecklistItemRequest.shape.label;
-
 const itemSchema = zChecklistItem.pick({ status: true, doneAt: true, plannedOn: true }).extend({
-  label: z
-    .string()
-    .trim()
-    .min(1, { message: 'Give this step a name.', abort: true })
-    .refine(
-      (label) => labelSchema.safeParse(label).success,
-      `Use ${labelSchema.maxLength} characters or fewer.`,
-    ),
+  label: createTextSchema(zChecklistItemRequest.shape.label, 'Give this step a name.'),
 });
 
 const NEW_ITEM_VALUES = { label: '', status: 'todo', doneAt: null, plannedOn: null } as const;

@@ -44,6 +44,6 @@ test('"Not taken yet" can remove the exam date', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Not taken yet' }));
   await userEvent.press(await screen.findByRole('button', { name: 'I don’t have a date yet' }));
 
-  expect(await screen.findByText('Test date removed')).toBeOnTheScreen();
+  expect(await screen.findByText('Airframe test date removed')).toBeOnTheScreen();
   expect(requests).toMatchObject([{ body: { examDates: [{ area: 'A', date: null }] } }]);
 });

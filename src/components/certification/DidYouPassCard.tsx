@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useToday';
 import { AREA_LABELS } from '@/utils/areas';
 import { formatRelativeDate } from '@/utils/dates';
 
-import { RescheduleSheet } from './RescheduleSheet';
+import { ExamDateSheet } from './ExamDateSheet';
 
 /** Asks about the earliest exam date that has passed. Renders nothing when there is none. */
 export function DidYouPassCard() {
@@ -48,11 +48,7 @@ export function DidYouPassCard() {
           onPress={() => setIsRescheduling(true)}
         />
       </Row>
-      <RescheduleSheet
-        area={area}
-        visible={isRescheduling}
-        onClose={() => setIsRescheduling(false)}
-      />
+      {isRescheduling && <ExamDateSheet area={area} onClose={() => setIsRescheduling(false)} />}
     </Card>
   );
 }

@@ -50,7 +50,7 @@ export function EligibilityFields({ value, onChange }: EligibilityFieldsProps) {
           />
         </ListGroup>
       )}
-      <View style={styles.group}>
+      <View style={[styles.group, styles.ratingGroup]}>
         <Text variant="label">Rating you already hold</Text>
         <SegmentedControl
           label="Rating you already hold"
@@ -73,4 +73,5 @@ export function EligibilityFields({ value, onChange }: EligibilityFieldsProps) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  ratingGroup: { marginVertical: spacing.sm },
 });

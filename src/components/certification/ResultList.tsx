@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { ListGroup, ListRow, SectionHeader } from '@/components/common';
 import type { WrittenTestResult } from '@/services/api/generated';
-import { describeOutcome } from '@/utils/certification/checklistText';
+import { describeScore } from '@/utils/certification/checklistText';
 import { formatDate } from '@/utils/dates';
 
 /** Each row opens its result for correction. */
@@ -24,7 +24,7 @@ export function ResultList({ title, results }: { title: string; results: Written
             icon={result.isPassed ? 'checkmark' : 'close'}
             iconTone={result.isPassed ? 'success' : 'danger'}
             title={formatDate(result.takenOn, 'monthDayYear')}
-            subtitle={describeOutcome(result)}
+            subtitle={describeScore(result)}
             value="Edit"
             onPress={() => openResult(result)}
           />

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
 import type { ScreenProps, StackParamList } from '@/navigation/routes';
 import type { Certification } from '@/services/api/generated';
 
 import { CertificationLoader } from './CertificationLoader';
-import { MissingRecordScreen } from './MissingRecordScreen';
 import { TestResultForm } from './TestResultForm';
 
 type ResultContentProps = StackParamList['TestResultForm'] & { certification: Certification };
@@ -21,7 +21,14 @@ function ResultContent({ area, passed = true, resultId, certification }: ResultC
   // Keeps a deleted result on screen during the closing transition.
   const [result] = useState(certification.results.find(({ id }) => id === resultId));
 
-  if (resultId && !result) return <MissingRecordScreen title="That result isn’t here" />;
+  if (resultId && !result) {
+    return (
+      <MissingRecordScreen
+        title="This result was deleted"
+        message="You can record it again from your checklist."
+      />
+    );
+  }
   return (
     <TestResultForm
       area={area}

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ExamDateSheet } from '@/components/certification/ExamDateSheet';
 import { Button, type ButtonProps } from '@/components/common';
+import { useGoalStatus } from '@/hooks/goals/useGoalStatus';
 import { useStartSession } from '@/hooks/practice/useStartSession';
 import type { Goal, GoalActionType } from '@/services/api/generated';
 import { getSessionOptions } from '@/utils/goals/goalRules';
-
-import { ExamDateSheet } from './ExamDateSheet';
 
 interface GoalActionButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'style'> {
   goal: Goal;
@@ -16,6 +16,7 @@ interface GoalActionButtonProps extends Pick<ButtonProps, 'variant' | 'size' | '
 export function GoalActionButton({ goal, ...buttonProps }: GoalActionButtonProps) {
   const navigation = useNavigation();
   const { startSession, isStarting, overlays } = useStartSession();
+  const { setStatus } = useGoalStatus(goal.id);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   if (!goal.action) return null;
 
@@ -38,12 +39,21 @@ export function GoalActionButton({ goal, ...buttonProps }: GoalActionButtonProps
       ),
   };
 
+  function keepExamDate() {
+    setIsChoosingDate(false);
+    setStatus('dismissed');
+  }
+
   return (
     <>
       <Button {...buttonProps} label={label} loading={isStarting} onPress={handlers[type]} />
       {overlays}
       {isChoosingDate && area && (
-        <ExamDateSheet goalId={goal.id} area={area} onClose={() => setIsChoosingDate(false)} />
+        <ExamDateSheet
+          area={area}
+          onKeepDate={keepExamDate}
+          onClose={() => setIsChoosingDate(false)}
+        />
       )}
     </>
   );

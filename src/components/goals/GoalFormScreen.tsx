@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { DateField, FormTextField, ListGroup } from '@/components/common';
+import { UpcomingDateRow } from '@/components/certification/DateRows';
+import { FormTextField, ListGroup } from '@/components/common';
 import { OnlineFormScreen } from '@/components/sync/OnlineFormScreen';
 import { useErrorHandler } from '@/hooks/useErrorHandler';
 import { useFormExit } from '@/hooks/useFormExit';
-import { useToday } from '@/hooks/useToday';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Goal } from '@/services/api/generated';
@@ -14,7 +14,6 @@ import { addGoal, saveGoalChanges } from '@/services/goals/goalWrites';
 import { goalFormSchema } from '@/utils/goals/formSchemas';
 import { GOAL_ERROR_MESSAGES } from '@/utils/goals/goalText';
 
-import { FieldRow } from './FieldRow';
 import { GoalLoader } from './GoalLoader';
 import { ReminderRow } from './ReminderRow';
 
@@ -28,7 +27,6 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>) {
 }
 
 function GoalForm({ goal }: { goal?: Goal }) {
-  const today = useToday();
   const handleError = useErrorHandler(GOAL_ERROR_MESSAGES);
   // One id for every attempt, so that a retry after a lost reply adds one goal.
   const [newGoalId] = useState(randomUUID);
@@ -57,18 +55,16 @@ function GoalForm({ goal }: { goal?: Goal }) {
         label="What do you want to get done?"
         placeholder="Call the testing center"
         autoFocus={!goal}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <ListGroup>
-        <FieldRow label="Due">
-          <DateField
-            label="Due date"
-            value={form.values.dueDate}
-            minimumDate={today}
-            onChange={(dueDate) => form.setFieldValue('dueDate', dueDate)}
-            onClear={() => form.setFieldValue('dueDate', null)}
-          />
-        </FieldRow>
+        <UpcomingDateRow
+          label="Due"
+          value={form.values.dueDate}
+          onChange={(dueDate) => form.setFieldValue('dueDate', dueDate)}
+        />
         <ReminderRow
           value={form.values.reminder}
           onChange={(reminder) => form.setFieldValue('reminder', reminder)}

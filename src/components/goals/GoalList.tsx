@@ -50,7 +50,7 @@ export function GoalList({ onAddGoal }: { onAddGoal: () => void }) {
       <SectionHeader
         variant="overline"
         title={`History · ${closedCount}`}
-        detail={doneCount > 0 ? `${doneCount} done` : undefined}
+        detail={doneCount > 0 && dismissedCount > 0 ? `${doneCount} done` : undefined}
         expanded={isHistoryExpanded}
         onToggle={() => setIsHistoryExpanded(!isHistoryExpanded)}
       />

@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { AiNotice, Button, Card, Text } from '@/components/common';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { RefreshErrorBanner } from '@/components/sync/RefreshErrorBanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { openGoalsQuery } from '@/services/goals/goalQueries';
 import { spacing } from '@/styles';
 
 export function GoalListHeader() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const query = useQuery(openGoalsQuery);
 
   return (
     <View style={styles.header}>
-      <OfflineBanner detail="Connect to get recommendations or change goals. Work you do now still counts." />
+      <OfflineBanner detail="Work you do now counts toward your goals when you reconnect." />
+      <RefreshErrorBanner query={query} />
       <Card variant="navy">
         <View>
           <Text role="heading" variant="section">

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useGoal } from '@/hooks/goals/useGoal';
 import type { Goal } from '@/services/api/generated';
@@ -14,23 +13,19 @@ interface GoalLoaderProps {
 
 /** Shows a loading, offline, error or deleted screen until the goal is available. */
 export function GoalLoader({ goalId, children }: GoalLoaderProps) {
-  const navigation = useNavigation();
   const { goal, isDeleted, query } = useGoal(goalId);
   if (goal) return children(goal);
-
+  if (isDeleted) {
+    return (
+      <MissingRecordScreen
+        title="This goal was deleted"
+        message="It’s no longer in your goals or your history."
+      />
+    );
+  }
   return (
     <Screen header={<StackHeader title="Goal" />}>
-      {isDeleted ? (
-        <EmptyState
-          icon="flag-outline"
-          tone="neutral"
-          title="This goal was deleted"
-          message="It’s no longer in your goals or your history."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

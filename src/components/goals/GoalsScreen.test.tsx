@@ -2,7 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Goal, GoalAction } from '@/services/api/generated';
-import { installFakeApi } from '@/testing/fakeApi';
+import { refreshGoals } from '@/services/goals/goalQueries';
+import { buildErrorResponse, installFakeApi } from '@/testing/fakeApi';
 import {
   buildGoal,
   buildGoalAction,
@@ -14,6 +15,7 @@ import {
 import { buildPracticeRoutes, TEST_TIME } from '@/testing/practice';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInTestUser } from '@/testing/testUser';
+import { pressButton } from '@/testing/userActions';
 
 import { GoalsScreen } from './GoalsScreen';
 
@@ -31,10 +33,6 @@ async function renderGoals(goals: Goal[], routes = {}) {
     ...routes,
   });
   return { requests, ...(await renderScreen(GoalsScreen)) };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty list prompts for a first goal', async () => {
@@ -87,7 +85,7 @@ describe('a goal to move an exam', () => {
     );
   });
 
-  test('is given up when the user keeps the date', async () => {
+  test('is dropped when the user keeps the date', async () => {
     const { requests } = await renderGoals([goal]);
 
     await pressButton('Change');
@@ -109,7 +107,7 @@ test('re-plan sends the suggested size and date', async () => {
   expect(requests.at(-1)?.body).toEqual({ targetValue: 20, dueDate: '2027-01-24' });
 });
 
-test('re-plan offers to give up when nothing fits', async () => {
+test('re-plan offers to drop the goal when nothing fits', async () => {
   const options = { sizes: [], suggestedTargetValue: null, suggestedDueDate: null };
   await renderGoals([buildGoal({ pace: 'overdue' })], {
     [`GET ${REPLAN_PATH}`]: () => ({ body: options }),
@@ -117,7 +115,7 @@ test('re-plan offers to give up when nothing fits', async () => {
 
   await pressButton('Re-plan');
 
-  expect(await screen.findByRole('button', { name: 'Give up this goal' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Drop this goal' })).toBeOnTheScreen();
 });
 
 test('a failed request leaves an own goal unchecked and reports the error', async () => {
@@ -127,6 +125,17 @@ test('a failed request leaves an own goal unchecked and reports the error', asyn
 
   expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+});
+
+test('a failed refresh keeps the goals and marks them as out of date', async () => {
+  await renderGoals([buildOwnGoal()]);
+  await screen.findByRole('checkbox');
+  installFakeApi({ 'GET /goals': () => buildErrorResponse(429, 'too_many_requests') });
+
+  await act(refreshGoals);
+
+  expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox')).toBeOnTheScreen();
 });
 
 test('offline, the goals stay visible and their controls are disabled', async () => {

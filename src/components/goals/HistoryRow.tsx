@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Icon, ListRow, Text } from '@/components/common';
+import { MARKER_SIZE, StatusMarker } from '@/components/certification/StatusMarker';
+import { Icon, ListRow } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
 import type { Goal } from '@/services/api/generated';
 import { formatShortDate, getCalendarDateInZone } from '@/utils/dates';
@@ -15,20 +16,14 @@ export function HistoryRow({ goal }: { goal: Goal }) {
     <ListRow
       title={goal.text}
       titleLineCount={3}
-      subtitle={describeOutcome(goal)}
+      subtitle={`${formatShortDate(closedOn)} · ${describeOutcome(goal)}`}
       leading={
         goal.status === 'done' ? (
-          <Icon name="checkmark-circle" size={24} tone="success" />
+          <StatusMarker status="done" />
         ) : (
-          <Icon name="remove-circle-outline" size={24} tone="secondary" />
+          <Icon name="remove-circle-outline" size={MARKER_SIZE} tone="secondary" />
         )
       }
-      trailing={
-        <Text variant="secondary" tone="secondary">
-          {formatShortDate(closedOn)}
-        </Text>
-      }
-      showChevron={false}
       onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
     />
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StatusMarker } from '@/components/certification/StatusMarker';
-import { ActionSheet, Card, IconButton, ListRow, Touchable } from '@/components/common';
+import { ActionSheet, Card, IconButton, Row, Text, Touchable } from '@/components/common';
 import { DeleteDialog } from '@/components/sync/DeleteDialog';
 import { useGoalStatus } from '@/hooks/goals/useGoalStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -36,15 +36,22 @@ export function OwnGoalCard({ goal }: { goal: Goal }) {
       >
         <StatusMarker status={isSaving ? 'done' : 'todo'} />
       </Touchable>
-      <ListRow
-        title={goal.text}
-        titleLineCount={3}
-        subtitle={goal.dueDate ? describeDueDate(goal.dueDate, today) : undefined}
-        trailing={<PaceChip pace={goal.pace} startsOn={goal.startsOn} />}
-        showChevron={false}
+      <Touchable
         onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
-        style={styles.row}
-      />
+        style={styles.content}
+      >
+        <Text variant="itemTitle" numberOfLines={3}>
+          {goal.text}
+        </Text>
+        {goal.dueDate && (
+          <Row wrap>
+            <Text variant="secondary" tone="secondary">
+              {describeDueDate(goal.dueDate, today)}
+            </Text>
+            <PaceChip pace={goal.pace} startsOn={goal.startsOn} />
+          </Row>
+        )}
+      </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
         label={`Options for ${goal.text}`}
@@ -97,5 +104,5 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
   },
   disabled: { opacity: 0.5 },
-  row: { flex: 1 },
+  content: { flex: 1, paddingVertical: spacing.md },
 });

@@ -2,6 +2,7 @@ import { Banner } from '@/components/common';
 import { useToday } from '@/hooks/useToday';
 import type { Goal } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
+import { isAwaitingQuota } from '@/utils/goals/goalRules';
 
 /** Says what to do about a recommended goal that is late or cannot start yet. */
 export function PaceBanner({ goal }: { goal: Goal }) {
@@ -13,7 +14,7 @@ export function PaceBanner({ goal }: { goal: Goal }) {
   if (goal.pace === 'behind') {
     return <Banner message="Time is getting short. Catch up today, or re-plan it." />;
   }
-  if (goal.startsOn && goal.startsOn > today) {
+  if (isAwaitingQuota(goal.startsOn, today)) {
     const weekday = formatDate(goal.startsOn, 'longWeekday');
     return <Banner tone="primary" message={`Planned for ${weekday}, when free sessions renew.`} />;
   }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateField, SegmentedControl, Text } from '@/components/common';
+import { DateField, ListRow, SegmentedControl } from '@/components/common';
 import type { GoalSizeOption } from '@/services/api/generated';
 import { spacing } from '@/styles';
 import type { GoalPlan, PlanChoice } from '@/utils/goals/plan';
 
 import { EstimateChips } from './EstimateChips';
-import { FieldRow } from './FieldRow';
 
 interface PlanFieldsProps {
   sizes: GoalSizeOption[];
@@ -22,28 +21,28 @@ export function PlanFields({ sizes, plan, onChange, children }: PlanFieldsProps)
   return (
     <View style={styles.fields}>
       {sizes.length > 1 && (
-        <>
-          <Text weight="semibold">Size</Text>
-          <SegmentedControl
-            label="Size"
-            options={sizes.map(({ targetValue, label }) => ({ value: targetValue, label }))}
-            value={plan.targetValue}
-            onChange={(targetValue) => onChange({ targetValue })}
-          />
-        </>
+        <SegmentedControl
+          label="Size"
+          options={sizes.map(({ targetValue, label }) => ({ value: targetValue, label }))}
+          value={plan.targetValue}
+          onChange={(targetValue) => onChange({ targetValue })}
+        />
       )}
       <EstimateChips estimate={plan} />
       <View>
-        <FieldRow label="Due">
-          <DateField
-            label="Due date"
-            dateFormat="weekdayMonthDay"
-            value={plan.dueDate}
-            minimumDate={plan.earliestDueDate}
-            maximumDate={plan.latestDueDate}
-            onChange={(dueDate) => onChange({ dueDate })}
-          />
-        </FieldRow>
+        <ListRow
+          title="Due"
+          action={
+            <DateField
+              label="Due date"
+              dateFormat="weekdayMonthDay"
+              value={plan.dueDate}
+              minimumDate={plan.earliestDueDate}
+              maximumDate={plan.latestDueDate}
+              onChange={(dueDate) => onChange({ dueDate })}
+            />
+          }
+        />
         {children}
       </View>
     </View>

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, ValueChip } from '@/components/common';
+import { Banner, ListRow, ValueChip } from '@/components/common';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import type { GoalReminder } from '@/services/api/generated';
 import { spacing } from '@/styles';
 import { formatTimeOfDay } from '@/utils/dates';
 import { formatWeekdays } from '@/utils/weekdays';
 
-import { FieldRow } from './FieldRow';
 import { ReminderSheet } from './ReminderSheet';
 
 interface ReminderRowProps {
@@ -31,15 +30,18 @@ export function ReminderRow({ value, onChange, disabled }: ReminderRowProps) {
 
   return (
     <>
-      <FieldRow label="Remind me">
-        <ValueChip
-          icon={value ? 'notifications-outline' : 'notifications-off-outline'}
-          label={text}
-          aria-label={`Remind me: ${text}`}
-          disabled={disabled}
-          onPress={() => setIsEditing(true)}
-        />
-      </FieldRow>
+      <ListRow
+        title="Remind me"
+        action={
+          <ValueChip
+            icon={value ? 'notifications-outline' : 'notifications-off-outline'}
+            label={text}
+            aria-label={`Remind me: ${text}`}
+            disabled={disabled}
+            onPress={() => setIsEditing(true)}
+          />
+        }
+      />
       {value && isBlocked && (
         <Banner
           message="Your phone is blocking this reminder."

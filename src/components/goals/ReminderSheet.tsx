@@ -5,6 +5,7 @@ import {
   BottomSheet,
   Button,
   FieldError,
+  ListRow,
   Text,
   TimeField,
   WeekdayPicker,
@@ -12,8 +13,6 @@ import {
 import type { GoalReminder } from '@/services/api/generated';
 import { goalPreferencesQuery } from '@/services/goals/goalQueries';
 import { useReminderStore } from '@/store/reminderStore';
-
-import { FieldRow } from './FieldRow';
 
 interface ReminderSheetProps {
   reminder: GoalReminder | null;
@@ -59,13 +58,16 @@ export function ReminderSheet({ reminder, onSave, onClose }: ReminderSheetProps)
         onChange={(newDays) => setDraft({ days: newDays, time })}
       />
       {days.length === 0 && <FieldError message="Pick at least one day." />}
-      <FieldRow label="Time">
-        <TimeField
-          label="Reminder time"
-          value={time}
-          onChange={(newTime) => setDraft({ days, time: newTime })}
-        />
-      </FieldRow>
+      <ListRow
+        title="Time"
+        action={
+          <TimeField
+            label="Reminder time"
+            value={time}
+            onChange={(newTime) => setDraft({ days, time: newTime })}
+          />
+        }
+      />
     </BottomSheet>
   );
 }

@@ -42,7 +42,7 @@ export function ReplanSheet({ goal, onClose }: { goal: Goal; onClose: () => void
     />
   ) : (
     <Button
-      label="Give up this goal"
+      label="Drop this goal"
       variant="destructiveTonal"
       loading={isSaving}
       disabled={!isOnline}
@@ -83,7 +83,7 @@ export function ReplanSheet({ goal, onClose }: { goal: Goal; onClose: () => void
           icon="hourglass-outline"
           tone="warning"
           title="No new plan fits"
-          message="There isn’t enough study time, or enough sessions or questions, left for this goal. Keep it as it is, or give it up."
+          message="You’re short of time, sessions or questions for this goal. Keep it as it is, or drop it."
         />
       )}
     </BottomSheet>

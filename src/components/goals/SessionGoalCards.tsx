@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { AiNotice, Banner } from '@/components/common';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AdvancedGoal } from '@/services/api/generated';
 import { createSessionGoalsQuery } from '@/services/goals/goalQueries';
+import { useLocalSession } from '@/store/sessionStore';
 import { useWriteQueueStore } from '@/store/writeQueueStore';
 
 import { CoachPromptCard } from './CoachPromptCard';
@@ -21,8 +23,14 @@ export function SessionGoalCards({ sessionId, hidePrompt = false }: SessionGoalC
     writes.some(({ entityId }) => entityId === sessionId),
   );
   const query = useQuery({ ...createSessionGoalsQuery(sessionId), enabled: !hasUnsentWrites });
+  const isGoalSession = Boolean(useLocalSession(sessionId)?.goalId);
+  const isOnline = useIsOnline();
 
   if (!query.data) {
+    if (isGoalSession && !isOnline) {
+      const message = 'This session counts toward your goal as soon as you reconnect.';
+      return <Banner tone="primary" icon="flag" message={message} />;
+    }
     const retryAction = { label: 'Try again', onPress: () => query.refetch() };
     return query.isError && <Banner message="Your goals didn’t load." action={retryAction} />;
   }

@@ -12,12 +12,12 @@ export const KIND_ICONS: Record<GoalKind, IconName> = {
   reschedule_exam: 'calendar-number-outline',
   review_test_report: 'document-text-outline',
   complete_checklist_item: 'ribbon-outline',
-  log_experience: 'construct',
+  log_experience: 'construct-outline',
   complete_log_entries: 'person-add-outline',
 };
 
 export const EVIDENCE_ICONS: Record<EvidenceTopic, IconName> = {
-  results: 'checkmark-circle-outline',
+  results: 'stats-chart-outline',
   mastery: 'grid-outline',
   unseen: 'eye-off-outline',
   test_share: 'pie-chart-outline',

@@ -15,10 +15,10 @@ interface GoalStatusControl {
 const STATUS_MESSAGES: Record<GoalStatus, string> = {
   open: 'Goal reopened',
   done: 'Goal done',
-  dismissed: 'Goal given up',
+  dismissed: 'Goal dropped',
 };
 
-/** Completes, gives up or reopens a goal. Closing it offers Undo. */
+/** Completes, drops or reopens a goal. Closing it offers Undo. */
 export function useGoalStatus(goalId: string): GoalStatusControl {
   const { mutate: setStatus, isPending } = useMutation({
     mutationFn: (status: GoalStatus) => saveGoalChanges(goalId, { status }),

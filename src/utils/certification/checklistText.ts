@@ -36,7 +36,7 @@ function joinParts(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function describeOutcome({ isPassed, score }: WrittenTestResult): string {
+export function describeScore({ isPassed, score }: WrittenTestResult): string {
   return joinParts(
     isPassed ? 'Passed' : 'Not passed',
     score === null ? 'no score yet' : `${score}%`,

@@ -42,11 +42,11 @@ export function createResultSchema(passPercent: number) {
         ),
       nextExamDate: z.string().nullable(),
     })
-    .refine(({ isPassed, score }) => !(isPassed && score !== null && score < passPercent), {
+    .refine(({ isPassed, score }) => !isPassed || score === null || score >= passPercent, {
       path: ['score'],
       message: `A pass takes ${passPercent}% or more. Check the score or the result.`,
     })
-    .refine(({ isPassed, score }) => !(!isPassed && score !== null && score >= passPercent), {
+    .refine(({ isPassed, score }) => isPassed || score === null || score < passPercent, {
       path: ['score'],
       message: `${passPercent}% or more is a pass. Check the score or the result.`,
     });

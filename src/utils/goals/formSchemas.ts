@@ -7,17 +7,7 @@ import {
   zNewGoal,
   zRecommendationRequest,
 } from '@/services/api/generated/zod.gen';
-
-function createTextSchema(serverSchema: z.ZodString, emptyMessage: string) {
-  return z
-    .string()
-    .trim()
-    .min(1, { message: emptyMessage, abort: true })
-    .refine(
-      (text) => serverSchema.safeParse(text).success,
-      `Use ${serverSchema.maxLength} characters or fewer.`,
-    );
-}
+import { createTextSchema } from '@/utils/textSchema';
 
 export const goalFormSchema = zGoal.pick({ dueDate: true, reminder: true }).extend({
   text: createTextSchema(zNewGoal.shape.text, 'Say what you want to get done.'),

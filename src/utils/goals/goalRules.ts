@@ -1,5 +1,6 @@
 import type { Goal, GoalActionType } from '@/services/api/generated';
 import type { SessionOptions } from '@/types/practice';
+import type { CalendarDate } from '@/utils/dates';
 
 const SESSION_ACTION_TYPES: GoalActionType[] = [
   'start_drill',
@@ -8,17 +9,25 @@ const SESSION_ACTION_TYPES: GoalActionType[] = [
 ];
 
 /** False for a recommendation that was dismissed without being accepted. */
-export function wasStarted(goal: Goal): boolean {
+export function wasAdded(goal: Goal): boolean {
   return goal.source === 'user' || goal.startsOn !== null;
+}
+
+/** True until the weekly quota resets, for a goal or recommendation that is planned after it. */
+export function isAwaitingQuota(
+  startsOn: CalendarDate | null,
+  today: CalendarDate,
+): startsOn is CalendarDate {
+  return startsOn !== null && startsOn > today;
 }
 
 export function needsReplan({ pace }: Goal): boolean {
   return pace === 'behind' || pace === 'overdue';
 }
 
-/** The server reopens an own goal, and a recommended goal that the user gave up. */
+/** The server reopens an own goal, and a recommended goal that the user dropped. */
 export function canReopen(goal: Goal): boolean {
-  return goal.source === 'user' || (wasStarted(goal) && goal.dismissReason !== null);
+  return goal.source === 'user' || (wasAdded(goal) && goal.dismissReason !== null);
 }
 
 /** True for an open goal that the log, the checklist or an exam date completes. */

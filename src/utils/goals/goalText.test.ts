@@ -14,7 +14,7 @@ test.each<[string, Partial<Goal>]>([
 
 test.each<[string, Partial<Goal>]>([
   ['Goal reached', { status: 'done' }],
-  ['Given up', { status: 'dismissed', dismissReason: 'deferred' }],
+  ['Dropped', { status: 'dismissed', dismissReason: 'deferred' }],
   ['Dismissed · Too much', { status: 'dismissed', dismissReason: 'too_large', startsOn: null }],
   ['You passed.', { status: 'dismissed', closeReason: 'area_passed', closeMessage: 'You passed.' }],
 ])('describes an outcome as "%s"', (expectedText, fields) => {

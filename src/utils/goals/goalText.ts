@@ -2,7 +2,7 @@ import type { DismissReason, Goal, GoalKind } from '@/services/api/generated';
 import { formatRelativeDate, type CalendarDate } from '@/utils/dates';
 import { pluralize } from '@/utils/pluralize';
 
-import { wasStarted } from './goalRules';
+import { wasAdded } from './goalRules';
 
 export const GOAL_ERROR_MESSAGES = {
   due_date_out_of_range: 'That due date doesn’t work. Pick another one.',
@@ -60,7 +60,7 @@ export function describeDueDate(dueDate: CalendarDate | null, today: CalendarDat
 export function describeOutcome(goal: Goal): string {
   if (goal.status === 'done') return goal.source === 'ai' ? 'Goal reached' : 'Done';
   if (goal.closeMessage) return goal.closeMessage;
-  if (wasStarted(goal)) return 'Given up';
+  if (wasAdded(goal)) return 'Dropped';
   return `Dismissed · ${DISMISS_REASON_LABELS[goal.dismissReason ?? 'deferred']}`;
 }
 

@@ -7,7 +7,7 @@ import type { Goal } from '@/services/api/generated';
 
 import { ReplanSheet } from '../ReplanSheet';
 
-/** Re-plans or gives up an open, recommended goal. */
+/** Re-plans or drops an open, recommended goal. */
 export function CoachGoalOptions({ goal }: { goal: Goal }) {
   const isOnline = useIsOnline();
   const { setStatus, isSaving } = useGoalStatus(goal.id);
@@ -25,7 +25,7 @@ export function CoachGoalOptions({ goal }: { goal: Goal }) {
         />
         <ListRow
           icon="close"
-          title="Give up"
+          title="Drop this goal"
           subtitle="It won’t be suggested for 7 days"
           destructive
           showChevron={false}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ListGroup, Text } from '@/components/common';
+import { ListGroup, ListRow } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
 import { useErrorHandler } from '@/hooks/useErrorHandler';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -12,9 +12,8 @@ import {
   getCalendarDateInZone,
   type CalendarDate,
 } from '@/utils/dates';
-import { wasStarted } from '@/utils/goals/goalRules';
+import { wasAdded } from '@/utils/goals/goalRules';
 
-import { FieldRow } from '../FieldRow';
 import { ReminderRow } from '../ReminderRow';
 
 /** The dates of `goal`, and its reminder while it is open. */
@@ -28,10 +27,10 @@ export function GoalSchedule({ goal }: { goal: Goal }) {
 
   return (
     <ListGroup>
-      {wasStarted(goal) && (
+      {wasAdded(goal) && (
         <DateRow label="Added" date={getCalendarDateInZone(goal.createdAt, timezone)} />
       )}
-      {wasStarted(goal) && goal.dueDate && <DateRow label="Due" date={goal.dueDate} />}
+      {wasAdded(goal) && goal.dueDate && <DateRow label="Due" date={goal.dueDate} />}
       {goal.closedAt ? (
         <DateRow
           label={goal.status === 'done' ? 'Finished' : 'Closed'}
@@ -50,10 +49,6 @@ export function GoalSchedule({ goal }: { goal: Goal }) {
 
 function DateRow({ label, date }: { label: string; date: CalendarDate }) {
   return (
-    <FieldRow label={label}>
-      <Text tone="secondary">
-        {formatDate(date, 'weekday')}, {formatShortDate(date)}
-      </Text>
-    </FieldRow>
+    <ListRow title={label} value={`${formatDate(date, 'weekday')}, ${formatShortDate(date)}`} />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text } from '@/components/common';
 import type { Goal } from '@/services/api/generated';
 import { spacing } from '@/styles';
-import { wasStarted } from '@/utils/goals/goalRules';
+import { wasAdded } from '@/utils/goals/goalRules';
 import { describeProgress, PROGRESS_RULE_TEXTS } from '@/utils/goals/goalText';
 
 import { GoalProgressBar } from '../GoalProgressBar';
@@ -26,7 +26,7 @@ export function GoalSummaryCard({ goal }: { goal: Goal }) {
           {goal.text}
         </Text>
       </View>
-      {goal.unit !== 'task' && wasStarted(goal) && (
+      {goal.unit !== 'task' && wasAdded(goal) && (
         <View style={styles.group}>
           <Text variant="title">{describeProgress(goal)}</Text>
           <GoalProgressBar goal={goal} />

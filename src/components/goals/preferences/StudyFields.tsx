@@ -24,7 +24,7 @@ export function StudyFields({ form }: { form: FormikProps<PreferencesFormValues>
         />
         <FieldError message={form.getFieldMeta('studyDays').error} />
       </View>
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" style={styles.timeRow}>
         <View style={styles.timeLabel}>
           <Text variant="label">Time a day</Text>
           <Text variant="secondary" tone="secondary">
@@ -46,5 +46,6 @@ export function StudyFields({ form }: { form: FormikProps<PreferencesFormValues>
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  timeRow: { marginVertical: spacing.sm },
   timeLabel: { flexGrow: 1, flexBasis: 96 },
 });

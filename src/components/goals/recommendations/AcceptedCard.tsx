@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, Text, Touchable } from '@/components/common';
 import { useGoal } from '@/hooks/goals/useGoal';
 import { useToday } from '@/hooks/useToday';
+import { isAwaitingQuota } from '@/utils/goals/goalRules';
 import { describeDueDate } from '@/utils/goals/goalText';
 
 import { CheckBadge } from '../CheckBadge';
@@ -16,7 +17,7 @@ export function AcceptedCard({ goalId }: { goalId: string }) {
   const today = useToday();
   const { goal } = useGoal(goalId);
   if (goal?.status !== 'open') return null;
-  const isWaiting = goal.startsOn !== null && goal.startsOn > today;
+  const isWaiting = isAwaitingQuota(goal.startsOn, today);
 
   return (
     <Card testID="accepted-recommendation">

@@ -63,6 +63,9 @@ export function EvidenceSheet(props: EvidenceSheetProps) {
       </View>
       <Divider />
       {chart && <GoalForecast chart={chart} plan={plan} />}
+      <Text role="heading" variant="itemTitle">
+        {plan.text}
+      </Text>
       <PlanFields
         sizes={sizes}
         plan={plan}

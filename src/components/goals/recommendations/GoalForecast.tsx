@@ -8,13 +8,14 @@ import { radii, spacing } from '@/styles';
 import { AREA_LABELS } from '@/utils/areas';
 import { formatDate } from '@/utils/dates';
 import type { GoalPlan } from '@/utils/goals/plan';
-import { projectScores } from '@/utils/goals/projection';
+import { projectScores, trimHistory } from '@/utils/goals/projection';
 import { PASS_SCORE } from '@/utils/progress/forecast';
 
 /** The forecast so far, then up to the due date of `plan` with and without the goal. */
 export function GoalForecast({ chart, plan }: { chart: ForecastChart; plan: GoalPlan }) {
   const { colors } = useTheme();
-  const { area, history, projection } = chart;
+  const { area, projection } = chart;
+  const history = trimHistory(chart.history);
   const { withGoal, withoutGoal } = projectScores(projection, plan.dueDate, plan.expectedGain ?? 0);
   const todayIndex = Math.max(history.length - 1, 0);
   const firstPastDay = todayIndex > 0 ? history[0]?.day : undefined;
@@ -27,7 +28,7 @@ export function GoalForecast({ chart, plan }: { chart: ForecastChart; plan: Goal
 
   return (
     <View style={styles.section}>
-      <Text role="heading" weight="semibold">
+      <Text role="heading" variant="itemTitle">
         {title}
       </Text>
       <Row wrap gap="lg" style={styles.legend}>

@@ -5,21 +5,25 @@ import type { RecommendationSet } from '@/services/api/generated';
 import { hasPendingRecommendation } from '@/services/goals/recommendationService';
 
 interface RecommendationsFooterProps {
-  set: RecommendationSet;
+  recommendationSet: RecommendationSet;
   disabled: boolean;
   onRegenerate: () => void;
 }
 
 /** What the user can do when no card is left to decide. */
-export function RecommendationsFooter({ set, disabled, onRegenerate }: RecommendationsFooterProps) {
+export function RecommendationsFooter({
+  recommendationSet,
+  disabled,
+  onRegenerate,
+}: RecommendationsFooterProps) {
   const navigation = useNavigation();
-  if (hasPendingRecommendation(set)) return null;
+  if (hasPendingRecommendation(recommendationSet)) return null;
 
   function showGoals() {
     navigation.navigate('Tabs', { screen: 'Goals', params: { section: 'goals' } }, { pop: true });
   }
 
-  if (set.recommendations.length === 0) {
+  if (recommendationSet.recommendations.length === 0) {
     return (
       <EmptyState
         icon="checkmark-done"

@@ -8,6 +8,7 @@ import { buildGoalPreferences, buildRecommendationSet, GOAL_ID } from '@/testing
 import { TEST_TIME } from '@/testing/practice';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInTestUser } from '@/testing/testUser';
+import { pressButton } from '@/testing/userActions';
 
 import { RecommendationsScreen } from './RecommendationsScreen';
 
@@ -28,10 +29,6 @@ async function renderRecommendations(set: Partial<RecommendationSet> = {}, route
     ...routes,
   });
   return { requests, ...(await renderScreen(RecommendationsScreen)) };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('a card shows its gain and cost under the AI notice', async () => {
@@ -92,11 +89,12 @@ describe('"Why this?"', () => {
     await userEvent.press(await screen.findByRole('radio', { name: '20 questions' }));
   }
 
-  test('the forecast follows the size', async () => {
+  test('the task and its forecast follow the size', async () => {
     await renderRecommendations();
 
     await selectLargerSize();
 
+    expect(screen.getByText('Answer 20 hydraulics questions')).toBeOnTheScreen();
     expect(screen.getByText('With this goal 71.6%')).toBeOnTheScreen();
     expect(screen.getByText('About +1.6 points')).toBeOnTheScreen();
   });

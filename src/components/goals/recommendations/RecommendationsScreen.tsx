@@ -6,6 +6,7 @@ import { AiNotice, Banner, IconButton } from '@/components/common';
 import { Screen, StackHeader, type ScreenScrollRef } from '@/components/layout';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryFallback } from '@/components/sync/QueryFallback';
+import { RefreshErrorBanner } from '@/components/sync/RefreshErrorBanner';
 import { useRecommendations } from '@/hooks/goals/useRecommendations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goalPreferencesQuery } from '@/services/goals/goalQueries';
@@ -49,7 +50,7 @@ function Recommendations() {
   const [isStaleNoticeVisible, setIsStaleNoticeVisible] = useState(false);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const disabled = !useIsOnline() || isUpdating;
-  const set = query.data;
+  const recommendationSet = query.data;
 
   function replaceStaleCards() {
     setIsStaleNoticeVisible(true);
@@ -59,16 +60,10 @@ function Recommendations() {
 
   return (
     <Screen header={<Header />} scrollRef={scrollRef} onRefresh={regenerateCards}>
-      {set ? (
+      {recommendationSet ? (
         <>
           <OfflineBanner detail="These are your last recommendations. Connect to act on them." />
-          {query.isError && !disabled && (
-            <Banner
-              tone="danger"
-              message="Your recommendations didn’t update. These may be out of date."
-              action={{ label: 'Try again', onPress: query.refetch }}
-            />
-          )}
+          <RefreshErrorBanner query={query} />
           {isStaleNoticeVisible && (
             <Banner
               title="That advice was out of date"
@@ -76,12 +71,12 @@ function Recommendations() {
               action={{ label: 'OK', onPress: () => setIsStaleNoticeVisible(false) }}
             />
           )}
-          <CoachSummaryCard summary={set.summary ?? ''} isUpdating={isUpdating} />
+          <CoachSummaryCard summary={recommendationSet.summary ?? ''} isUpdating={isUpdating} />
           <AiNotice />
-          {set.isNoteAvailable && (
+          {recommendationSet.isNoteAvailable && (
             <NoteForm isUpdating={isUpdating} wasIgnored={wasNoteIgnored} onSend={sendNote} />
           )}
-          {set.recommendations.map((recommendation) => (
+          {recommendationSet.recommendations.map((recommendation) => (
             <RecommendationItem
               key={recommendation.id}
               recommendation={recommendation}
@@ -90,7 +85,11 @@ function Recommendations() {
               onStale={replaceStaleCards}
             />
           ))}
-          <RecommendationsFooter set={set} disabled={disabled} onRegenerate={regenerateCards} />
+          <RecommendationsFooter
+            recommendationSet={recommendationSet}
+            disabled={disabled}
+            onRegenerate={regenerateCards}
+          />
         </>
       ) : (
         <QueryFallback query={query} skeleton={<RecommendationsSkeleton />} />
