@@ -352,7 +352,8 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1021"
   last_reviewed_at: 2027-01-09
   text: >-
-    A scarf joint is a glued wood splice whose ends are cut to a long taper, normally about 12 to 1.
+    A scarf joint is a glued wood splice whose ends are cut to a long taper, so that the glue joins
+    the sides of the fibers.
 
 - id: glossary-scupper
   title: "FAA-H-8083-31B, Glossary"
@@ -567,7 +568,8 @@
   last_reviewed_at: 2027-01-09
   text: >-
     Dual ignition is the use of two magnetos and two spark plugs for each cylinder, so the engine
-    keeps running if one system fails.
+    keeps running if one system fails. Lighting the mixture at two points also burns it more
+    efficiently.
 
 - id: glossary-electromagnet
   title: "FAA-H-8083-32B, Glossary"
@@ -784,3 +786,178 @@
   text: >-
     Underspeed is the propeller governor condition in which engine rpm is below the governor
     setting.
+
+- id: glossary-creep
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Creep (p. G-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=466"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Creep is the permanent stretching of a metal part, such as a turbine blade, under continued high
+    heat and centrifugal load.
+
+- id: glossary-flashing-the-field
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Flashing the field (p. G-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=470"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Flashing the field restores a DC generator's residual magnetism by sending a brief pulse of
+    battery current through its field coils in the normal direction.
+
+- id: glossary-compressor-surge
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Compressor surge (p. G-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=465"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A compressor surge is a stall of the whole compressor that badly restricts airflow through the
+    engine.
+
+- id: glossary-hot-tank-system
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Hot-tank lubricating system (p. G-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=472"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A hot-tank oil system has its cooler in the pressure line, so oil returns to the tank uncooled,
+    while a cold-tank system has its cooler in the scavenge line.
+
+- id: glossary-adverse-yaw
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Adverse yaw (p. G-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=993"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Adverse yaw is the brief swing of an airplane's nose away from a turn as the turn begins.
+
+- id: glossary-oil-dilution
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Oil dilution (p. G-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=477"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Oil dilution is thinning a piston engine's oil with gasoline before shutdown, so that the engine
+    can be cranked in very cold weather.
+
+- id: glossary-coning-angle
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Coning angle (p. G-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1001"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Coning is the upward angle of helicopter rotor blades in flight, set by the balance between
+    their lift and centrifugal force.
+
+- id: glossary-differential-aileron-travel
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Differential aileron travel (p. G-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1004"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Differential ailerons move farther up than down, so that the drag of the raised aileron counters
+    adverse yaw.
+
+- id: glossary-center-of-pressure
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Center of pressure (p. G-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=464"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The center of pressure is the point on an airfoil's chord where its aerodynamic forces can be
+    taken to act.
+
+- id: glossary-wash-in
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Wash in; Wash out (p. G-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1031"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Wash-in is a wing twist that raises the angle of incidence toward the tip, and washout is a
+    twist that lowers it.
+
+- id: glossary-antidrag-wire
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Antidrag wire (p. G-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=995"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An antidrag wire is a diagonal wire between the spars of a truss wing that resists the forces
+    pulling the wing forward.
+
+- id: glossary-rivet-set
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Rivet set (p. G-29)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1021"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A rivet set is the hardened steel tool that fits in a rivet gun and has a recess shaped like the
+    rivet head.
+
+- id: glossary-hot-section
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Hot section (p. G-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=472"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The hot section of a turbine engine is its combustion, turbine and exhaust sections.
+
+- id: glossary-stroke
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Stroke (p. G-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=485"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Stroke is the distance that a piston travels in its cylinder.
+
+- id: glossary-windmilling-propeller
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Windmilling propeller (p. G-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=489"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A windmilling propeller is one that the airflow turns instead of the engine.
+
+- id: glossary-frise-aileron
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Frise aileron (p. G-16)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1008"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Frise aileron has a set-back hinge, so its nose drops below the wing when the aileron rises
+    and adds drag against adverse yaw.
+
+- id: glossary-cavitation
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Cavitation (p. G-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=999"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Cavitation is a hydraulic pump drawing air instead of fluid, because reservoir pressure is too
+    low to feed its inlet.
+
+- id: glossary-sensible-heat
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Sensible heat (p. G-30)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1022"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Sensible heat is heat that changes a material's temperature without changing its state.
+
+- id: glossary-shimmy
+  title: "FAA-H-8083-31B, Glossary"
+  section: "Shimmy (p. G-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=1023"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Shimmy is a violent vibration of the nose wheel, usually caused by loose nose gear parts or an
+    unbalanced wheel.
+
+- id: glossary-gross-thrust
+  title: "FAA-H-8083-32B, Glossary"
+  section: "Gross thrust (p. G-13)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=471"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Gross thrust is the thrust of a jet engine that is standing still, while net thrust allows for
+    the velocity of the air entering the engine.

@@ -968,10 +968,10 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=155"
   last_reviewed_at: 2027-01-09
   text: >-
-    An afterburner burns extra fuel in the exhaust of a turbine engine and can as much as double its
-    thrust. Afterburners are mainly military and need a fuel manifold, flame holder, igniter and
-    variable-area nozzle. Thrust vectoring is moving the exhaust nozzle to point the thrust away
-    from the aircraft's longitudinal axis.
+    An afterburner burns extra fuel in the exhaust of a turbine engine to add thrust, and can nearly
+    double its fuel consumption. Afterburners are mainly military and need a fuel manifold, flame
+    holder, igniter and variable-area nozzle. Thrust vectoring is moving the exhaust nozzle to point
+    the thrust away from the aircraft's longitudinal axis.
 
 - id: term-ignition-harness
   title: "FAA-H-8083-32B, Chapter 4"
@@ -1022,8 +1022,9 @@
   text: >-
     A top overhaul reconditions the cylinders, pistons, rings and valves of a reciprocating engine
     without opening the crankcase, and is a repair rather than a true overhaul. A major overhaul is
-    a complete disassembly and reconditioning of the engine, crankcase included. A major overhaul is
-    generally not a major repair, so a powerplant mechanic may perform or supervise it.
+    a complete disassembly and reconditioning of the engine, crankcase included. A powerplant
+    mechanic may perform or supervise a major overhaul, unless the engine has an internal
+    supercharger or reduction gearing other than the spur type, which makes the job a major repair.
 
 - id: term-cold-cylinder-check
   title: "FAA-H-8083-32B, Chapter 10"
@@ -1185,8 +1186,8 @@
   last_reviewed_at: 2027-01-09
   text: >-
     Stator vanes slow the air after each row of compressor rotor blades, acting as diffusers that
-    change velocity into pressure. A compressor stage is one row of rotor blades and one row of
-    stator vanes.
+    change velocity into pressure, and they direct the air into the next stage at the proper angle.
+    A compressor stage is one row of rotor blades and one row of stator vanes.
 
 - id: term-staggered-timing
   title: "FAA-H-8083-32B, Chapter 4"
@@ -1222,8 +1223,8 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=420"
   last_reviewed_at: 2027-01-09
   text: >-
-    A torque wrench is calibrated on a regular schedule to keep it accurate, as often as every 6
-    months for some wrenches.
+    A torque wrench is calibrated on a regular schedule to keep it accurate, commonly every 6 or 12
+    months, depending on the wrench.
 
 - id: term-cold-working
   title: "FAA-H-8083-30B, Chapter 7"
@@ -1278,8 +1279,8 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=368"
   last_reviewed_at: 2027-01-09
   text: >-
-    Vacuum bagging presses a composite layup together while it cures, by drawing the air from under
-    a flexible sheet that is sealed at its edges.
+    Vacuum bagging uses atmospheric pressure to press a composite layup together while it cures, by
+    drawing the air from under a flexible sheet that is sealed at its edges.
 
 - id: term-honeycomb
   title: "FAA-H-8083-31B, Chapter 7"
@@ -1390,3 +1391,1087 @@
   text: >-
     Anti-icing equipment prevents ice from forming and is switched on ahead of icing conditions.
     Deicing equipment removes ice that has already built up.
+
+- id: cfr-65-3
+  title: "14 CFR Part 65"
+  section: "§§ 65.3 and 65.71 Certification of foreign mechanics"
+  url: "https://www.ecfr.gov/current/title-14/section-65.3"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    U.S. citizenship is not among the eligibility requirements for a mechanic certificate. Outside
+    the United States, a foreign applicant who is not a citizen or resident alien gets a certificate
+    only if the FAA finds it necessary for operating a U.S.-registered aircraft or keeping one
+    airworthy.
+
+- id: term-reducing-fractions
+  title: "FAA-H-8083-30B, Chapter 3"
+  section: "Reducing Fractions (p. 3-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=98"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fraction is reduced to lowest terms by dividing its numerator and denominator by a factor that
+    they have in common. Dividing both parts of 6/16 by 2, for example, gives 3/8.
+
+- id: term-offset-screwdriver
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Offset Screwdrivers (p. 11-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=416"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An offset screwdriver has both tips bent at 90° to its shank, for turning screws that have
+    little space above them. No screwdriver is to be used as a chisel or pry bar.
+
+- id: term-rivet-head-markings
+  title: "AC 43.13-1B, Chapter 4"
+  section: "Par. 4-57 Rivet head markings"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=171"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Rivet head markings identify the alloy: a plain head is 1100 (A), a dimple is 2117 (AD), a
+    raised dot is 2017 (D), two dashes are 2024 (DD), and a raised cross is 5056 (B).
+
+- id: term-chrome-molybdenum
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Chrome-Molybdenum Steel; Inconel (p. 7-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=247"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Chrome-molybdenum steel, or chromoly, such as SAE 4130, is a tough, wear-resistant alloy that
+    hardens all the way through when heat treated. The molybdenum adds strength without costing
+    ductility or workability. Inconel is an alloy of nickel, chromium and iron that looks like
+    stainless steel, and exhaust systems are made of either metal.
+
+- id: term-diffuser
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Diffuser (p. 1-43)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=64"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The diffuser is the widening passage between a turbine engine's compressor and its combustion
+    section. The diffuser slows the air leaving the last compressor stage and raises its pressure
+    further, so pressure in the engine is highest there.
+
+- id: term-spark-plug-installation
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Spark Plug Installation (p. 4-38)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=197"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Before a spark plug is installed, a little antiseize compound goes on two or three threads near
+    its firing end. The compound must stay off the electrodes and nose, because its graphite
+    conducts and can foul the plug for good. The plug is started by hand and run down to its gasket
+    without a wrench.
+
+- id: term-spark-plug-gap
+  title: "AC 43.13-1B, Chapter 8"
+  section: "Par. 8-15 Spark plug gap and gaskets"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=451"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Spark plug gap is measured with a round wire feeler gauge. A spark plug gets a new gasket each
+    time that it is installed.
+
+- id: term-air-data-computer
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Air Data Computers (p. 10-15)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=534"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An air data computer (ADC) takes in pitot pressure, static pressure and air temperature,
+    corrects them for errors, and sends the results as electrical signals to the flight instruments.
+    The flight controls and the pressurization system use ADC outputs too.
+
+- id: term-rib-lacing-spacing
+  title: "FAA-H-8083-31B, Chapter 3"
+  section: "Rib Lacing Spacing (p. 3-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=158"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The maximum spacing of rib lacing depends on the aircraft's never-exceed speed (VNE) and on
+    whether the rib is in the propeller slipstream.
+
+- id: term-gluing-pressure
+  title: "FAA-H-8083-31B, Chapter 6"
+  section: "Pressure on a Glued Joint (p. 6-11)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=322"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Clamping pressure for a glued wood joint runs from 10 to 150 psi for softwoods, and up to 200
+    psi for hardwoods. Pressure spreads the glue into a thin film and drives out air. Too little
+    pressure leaves a thick, weak glue line.
+
+- id: term-oxygen-cylinder-tests
+  title: "AC 43.13-1B, Chapter 9"
+  section: "Par. 9-51 Requalification of oxygen cylinders"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=542"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A DOT 3AA oxygen cylinder is hydrostatically tested every 5 years, and a DOT 3HT cylinder every
+    3 years, both to 5/3 of working pressure. A 3HT cylinder is retired after 24 years or 4,380
+    fillings, whichever comes first.
+
+- id: term-analog-elt-test
+  title: "FAA-H-8083-31B, Chapter 11"
+  section: "Testing a 121.5 MHz ELT (p. 11-65)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=668"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An analog 121.5 MHz emergency locator transmitter (ELT) may be tested only in the first 5
+    minutes after the hour, and for no more than three audible sweeps. Calling the tower or flight
+    service station first is recommended. Many of these older ELTs also transmit on 243.0 MHz, and
+    satellites no longer relay 121.5 MHz.
+
+- id: term-annual-and-100-hour
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Annual/100-Hour Inspections (p. 10-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=381"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Annual and 100-hour inspections have the same scope and detail, set by part 43, appendix D. An
+    airframe and powerplant (A&P) mechanic may perform a 100-hour inspection, but an annual takes a
+    mechanic with an inspection authorization (IA). The other difference is that only the 100-hour
+    limit may be overflown.
+
+- id: term-fuel-tank-types
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Types of Fuel Tanks (p. 14-46)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=869"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three types of aircraft fuel tank are rigid removable, bladder and integral. A rigid
+    removable tank may be riveted, welded or soldered.
+
+- id: term-internal-flaws
+  title: "AC 43.13-1B, Chapter 5"
+  section: "Par. 5-80 Comparison of NDI methods"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=288"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Radiography and ultrasonic inspection are the two usual nondestructive methods that find
+    internal flaws deep below the surface. Ultrasonic inspection is better for flat flaws such as
+    cracks, and radiography for flaws that are not flat. Radiography can also examine hidden
+    structure and leaves a permanent record.
+
+- id: term-fitting-types
+  title: "FAA-H-8083-30B, Chapter 9"
+  section: "Fluid Line Fittings; Bulkhead Fittings (p. 9-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=361"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The four types of fluid line fitting are bead and clamp, flared, flareless and permanent. A
+    bulkhead fitting is used where a line passes through a bulkhead and has to be secured to it, and
+    its longer end takes a locknut.
+
+- id: term-float-carburetor-systems
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Float-Type Carburetor Systems (p. 2-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=91"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The six systems of a float carburetor are the float chamber mechanism, main metering, idling,
+    mixture control, accelerating and economizer systems.
+
+- id: term-carburetor-types
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Carburetor Types (p. 2-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=90"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The two types of aircraft carburetor are the float type and the pressure type. The main
+    disadvantage of a float carburetor is icing, because its fuel vaporizes in the venturi, ahead of
+    the throttle valve. Abrupt maneuvers also disturb the float, and the low discharge pressure
+    vaporizes fuel poorly.
+
+- id: term-pre-oiling
+  title: "FAA-H-8083-32B, Chapter 8"
+  section: "Pre-Oiling (p. 8-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=339"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Pre-oiling forces oil through a new, overhauled or long-idle engine before its first start, to
+    keep the bearings from failing. Dry bearings would be ruined by friction before the engine's own
+    pump could get oil to them.
+
+- id: term-low-tension-ignition
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "High- & Low-Tension Magneto Systems (p. 4-11)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=170"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A low-tension magneto sends low voltage through the harness to a transformer coil near each
+    spark plug, while a high-tension magneto makes the high voltage itself. The low-tension system
+    nearly eliminates flashover at high altitude, because only a short lead carries high voltage.
+
+- id: term-pressurized-magnetos
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Pressurized Magnetos (p. 4-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=166"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Magnetos on high-altitude turbocharged engines are pressurized to prevent flashover, because a
+    spark jumps more easily in thin air. A little air bleeds out of the housing for ventilation.
+
+- id: term-breaker-point-inspection
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Breaker Point Inspection (p. 4-40)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=199"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Healthy magneto breaker points look fine-grained and frosted or silvery. Coarse, sooty points
+    indicate a faulty condenser. Pitted points generally come from dirt on the contacts, and badly
+    pitted points call for a new breaker assembly.
+
+- id: term-mixture-effects
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Effects of Rich and Lean Mixtures (p. 2-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=86"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A mixture that is too lean at high power loses power and can seriously overheat the engine. A
+    very lean mixture burns slowly and can backfire through the induction system. A mixture that is
+    too rich loses power and wastes fuel.
+
+- id: term-black-smoke
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Signs of a Rich Mixture (p. 4-33)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=192"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Black smoke or soot from the exhaust indicates a rich air-fuel mixture. An rpm rise when the
+    idling engine is leaned confirms it.
+
+- id: term-valve-stretch
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Valve Inspection (p. 10-11)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=379"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Valve stretch is checked with a micrometer or a valve radius gauge. A stretched valve has a
+    smaller stem diameter near its neck. The valve face and tip are examined for pitting and wear.
+
+- id: term-cylinder-barrel-inspection
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Cylinder Barrel Inspection (p. 10-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=375"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cylinder barrel is measured for taper, out-of-roundness, bore diameter and step. The tool is a
+    cylinder bore gauge, an inside micrometer, or a telescopic gauge with a micrometer.
+
+- id: term-chrome-cylinder-marking
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Identifying Chrome-Plated Cylinders (p. 10-41)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=409"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A chrome-plated cylinder is usually identified by a band of international orange paint around
+    the base of its barrel. Chrome-plated rings must not be used in such a cylinder.
+
+- id: term-engine-run-in
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Engine Run-In (p. 10-19)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=387"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Engine run-in, or break-in, is the test run that ends an overhaul: it seats the piston rings,
+    burnishes the bearings and proves the quality of the work. The run-in normally takes place on a
+    test stand, although the aircraft can be used.
+
+- id: term-flameout
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Rich Blowout and Lean Flameout (p. 2-33)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=115"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A turbine engine flameout can be rich or lean. A rich blowout occurs when excess fuel leaves too
+    little oxygen and cools the mixture below its burning temperature. A lean flameout occurs when
+    fuel flow falls too far for the airflow.
+
+- id: term-wood-propeller-tipping
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Fixed-Pitch Wooden Propellers (p. 7-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=298"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Metal tipping is fastened along the leading edge of a wooden propeller blade with screws and
+    rivets. Small holes in the tipping near the blade tip let condensed moisture drain out, and must
+    be kept open. Clear varnish keeps the moisture content of the wood from changing quickly.
+
+- id: term-propeller-cones
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Propeller Cones on a Splined Shaft (p. 7-13)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=299"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Front and rear cones seat a propeller hub on a splined shaft. The rear cone is one piece of
+    bronze, and the front cone is two steel halves. A snap ring in the hub makes the retaining nut
+    pull the propeller off the shaft as the nut is unscrewed.
+
+- id: term-temper-designations
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Aluminum Temper Designations (p. 7-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=264"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The temper designation after an aluminum alloy's number shows how the metal was treated. T3
+    means solution heat treated and then cold worked, T4 means solution heat treated, and T6 means
+    solution heat treated and then artificially aged. O means annealed, and H means strain hardened.
+
+- id: term-spark-testing
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Spark Testing (p. 7-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=246"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A spark test identifies a ferrous metal by the sparks that it throws when held against a
+    grinding wheel, since each kind of iron or steel has its own pattern.
+
+- id: term-weld-joints
+  title: "FAA-H-8083-31B, Chapter 5"
+  section: "Welded Joints (p. 5-29)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=305"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The basic types of weld joint are the butt, tee, edge, corner and lap joints. A butt joint joins
+    two pieces edge to edge with no overlap.
+
+- id: term-drilling-stainless
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Drilling Stainless Steel (p. 4-82)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=244"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Stainless steel is drilled with a high-speed steel bit ground to 135°, at about half the speed
+    used for mild steel and never over 750 rpm. Steady pressure keeps the feed constant.
+
+- id: term-scribes
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Scribes (p. 4-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=166"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A scribe may mark sheet metal only where the line will be cut or drilled away, because its
+    scratch weakens the metal and can start corrosion.
+
+- id: term-file-cuts
+  title: "FAA-H-8083-30B, Chapter 11"
+  section: "Files (p. 11-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=424"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Files are single cut, with one row of teeth across the face, or double cut, with two rows that
+    cross. A mill file is single cut and is used for draw filing and for soft metals.
+
+- id: term-squaring-shear
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Squaring Shear (p. 4-9)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=171"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A squaring shear cuts and squares sheet metal between a fixed lower blade and a moving upper
+    blade, worked by foot, air or hydraulic power.
+
+- id: term-dope-types
+  title: "AC 43.13-1B, Chapter 2"
+  section: "Par. 2-20 Nitrate and butyrate dope"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=103"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Nitrate dope sticks to natural fabric better than butyrate dope, while butyrate dope stands up
+    better to weather. Butyrate may be applied over nitrate, but nitrate should not go over
+    butyrate.
+
+- id: term-fabric-shrinking
+  title: "FAA-H-8083-31B, Chapter 3"
+  section: "Fabric Heat Shrinking (p. 3-17)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=155"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Polyester fabric is tightened with heat, and shrinks nearly 5 percent at 250 °F and 10 percent
+    at 350 °F. Shrinking is done evenly and in stages, starting at a lower temperature.
+
+- id: term-fungicide
+  title: "AC 43.13-1B, Chapter 2"
+  section: "Par. 2-21 Fungicide in dope"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=105"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fungicide is added to the first coat of dope on natural fabric to keep mildew and other fungus
+    from weakening the fibers.
+
+- id: term-wet-layup
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Wet Layups (p. 7-25)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=362"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A wet layup is a composite repair in which dry fabric is soaked with resin on the job, then cut,
+    stacked and vacuum bagged. Many wet layup resins store and cure at room temperature. Unlike
+    heat-cured prepreg, a room-temperature wet layup does not restore the strength of a part that
+    was cured at 250 °F or 350 °F.
+
+- id: term-potted-repair
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Filler & Potting Repairs (p. 7-34)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=371"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A potted repair fills honeycomb damage smaller than 0.5 inch with a potting compound. Potting
+    compound is usually epoxy resin mixed with a filler such as microballoons or flox. A potted
+    repair does not restore full strength, and its weight can upset the balance of a flight control.
+
+- id: term-heat-bonder
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Heat Bonder (p. 7-23)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=360"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A heat bonder, or hot bonder, is a portable unit that controls the heat and vacuum for curing a
+    composite repair. Thermocouples placed near the repair report its temperature, and a flexible
+    heat blanket supplies the heat.
+
+- id: term-epoxy
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Epoxy Resin (p. 7-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=343"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The advantages of epoxy resin are high strength, excellent adhesion, low shrinkage and good
+    chemical resistance. Epoxy is brittle, loses properties when damp, and cures more slowly than
+    polyester resin.
+
+- id: term-hand-pumps
+  title: "FAA-H-8083-31B, Chapter 12"
+  section: "Hydraulic Hand Pumps (p. 12-15)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=694"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A hydraulic hand pump serves as an emergency backup, for ground tests and for filling
+    reservoirs. A single-action hand pump delivers fluid on every other stroke, and a double-action
+    hand pump on every stroke.
+
+- id: term-hydraulic-advantages
+  title: "FAA-H-8083-31B, Chapter 12"
+  section: "Advantages of Hydraulic Systems (p. 12-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=680"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The advantages of a hydraulic system are low weight, easy installation and inspection, little
+    maintenance, and an efficiency close to 100 percent.
+
+- id: term-hydraulic-motor
+  title: "FAA-H-8083-31B, Chapter 12"
+  section: "Hydraulic Motor (p. 12-33)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=712"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A hydraulic motor turns fluid power into rotation, the reverse of a pump, and is usually of the
+    piston type. Hydraulic motors drive flaps, slats and stabilizer trim.
+
+- id: term-segmented-rotor-brakes
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Segmented Rotor-Disc Brakes (p. 13-46)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=777"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A segmented rotor brake is a multiple-disc brake that presses a stack of rotors and stators
+    together, and it is the standard brake on large and high-performance aircraft. Slots or gaps in
+    the rotors help them shed heat.
+
+- id: term-emergency-brakes
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Emergency Brake Systems (p. 13-58)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=789"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A brake accumulator is the emergency source for many power brake systems. Its air or nitrogen
+    charge pushes stored fluid into the brakes when hydraulic pressure is lost.
+
+- id: term-tire-slippage-mark
+  title: "AC 43.13-1B, Chapter 9"
+  section: "Par. 9-19 Tire slippage marks"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=504"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A tire slippage mark is a stripe painted across the sidewall and wheel rim to show whether the
+    tire has turned on the wheel, which can make the tire and tube fail. The mark is checked for
+    alignment at each preflight.
+
+- id: term-tire-nitrogen
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Inflating a Newly Mounted Tire (p. 13-88)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=819"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Tires are inflated with dry nitrogen because it brings almost no water inside, which helps
+    prevent corrosion. A newly mounted tire is first inflated in a safety cage and then stands
+    unloaded for 12 hours. The new tire stretches in that time, and a pressure drop of 5 to 10
+    percent is normal. After reinflation, a loss of under 5 percent a day is acceptable.
+
+- id: term-retreads
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Tire Repair & Retreading (p. 13-86)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=817"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft tires may be retreaded by an FAA-certificated retread repair station, which is often
+    the tire's manufacturer. A retread is marked as one and performs like a new tire.
+
+- id: term-shimmy-damper
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Shimmy Dampers (p. 13-30)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=761"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A shimmy damper uses hydraulic damping to stop the rapid side-to-side oscillation of a nose
+    wheel, while still allowing normal steering. The damper is usually mounted between the upper and
+    lower parts of the nose strut.
+
+- id: term-pressurization-sources
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Sources of Pressurized Air (p. 16-24)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=935"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Air for cabin pressurization in a reciprocating-engine aircraft comes from a supercharger, a
+    turbocharger or an engine-driven compressor. Turbine aircraft use compressor bleed air.
+
+- id: term-pressurization-purpose
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Pressurization Issues (p. 16-23)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=934"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cabin is pressurized so that the people in it get enough oxygen at high altitude. The system
+    must hold a cabin altitude of about 8,000 feet or lower at any cruising altitude, and must
+    prevent rapid pressure changes.
+
+- id: term-continuous-flow-masks
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Continuous-Flow Oxygen Masks (p. 16-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=919"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Passenger oxygen masks are of the continuous-flow type and are not airtight, so cabin air mixes
+    with the oxygen through vent holes. A rebreather mask traps part of each exhaled breath in a
+    bag.
+
+- id: term-machmeter
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Machmeter (p. 10-24)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=543"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A Machmeter shows airspeed as a fraction of the speed of sound. The instrument is an airspeed
+    indicator with an added diaphragm that corrects for altitude.
+
+- id: term-inertial-navigation
+  title: "FAA-H-8083-31B, Chapter 11"
+  section: "Inertial Navigation and Reference Systems (p. 11-69)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=672"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An inertial navigation system (INS), or inertial reference system (IRS), is a self-contained
+    navigation system that needs no radio signals. It uses accelerometers to work out attitude,
+    velocity and position from a known starting point.
+
+- id: term-recorders
+  title: "AC 43.13-1B, Chapter 12"
+  section: "Par. 12-24 Flight data and cockpit voice recorders"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=714"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The flight data recorder (FDR), or black box, is carried near the tail in a crushproof,
+    fire-resistant case with an underwater locator. The cockpit voice recorder (CVR) is built much
+    the same way and records flight deck conversation and radio calls.
+
+- id: term-rmi
+  title: "FAA-H-8083-31B, Chapter 11"
+  section: "Radio Magnetic Indicator (RMI) (p. 11-47)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=650"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A radio magnetic indicator (RMI) shows magnetic heading, VOR bearing and ADF bearing on one
+    dial. A remote flux gate compass turns its card.
+
+- id: term-fms
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Flight Management System (FMS) (p. 10-72)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=591"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A flight management system (FMS) is the highest level of flight automation, and coordinates
+    navigation, the autopilot and the autothrottle over a whole flight. The crew works its computer
+    through a control display unit (CDU).
+
+- id: term-rnav
+  title: "FAA-H-8083-31B, Chapter 11"
+  section: "Area Navigation (RNAV) (p. 11-52)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=655"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Area navigation (RNAV) is flying directly between two points without passing over ground
+    stations, using VOR/DME, GPS or inertial data.
+
+- id: term-vane-fuel-pump
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Vane-Type Fuel Pumps (p. 14-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=854"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The engine-driven fuel pump of a reciprocating engine is usually a constant-displacement vane
+    pump. A relief valve sets its pressure, and a bypass valve lets boost pump fuel flow through for
+    starting or after a failure. A compensated pump adjusts its relief valve for altitude and
+    turbocharger pressure.
+
+- id: term-fuel-temperature
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Fuel Temperature Gauges (p. 14-43)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=866"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A fuel temperature gauge warns the crew that the fuel is cold enough for ice to form, especially
+    at the filter. The sensor is usually in a main tank.
+
+- id: term-water-in-fuel-test
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Detection of Fuel Contaminants (p. 14-52)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=875"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Water in fuel is detected in a sample drawn from the tank. One field test adds a dye that
+    dissolves in water but not in fuel, and another uses a gray powder that turns pink or purple
+    above 30 parts per million of water.
+
+- id: term-nicad-state-of-charge
+  title: "AC 43.13-1B, Chapter 11"
+  section: "Par. 11-19 State of charge of a NiCad battery"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=580"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The state of charge of a nickel-cadmium battery can be found accurately only by a measured
+    discharge. A hydrometer is of no use, because the specific gravity of the electrolyte does not
+    change with charge.
+
+- id: term-battery-connections
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Batteries in Series and Parallel (p. 12-89)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=530"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Batteries connected in series add their voltages, while the ampere-hour capacity stays the same.
+    Batteries connected in parallel gain capacity instead. Aircraft battery capacity is rated on a
+    5-hour discharge.
+
+- id: term-ac-advantages
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Advantages of Alternating Current (p. 9-8)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=424"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Large aircraft use alternating current (AC) instead of direct current (DC) because transformers
+    can easily raise or lower AC voltage, which makes power more economical to transmit. AC motors
+    are also smaller, lighter and simpler, and most have no brushes to maintain.
+
+- id: term-relays-and-solenoids
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Relays & Solenoids (p. 9-98)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=514"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A relay has a fixed core, while a solenoid has a core that moves. Relays only switch current,
+    and solenoids either move a mechanism or switch heavy current.
+
+- id: term-wire-stripping
+  title: "AC 43.13-1B, Chapter 11"
+  section: "Par. 11-157 Stripping insulation"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=641"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Wire is stripped with a tool set so that it does not nick or cut the strands, and no more
+    insulation comes off than necessary. Copper wire of 24 to 14 gauge may have two nicked strands
+    and none broken. Aluminum wire may have no nicked or broken strands.
+
+- id: term-crimping-tools
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Crimping Tools (p. 4-62)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=221"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A crimping tool squeezes a terminal's barrel onto the conductor and its insulation grip onto the
+    insulation. A ratchet keeps a hand crimper from opening until the crimp is finished, and its
+    jaws are checked with a gauge.
+
+- id: term-aluminum-wire
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Aluminum Wire (p. 4-63)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=222"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aluminum wire is lighter than copper wire, but it grows brittle when bent and forms a
+    high-resistance oxide film in air. Aluminum wire takes aluminum terminal lugs only.
+
+- id: term-grounding
+  title: "AC 43.13-1B, Chapter 11"
+  section: "Par. 11-186 Grounding"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=651"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Grounding is connecting a conductive object to the structure, or to another return path, so that
+    a normal or fault circuit is completed safely.
+
+- id: term-shorts
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Troubleshooting Short Circuits (p. 12-85)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=526"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A short circuit gives current a path of almost no resistance, so the current becomes excessive
+    and opens the fuse or breaker. A short is traced with an ohmmeter, after one end of the suspect
+    component is disconnected.
+
+- id: term-electricity-sources
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Sources of Electricity (p. 12-22)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=463"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Four common sources of electrical energy are pressure, chemical action, heat and light.
+
+- id: term-static-electricity
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Static Electricity (p. 12-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=445"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Static electricity is a charge that builds up on a surface with no current flowing. It usually
+    comes from friction between nonconductors, which moves electrons from one to the other.
+
+- id: term-resonant-circuit
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Resonance in AC Circuits (p. 12-63)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=504"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An alternating current circuit is resonant at the frequency where inductive reactance equals
+    capacitive reactance. The two reactances cancel, so only resistance limits the current in a
+    series circuit.
+
+- id: term-led
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Light-Emitting Diode (LED) (p. 12-103)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=544"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A light-emitting diode (LED) is a diode that gives off light when it is forward biased. The
+    elements that it is made from set its color.
+
+- id: term-voltage-divider
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Voltage Dividers (p. 12-37)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=478"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A voltage divider is a string of series resistors that provides several voltages from one
+    source, each drop being proportional to its resistance.
+
+- id: term-commutator
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Generator Commutator (p. 9-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=443"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The commutator of a direct current (DC) generator changes the alternating current made in the
+    armature into DC at the brushes. It is a ring split into insulated segments.
+
+- id: term-compound-motor
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Compound DC Motor (p. 12-142)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=583"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three types of direct current (DC) motor are series, shunt and compound. A compound motor
+    has both a series and a shunt field, so its starting torque and speed control lie between those
+    of the other two.
+
+- id: term-halon-action
+  title: "FAA-H-8083-30B, Chapter 1"
+  section: "How Halon Extinguishes a Fire (p. 1-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=27"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Halon puts out a fire mainly by interfering chemically with combustion, and its mist also keeps
+    oxygen from the fire. Halon does not harm fabrics or metals.
+
+- id: term-fire-detector-types
+  title: "FAA-H-8083-32B, Chapter 9"
+  section: "Engine Fire Detection Systems (p. 9-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=351"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The two common types of fire detection system are spot detectors and continuous loops. Spot
+    detectors include thermal switch, thermocouple, optical and pneumatic units. Continuous loops
+    cover a zone more completely and are usual on transport aircraft.
+
+- id: term-secondary-controls
+  title: "FAA-H-8083-31B, Chapter 1"
+  section: "Secondary or Auxiliary Control Surfaces (p. 1-28)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=54"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The secondary, or auxiliary, flight controls include flaps, slats, slots, spoilers and tabs.
+
+- id: term-drag-types
+  title: "FAA-H-8083-31B, Chapter 2"
+  section: "Thrust & Drag (p. 2-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=78"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Three types of drag are parasite, profile and induced drag. Parasite drag comes from every
+    exposed part and from skin friction, and profile drag is the parasite drag of the airfoil
+    itself. Induced drag is the drag that comes from making lift.
+
+- id: term-hand-propping
+  title: "FAA-H-8083-30B, Chapter 1"
+  section: "Hand Cranking Engines (p. 1-13)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=34"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Hand propping is starting an engine by swinging its propeller, with a second person at the
+    controls. The person at the propeller first calls for fuel on, switch off, throttle closed and
+    brakes on. The switch goes on only after that person calls "contact" and the operator repeats
+    it. A propeller is always handled as though the ignition were on.
+
+- id: term-taxi-signalman
+  title: "FAA-H-8083-30B, Chapter 1"
+  section: "Taxi Signals (p. 1-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=41"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A taxi signalman, or marshaller, stands a little ahead of the aircraft's left wingtip and in
+    line with it, where the pilot can see him or her. If a signal is in doubt, the signalman gives
+    the stop signal and starts again.
+
+- id: term-corrosion-forms
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Forms of Corrosion (p. 8-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=329"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The common forms of corrosion are surface, filiform, pitting, dissimilar metal, concentration
+    cell, intergranular, exfoliation, stress and fretting corrosion. The form depends on the metal,
+    its shape and job, the atmosphere and the corrosive agent.
+
+- id: term-corrosion-climate
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Factors Affecting Corrosion: Climate (p. 8-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=326"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Corrosion is fastest in a hot, moist climate, and salty marine air is far more harmful than dry
+    air.
+
+- id: term-copper-corrosion
+  title: "AC 43.13-1B, Chapter 6"
+  section: "Par. 6-180 Corrosion of copper"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=349"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Corrosion on copper and its alloys shows as green to blue deposits. The deposits are removed
+    with a stiff bristle brush, a brass wire brush, 400-grit paper or glass beads.
+
+- id: term-cadmium-plating
+  title: "AC 43.13-1B, Chapter 6"
+  section: "Par. 6-194 Cadmium-plated parts"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=351"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Cadmium plating protects steel hardware from corrosion sacrificially: the cadmium is attacked
+    instead of the metal under it. White, brown or black mottling shows that the plating is working
+    and is not to be removed for looks.
+
+- id: term-torque
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Torque (p. 5-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=155"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Torque is a twisting effort, equal to force multiplied by the length of the lever arm. A
+    10-pound push on a 10-inch wrench gives 100 pound-inches of torque.
+
+- id: term-pins
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Taper Pins and Clevis Pins (p. 7-75)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=319"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A taper pin is used in a joint that carries shear and must have no play. A clevis pin, or
+    flathead pin, is used in tie rod terminals and secondary controls. A clevis pin goes in head up,
+    so that it stays in place if its cotter pin is lost.
+
+- id: term-cotter-pin-reuse
+  title: "AC 43.13-1B, Chapter 7"
+  section: "Par. 7-103 Cotter pins"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=372"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cotter pin should not be reused. Corrosion-resistant cotter pins are chosen where corrosion or
+    magnetism is a concern.
+
+- id: term-lockbolts
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Lockbolts (p. 7-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=283"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A lockbolt is a permanent fastener whose collar is swaged into grooves in its pin. The blind
+    type is used where only one side of the work can be reached.
+
+- id: term-hardware-standards
+  title: "FAA-H-8083-30B, Chapter 7"
+  section: "Identification of Aircraft Hardware (p. 7-37)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=281"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    On aircraft hardware, AN stands for Air Force-Navy, NAS for National Aircraft Standard, and MS
+    for Military Standard.
+
+- id: term-lack-of-resources
+  title: "FAA-H-8083-30B, Chapter 14"
+  section: "Lack of Resources (p. 14-18)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=641"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Lack of resources is the dirty dozen factor of not having the tools, parts or support that a
+    task needs. Parts of poor quality have the same effect, and either can lead to an accident.
+
+- id: term-states-of-matter
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "States of Matter (p. 12-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=442"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The states of matter are solid, liquid, gas and plasma, and aircraft work deals with the first
+    three.
+
+- id: term-simple-machines
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Simple Machines (p. 5-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=156"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The six simple machines are the lever, pulley, wheel and axle, inclined plane, screw and gear.
+
+- id: term-turbofan-advantages
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Turbofan and Turbojet Engines (p. 1-36)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=57"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A turbojet sends all of its air through the core, while a turbofan has a fan that sends part of
+    the air around the core. Nearly all airliners use turbofans, because a turbojet is noisier and
+    burns more fuel at airline speeds.
+
+- id: term-turbine-blade-types
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Impulse and Reaction Turbine Blades (p. 1-47)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=68"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An impulse turbine blade, or bucket, is pushed around by gas that strikes it and changes
+    direction. A reaction blade is turned by the aerodynamic force of gas flowing past it. A
+    reaction-impulse blade combines both actions.
+
+- id: term-accessory-section
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Accessory Section (p. 1-38)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=59"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The accessory section, or accessory gearbox, of a turbine engine mounts and drives the units
+    that run the engine, along with aircraft accessories such as generators and hydraulic pumps.
+
+- id: term-starting-spark
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Auxiliary Ignition Units (p. 4-17)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=176"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The spark is retarded for starting to prevent kickback, in which an early spark drives the
+    slowly turning engine backward. Starting aids for a magneto include the impulse coupling, the
+    starting vibrator and the older booster coil.
+
+- id: term-inertia-starters
+  title: "FAA-H-8083-32B, Chapter 5"
+  section: "Inertia Starters (p. 5-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=231"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An inertia starter cranks an engine with energy stored in a flywheel, which is first spun up by
+    hand or by a small electric motor.
+
+- id: term-cam-rings
+  title: "FAA-H-8083-32B, Chapter 1"
+  section: "Cam Rings (p. 1-18)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=39"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A cam ring is a lobed steel ring that opens the valves of a radial engine, with one track for
+    the intake valves and one for the exhaust valves.
+
+- id: term-clean-aircraft
+  title: "FAA-H-8083-31B, Chapter 15"
+  section: "Frost and Ice Before Takeoff (p. 15-23)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=903"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Frost, ice and snow must all be removed from wings, controls, propellers and engine inlets
+    before takeoff. Such deposits disturb the airflow, which reduces lift and adds drag.
+
+- id: term-induction-time
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Mixing Primer & Paint (p. 8-10)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=405"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Induction time is the wait after mixing a paint, up to about 30 minutes, that lets the catalyst
+    react with the base before spraying. Thinning is checked with a viscosity cup, such as a Zahn
+    cup.
+
+- id: term-paint-wrinkling
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Wrinkling; Spray Dust (p. 8-14)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=409"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Paint wrinkles when a thick coat dries on top and traps solvent underneath. Spray dust, or dry
+    spray, is paint that dries before it reaches the surface, because the gun is too far away or
+    badly set, or the reducer is wrong.
+
+- id: term-idle-cutoff
+  title: "FAA-H-8083-32B, Chapter 2"
+  section: "Stopping an Engine with Idle Cutoff (p. 2-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=89"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A reciprocating engine is shut down with the mixture at idle cutoff instead of with the ignition
+    switch. Cutting off the fuel leaves no fresh mixture in the cylinders for a hot spot to ignite.
+
+- id: term-forward-cg
+  title: "FAA-H-8083-30B, Chapter 5"
+  section: "Center of Gravity and Longitudinal Stability (p. 5-41)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=190"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    If the center of gravity is too far forward, the tail may be unable to hold the nose up.
+    Longitudinal stability depends on keeping the center of gravity ahead of the center of lift, so
+    moving it too far aft makes the airplane less stable.
+
+- id: term-hydraulic-fluid-colors
+  title: "FAA-H-8083-31B, Chapter 12"
+  section: "Hydraulic Fluid Colors (p. 12-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=681"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Synthetic hydraulic fluids such as Skydrol may be dyed purple or green, while mineral-based
+    fluid is dyed red.
