@@ -19,17 +19,32 @@ EXPERIENCE_QUESTION = "How much experience do I need for one rating?"
         ("What’s the passing score?", "70 percent"),
         ("what does 65.77 say", "The experience requirement"),
         ("what is an AND gate", "every input"),
+        ("im 17 can i get my a&p", "age of 18"),
+        ("my uncle told me his air force time counts toward an a&p", "Military"),
     ],
 )
 def test_first_paragraph_answers_the_question(chat, question, expected_text):
     assert expected_text in chat.send_message(question).first_paragraph
 
 
-def test_comparison_describes_both_terms(chat):
-    paragraph = chat.send_message("detonation vs preignition").first_paragraph
+@pytest.mark.parametrize(
+    ("question", "expected_texts"),
+    [
+        ("detonation vs preignition", ["Detonation is", "Preignition is"]),
+        ("wet sump vs dry sump", ["A wet-sump", "A dry-sump"]),
+        ("difference between collective and cyclic?", ["The collective", "The cyclic"]),
+    ],
+)
+def test_comparison_describes_both_terms(chat, question, expected_texts):
+    reply = chat.send_message(question)
 
-    assert "Detonation is" in paragraph
-    assert "Preignition is" in paragraph
+    assert [text for text in expected_texts if text in reply.text] == expected_texts
+
+
+def test_list_that_spans_sentences_is_quoted_whole(chat):
+    paragraph = chat.send_message("name the fire classes").first_paragraph
+
+    assert re.findall(r"Class ([A-D]) covers", paragraph) == ["A", "B", "C", "D"]
 
 
 def test_citation_numbers_match_the_sources(chat):

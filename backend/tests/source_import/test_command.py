@@ -1,5 +1,6 @@
 import pytest
 
+from longeron.modules.retrieval.service import refresh_imported_index
 from tests.support.assistant import Chat
 from tests.support.import_files import BODY, build_part_xml, build_pdf, build_section_xml
 
@@ -26,8 +27,10 @@ def list_passages(execute_sql):
     return lambda: execute_sql("SELECT * FROM sources WHERE id LIKE 'import-%' ORDER BY id")
 
 
-def test_assistant_answers_from_imported_text(import_files, user):
+def test_assistant_answers_from_imported_text(app, import_files, user):
     import_files({"part.xml": PART}, "--reviewed-on", "2024-03-05")
+    with app.app_context():
+        refresh_imported_index()
 
     reply = Chat(user).send_message("what is a zorbulator")
 

@@ -92,7 +92,7 @@ _ANSWER_TYPES = (
         r"because|so|since|prevents?|keeps?|caus\w+|would|otherwise|can",
     ),
     AnswerType(
-        r"types|kinds|classes|categories|steps|parts of"
+        r"types|kinds|classes|categories|steps|parts of|ways|^list"
         r"|(?:what are|name) the|what\w* (?:\w+ ){0,3}in",
         r"two|three|four|five|includes?|either|\w+, [\w -]+, [\w -]+|\w+: \w+",
     ),

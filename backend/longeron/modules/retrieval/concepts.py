@@ -1,6 +1,7 @@
 """Turns the words of a question into weighted concepts."""
 
 import math
+import re
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from itertools import pairwise
@@ -12,6 +13,7 @@ from longeron.modules.retrieval.index import PassageIndex, PassageScores, join_t
 from longeron.modules.retrieval.lexicon import (
     ALTERNATIVES,
     GENERIC_TERMS,
+    GENERIC_WEIGHT,
     IGNORED_WORDS,
     MAX_ENTRY_WORD_COUNT,
     Phrase,
@@ -20,7 +22,6 @@ from longeron.modules.retrieval.lexicon import (
 # A long message usually ends with its question.
 MAX_WORD_COUNT = 60
 CORRECTION_STRENGTH = 0.85
-GENERIC_WEIGHT = 0.3
 # Words that occur in no heading are less often the topic of a question.
 NON_HEADING_WEIGHT = 0.75
 MIN_COMPOUND_PART_LENGTH = 3
@@ -61,8 +62,8 @@ class ConceptSet:
             for first, second in pairwise(self._concepts)
         ]
         self.terms = set("".join(key for item in self._concepts for key in item.strengths).split())
-        self.unknown_share = sum(
-            share for concept, share in self._shares.items() if not concept.passage_scores.any()
+        self.has_unknown_topic = not all(
+            concept.is_generic or concept.passage_scores.any() for concept in self._concepts
         )
 
     def compute_passage_scores(self) -> PassageScores:
@@ -141,4 +142,4 @@ def _build_concept(
 
 def _is_operand(term: str) -> bool:
     """A short number is usually an example value. Longer ones name forms, alloys and rules."""
-    return term.isdigit() and len(term) <= 2
+    return re.fullmatch(r"\d{1,2}(?:[/.]\d+)?|0\d+", term) is not None

@@ -3,7 +3,7 @@
 import re
 from collections import Counter
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 
 import bm25s
@@ -12,6 +12,7 @@ from numpy.typing import NDArray
 
 from longeron.core.text import split_sentences, split_words, stem_content_words
 from longeron.modules.retrieval.lexicon import Phrase
+from longeron.modules.retrieval.samples import SampleAnswers, SampleQuestion, resolve_samples
 from longeron.modules.retrieval.spelling import SpellingCorrector
 
 PassageScores = NDArray[np.float32]
@@ -38,6 +39,7 @@ class Passage:
     # The text and correct choice of each bank question that cites the passage. They are searched
     # but never quoted.
     bank_questions: Sequence[tuple[str, str]] = ()
+    sample_questions: SampleAnswers = field(default_factory=dict)
 
 
 @dataclass(frozen=True, eq=False)
@@ -50,10 +52,15 @@ class IndexedPassage:
     heading_terms: str
     # Each bank question's terms, with the index of the sentence that best states its answer.
     question_terms: Sequence[tuple[int, str]]
+    samples: Sequence[SampleQuestion]
 
     @property
     def all_terms(self) -> str:
-        return "".join([self.heading_terms, *self.sentence_terms])
+        return "".join([self.heading_terms, *self.sentence_terms, self.sample_terms])
+
+    @property
+    def sample_terms(self) -> str:
+        return "".join(join_terms(sample.term_shares) for sample in self.samples)
 
 
 class PassageIndex:
@@ -98,6 +105,7 @@ class PassageIndex:
                 self._align_question(text, answer, sentence_terms)
                 for text, answer in passage.bank_questions
             ],
+            samples=resolve_samples(passage.sample_questions, sentences),
         )
 
     def _align_question(
@@ -116,6 +124,6 @@ class PassageIndex:
 
     def _encode_document(self, entry: IndexedPassage) -> list[int]:
         """The heading counts twice, and each term of the bank questions once."""
-        terms = "".join([entry.heading_terms * 2, *entry.sentence_terms]).split()
+        terms = (entry.heading_terms + entry.all_terms).split()
         terms += dict.fromkeys("".join(text for _, text in entry.question_terms).split())
         return [self._term_ids.setdefault(term, len(self._term_ids)) for term in terms]

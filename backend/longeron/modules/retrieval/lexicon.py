@@ -9,14 +9,16 @@ import yaml
 
 from longeron.core.text import extract_terms, split_words, stem_word
 
+DATA_DIRECTORY = Path(__file__).parent / "data"
 SYNONYM_STRENGTH = 0.85
+GENERIC_WEIGHT = 0.3
 
 # The stems of consecutive content words.
 Phrase = tuple[str, ...]
 
 
-def _read_data_file(name: str) -> Any:
-    return yaml.safe_load((Path(__file__).parent / "data" / name).read_text(encoding="utf-8"))
+def read_data_file(path: Path) -> Any:
+    return yaml.load(path.read_bytes(), yaml.CSafeLoader)
 
 
 def _stem_all_words(text: str) -> tuple[str, ...]:
@@ -32,9 +34,9 @@ def _build_alternatives() -> Mapping[tuple[str, ...], Mapping[Phrase, float]]:
     entries = [
         *(
             (typed_forms.split(","), targets, SYNONYM_STRENGTH)
-            for typed_forms, targets in _read_data_file("synonyms.yaml").items()
+            for typed_forms, targets in read_data_file(DATA_DIRECTORY / "synonyms.yaml").items()
         ),
-        *((group, group, 1.0) for group in _read_data_file("equivalents.yaml")),
+        *((group, group, 1.0) for group in read_data_file(DATA_DIRECTORY / "equivalents.yaml")),
     ]
     for typed_forms, targets, strength in entries:
         phrases = [tuple(extract_terms(target)) for target in targets]
@@ -45,7 +47,7 @@ def _build_alternatives() -> Mapping[tuple[str, ...], Mapping[Phrase, float]]:
     return dict(alternatives)
 
 
-_word_classes = _read_data_file("word_classes.yaml")
+_word_classes = read_data_file(DATA_DIRECTORY / "word_classes.yaml")
 
 IGNORED_WORDS = frozenset(split_words(_word_classes["ignored"]))
 GENERIC_TERMS = frozenset(extract_terms(_word_classes["generic"]))

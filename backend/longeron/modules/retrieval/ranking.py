@@ -10,6 +10,7 @@ from longeron.modules.retrieval.answer_types import AnswerType
 from longeron.modules.retrieval.concepts import ConceptSet
 from longeron.modules.retrieval.features import Features, compute_features
 from longeron.modules.retrieval.index import IndexedPassage, PassageIndex
+from longeron.modules.retrieval.samples import SampleQuestion
 from longeron.modules.retrieval.weights import RANKING_WEIGHTS, SUPPORT_BIAS, SUPPORT_WEIGHTS
 
 CANDIDATE_PASSAGE_COUNT = 10
@@ -32,6 +33,8 @@ class SentenceMatch:
     entry: IndexedPassage
     sentence_index: int
     features: Features
+    # The sample question that `features.sample_similarity` refers to.
+    sample: SampleQuestion | None
     context_coverage: float
     score: float
     # The log-odds that the sentence's passage addresses the question.
@@ -68,14 +71,14 @@ def _match_passage(
     context_coverage = sum(context.match_terms(entry.all_terms))
     source_bonus = CONTEXT_SOURCE_BONUS if entry.passage.id in query.context_source_ids else 0
     passage_score = context_coverage + sum(context.match_terms(entry.heading_terms)) / 2
-    for index, features in compute_features(entry, bm25_score, concepts, query.answer_type):
+    for index, features, sample in compute_features(entry, bm25_score, concepts, query.answer_type):
         sentence_score = sum(context.match_terms(entry.sentence_terms[index]))
         context_score = passage_score + sentence_score / 2 + source_bonus
         score = _apply_weights(features, RANKING_WEIGHTS) + query.context_weight * context_score
         support = SUPPORT_BIAS + _apply_weights(features, SUPPORT_WEIGHTS)
         # A follow-up is short, so its topic supplies part of the evidence.
         support += CONTEXT_SUPPORT_WEIGHT * context_coverage * features.passage_coverage
-        yield SentenceMatch(entry, index, features, context_coverage, score, support)
+        yield SentenceMatch(entry, index, features, sample, context_coverage, score, support)
 
 
 def _apply_weights(features: Features, weights: Features) -> float:

@@ -3,9 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, func, select
 
 from longeron.core.database import db
-from longeron.modules.content.models import Source, SourceKind
-
-IMPORTED_ID_PREFIX = "import-"
+from longeron.modules.content.models import IMPORTED_ID_PREFIX, Source, SourceKind
 
 
 def list_references(*, is_imported: bool) -> Sequence[Source]:

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from longeron.core.text import extract_terms
 from longeron.modules.assistant.replies import products
+from longeron.modules.assistant.replies.comparisons import search_compared_terms
 from longeron.modules.assistant.replies.composition import Excerpt, format_excerpts, select_excerpts
 from longeron.modules.assistant.replies.follow_ups import list_follow_ups
 from longeron.modules.assistant.replies.plan import (
@@ -14,11 +15,7 @@ from longeron.modules.assistant.replies.plan import (
     ReplyContext,
     ReplyPlan,
 )
-from longeron.modules.assistant.replies.search import (
-    SearchResult,
-    search_compared_terms,
-    search_sources,
-)
+from longeron.modules.assistant.replies.search import SearchResult, search_sources
 from longeron.modules.assistant.schemas import MessageSource
 
 MODEL_PASSAGE_COUNT = 4
@@ -56,9 +53,10 @@ def answer_question(context: ReplyContext, text: str) -> ReplyPlan:
         return _decline_question(context, text, reply_text)
 
     answer_type = result.query.answer_type
+    compared_matches = search_compared_terms(context.indexes, text, result.matches)
     plan = _quote_excerpts(
         context,
-        select_excerpts(result.matches, search_compared_terms(context.indexes, text)),
+        select_excerpts(result.matches, compared_matches),
         context.state.replace(topic=result.topic, quoted_sentence_indexes=(), attempt=None),
         emphasizes_measurements=answer_type is not None and answer_type.is_value,
     )

@@ -3,11 +3,10 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import product
 
 from longeron.core.text import split_words, stem_content_words
 from longeron.modules.assistant.replies.plan import DialogueState
-from longeron.modules.retrieval.answer_types import DEFINITION, find_answer_type
+from longeron.modules.retrieval.answer_types import find_answer_type
 from longeron.modules.retrieval.index import PassageIndex
 from longeron.modules.retrieval.lexicon import GENERIC_TERMS, IGNORED_WORDS
 from longeron.modules.retrieval.ranking import Query, SentenceMatch, rank_sentences
@@ -20,26 +19,23 @@ SHORT_QUESTION_CONTEXT_WEIGHT = 2.0
 MAX_FOLLOW_UP_TERM_COUNT = 3
 MIN_CONTEXT_COVERAGE = 0.3
 MAX_TOPIC_LENGTH = 300
-MIN_COMPARED_SUBJECT_COVERAGE = 0.5
-SAME_SOURCE_BONUS = 3.0
 
 _ELLIPSIS_PATTERN = re.compile(
     r"^\W*(?:(?:ok|okay|so)\W+)?(?:and|but|or|also|what about|how about|what if|even|same)\b",
     re.IGNORECASE,
 )
-_COMPARISON_PATTERN = re.compile(
-    r".{0,60}?\b(?:diff\w* (?:between|btwn|b/w)|compare) (.{1,40}?) (?:and|&|vs\.?) (.{1,40})$"
-    r"|(.{1,40}?) (?:vs\.?|versus) (.{1,40})$",
-    re.IGNORECASE,
-)
 # Pay, prices, opinions, history, current events and other machines. Such questions can share all
 # of their words with a source that does not answer them.
 _OUT_OF_SCOPE_PATTERN = re.compile(
-    r"\b(?:salary|salaries|wages?|hiring|prices?|how much .{0,60}\b(?:cost|earn|paid)|cheap\w*"
+    r"\b(?:salary|salaries|wages?|pays|hiring|prices?|how much .{0,60}\b(?:cost|earn|paid)|cheap\w*"
     r"|who (?:invented|makes|sells|won)|when was .{0,40}(?:invented|built|founded)|favorite"
     r"|(?:you|^)\s?recommend|(?:best|good) (?:brand|school|airline|company|book)|phone number"
-    r"|what (?:was|is) my|this (?:year|week)|right now|near me"
+    r"|what (?:was|is) my|this (?:year|week)|right now|near me|(?:pilot|driver)\S* licen[cs]e"
     r"|(?:my|an?) (?:car|truck|motorcycle|bike|boat|house|lawn ?mower|phone|laptop))\b",
+    re.IGNORECASE,
+)
+_STATED_AGE_PATTERN = re.compile(
+    r"\b(?:i['’]?m|i am) (?:only )?\d\d\b(?: (?:years|yrs) old)?(?! ?(?:%|month|hour|hrs|day))",
     re.IGNORECASE,
 )
 _PRONOUN_PATTERN = re.compile(
@@ -59,6 +55,7 @@ class SearchResult:
 def search_sources(
     indexes: Sequence[PassageIndex], text: str, state: DialogueState
 ) -> SearchResult:
+    text = _STATED_AGE_PATTERN.sub("how old", text)
     term_count = _count_topic_terms(text)
     is_short = term_count <= MAX_FOLLOW_UP_TERM_COUNT
     has_reference = bool(state.topic) and is_short and _has_unresolved_pronoun(text)
@@ -80,36 +77,13 @@ def search_sources(
         query = Query(text, find_answer_type(text))
 
     has_topic = _count_topic_terms(query.text) > 0 and not _OUT_OF_SCOPE_PATTERN.search(text)
-    matches = _search_indexes(indexes, query) if has_topic else []
+    matches = search_indexes(indexes, query) if has_topic else []
     if matches and has_reference and matches[0].context_coverage < MIN_CONTEXT_COVERAGE:
         matches = []
     return SearchResult(query, matches, topic[-MAX_TOPIC_LENGTH:])
 
 
-def search_compared_terms(indexes: Sequence[PassageIndex], text: str) -> list[SentenceMatch]:
-    """For "X vs Y", return a sentence about each term. Otherwise return an empty list."""
-    comparison = _COMPARISON_PATTERN.match(text)
-    if comparison is None:
-        return []
-    first_matches, second_matches = (
-        _search_indexes(indexes, Query(term, DEFINITION, text, (), FOLLOW_UP_CONTEXT_WEIGHT))
-        for term in filter(None, comparison.groups())
-    )
-    pairs = [
-        [first, second]
-        for first, second in product(first_matches, second_matches)
-        if min(first.features.subject_coverage, second.features.subject_coverage)
-        >= MIN_COMPARED_SUBJECT_COVERAGE
-    ]
-    return max(pairs, key=_score_compared_pair, default=[])
-
-
-def _score_compared_pair(pair: Sequence[SentenceMatch]) -> float:
-    first, second = pair
-    return first.score + second.score + (SAME_SOURCE_BONUS if first.entry is second.entry else 0)
-
-
-def _search_indexes(indexes: Sequence[PassageIndex], query: Query) -> list[SentenceMatch]:
+def search_indexes(indexes: Sequence[PassageIndex], query: Query) -> list[SentenceMatch]:
     best_matches: list[SentenceMatch] = []
     required_support = 0.0
     for index in indexes:

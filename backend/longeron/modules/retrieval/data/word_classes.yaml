@@ -1,12 +1,16 @@
 # Conversational words, removed from a question.
 ignored: >-
-  actually again ahead anyway anyways appreciate asked asking basically bro btw buddy confused
+  actually again anyway anyways appreciate asked asking basically bro btw buddy confused
   confusing curious define definition describe dude dumb eli5 exactly explain forget forgot gonna
   gotta guess guy guys heck hell hello help hey hi hmm honestly huh idk instructor's kinda know like
   lol maybe mean meaning means meant oh plain please pls plz really remember remind said say says
   simply sorry stuff stupid supposed sure teacher tell thank thanks thing things think tho though
   thx u um understand ur versus vs wanna want wat wht wondering wtf wut y yeah yo
   difference differences diff compare stand stands deal quick study studying homework teach learn blanked totally
+  abt bc cuz coworker classmate friend dad uncle brother husband wife yesterday tonight rn
+  tbh imo ya yall alot lemme dunno wonder heard told saw seen nvm omg ugh whatever
+  havent hasnt wasnt werent wouldnt couldnt aint ill youd theyd itll whys whatre uncles dads buddys
+  helping helps knowing supposedly apparently literally obviously seriously probably
 
 # Words that say little about the topic. They keep a fraction of their weight.
 generic: >-
@@ -23,7 +27,9 @@ generic: >-
   automatically book carry catch caught choose correctly due fine finish
   frequently handle hook inside kept leave likely mess messed safe pretty quite sense skip someday
   sometimes somewhere til till went whole write
-  two three four five six
+  two three four five six through act acting putting using ask came coming sit sitting
+  everybody everyone everything nobody feel seem middle stay tried bunch ago away
+  weird funny crazy awhile
 
 # Makes and models. A question that names one is about a specific aircraft, engine or part.
 products: >-

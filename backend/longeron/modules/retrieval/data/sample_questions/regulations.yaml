@@ -1,0 +1,243 @@
+cfr-65-11:
+  can I get an a&p with a drug conviction or criminal record: [A federal or, A drug conviction]
+  how long after my certificate is revoked can I reapply: [A person who]
+  will a dui, felony or drug charge stop me from getting my a&p: [A federal or, A drug conviction]
+cfr-65-15:
+  does an a&p certificate expire or need renewing: [A mechanic certificate]
+  how long is a temporary certificate good for: [A temporary mechanic, The FAA issues]
+  do I have to renew my a&p every year: [A mechanic certificate]
+  how long is an a&p good for: [A mechanic certificate]
+  I passed, what do I use until my permanent card arrives: [A temporary mechanic, The FAA issues]
+cfr-65-16:
+  I lost my certificate, how do I get a replacement: [A lost or, While waiting for]
+  how do I change the name on my certificate after getting married: [To change the]
+  my a&p card was stolen or destroyed: [A lost or, While waiting for]
+cfr-65-17:
+  what is the passing score: [The minimum passing, The 70 percent]
+  I failed a test, how soon can I retake it: [An applicant who, An applicant may]
+  who can sign me off to retest: [The retest statement, In the statement]
+  what grade do I need, did I pass: [The minimum passing]
+  I failed the oral or practical, what now: [An applicant who, An applicant may]
+  can I retest sooner than 30 days: [An applicant may, The retest statement]
+  I failed my general, airframe or powerplant written: [An applicant who, An applicant may]
+cfr-65-18:
+  what happens if I get caught cheating on the written: [Cheating on an, Cheating also allows]
+cfr-65-21:
+  I moved, how long do I have to tell the faa my new address: [A change of, The notice of]
+  do I have to report a change of address: [A change of, The address change]
+cfr-65-71:
+  how old do I have to be to get an a&p: [Eligibility for a]
+  requirements to get an a&p: [Eligibility for a, An applicant must]
+  do I need to speak english: [The English requirement, An applicant who]
+  do I need a high school diploma, ged or medical: [The eligibility rule]
+  how long do I have to finish all my tests: [Eligibility for a]
+  what ratings can a mechanic get: [A mechanic certificate]
+  how do I add a second rating: [A certificated mechanic]
+  can I get just the airframe or powerplant rating or do I need both: [A mechanic certificate]
+  minimum age for a mechanic certificate: [Eligibility for a]
+  time limit to pass all the written, oral and practical tests: [Eligibility for a]
+cfr-65-75:
+  can I take the general test early, before I graduate: [The general written, The document for]
+  do I have to pass the writtens before the oral and practical: [Every section of]
+  can I take the written before I have the experience: [An applicant normally, The general written]
+  what order do I take the tests in: [Every section of]
+cfr-65-77:
+  how many months of experience do I need for one rating:
+    ["One rating, airframe", Both ratings together]
+  how many months of experience do I need for both ratings:
+    [Both ratings together, "One rating, airframe"]
+  can I get my a&p without going to school:
+    [The experience requirement, "One rating, airframe", Both ratings together]
+  I have worked in a shop for years, is that enough to test:
+    ["One rating, airframe", Both ratings together, An applicant who qualifies through work]
+  do I have to go to a part 147 school: [Attending a school, The experience requirement]
+  does a school graduate need work experience too: [An applicant who qualifies through a]
+  how long does ojt take for just airframe or powerplant: ["One rating, airframe"]
+  how long does ojt take for an a&p: [Both ratings together, "One rating, airframe"]
+  what are the ways to qualify for an a&p:
+    [The experience requirement, "One rating, airframe", Both ratings together]
+cfr-65-79:
+  can I take the oral and practical before graduating: [Section 65.80 lets, For early oral]
+cfr-65-81:
+  what can an a&p do and not do:
+    [The general privileges, A mechanic may not make major, A mechanic may not make any]
+  can an a&p repair instruments: [A mechanic may not make any]
+  can an a&p do major repairs on a propeller: [A mechanic may not make major]
+  can I supervise or sign off a job I have never done before:
+    [Before supervising a, A mechanic who, A mechanic can]
+  do I need the manual to do a job: [A mechanic may use]
+cfr-65-83:
+  how do I stay current as a mechanic: [The recent experience, Qualifying activity includes]
+  I have not worked as a mechanic in years, can I still sign off work:
+    [The recent experience, A mechanic who, A lapse in]
+  what is the recent experience rule: [The recent experience, Qualifying activity includes]
+  do I lose my a&p if I do not use it: [A lapse in, The recent experience]
+  how do I get current again after a break: [A mechanic who, The recent experience]
+cfr-65-85:
+  what can I sign off with only an airframe rating:
+    [The airframe rating lets, An airframe-rated mechanic, The airframe rating gives]
+  can I work on or sign off an engine with only an airframe rating: [The airframe rating gives]
+  can an a&p sign off a major repair or 337: [The airframe mechanic's, The airframe rating lets]
+cfr-65-87:
+  what can I sign off with only a powerplant rating:
+    [The powerplant rating lets, A powerplant-rated mechanic, The powerplant rating gives]
+  which rating covers propellers: [Propellers belong to]
+  can a powerplant mechanic do a 100 hour: [A powerplant-rated mechanic]
+cfr-65-89:
+  do I have to carry or display my certificate at work: [The display rule requires, The rule does]
+  who can ask to see my certificate:
+    [A mechanic must show, A mechanic must also, Law enforcement officers]
+  do I have to show my certificate to an faa inspector or police:
+    [A mechanic must show, Law enforcement officers]
+  where do I keep my certificate: [The display rule requires]
+cfr-65-91:
+  requirements to get an ia:
+    [To qualify for, The IA applicant must, The IA applicant needs, The applicant also, "Finally, the applicant"]
+  how long must I hold my a&p before an ia: [To qualify for, The IA applicant must]
+  I failed the ia test: [An applicant who]
+  what is an ia: [An inspection authorization, To qualify for]
+cfr-65-93:
+  when does an ia expire and how is it renewed:
+    [An inspection authorization, To renew an, The qualifying activities]
+cfr-65-95:
+  what can an ia do that an a&p cannot: [The privileges of]
+  who can sign off an annual inspection: [The privileges of, An IA holder must]
+  who approves a major repair for return to service: [The privileges of, An IA holder may]
+cfr-65-101:
+  repairman vs mechanic certificate: [A repairman certificate, Unlike a mechanic]
+  requirements for a repairman certificate: [A repairman applicant, The repairman applicant]
+  can a repairman take the certificate to another employer:
+    [A repairman certificate, Unlike a mechanic]
+cfr-43-1:
+  what does part 43 cover: [Part 43 is, The rules of]
+cfr-43-2:
+  overhauled vs rebuilt: [An overhauled item, A rebuilt item goes, The difference between]
+cfr-43-3:
+  can a student or apprentice work on aircraft without a certificate:
+    [An uncertificated person, The supervisor must]
+  can I supervise someone doing a 100 hour inspection: [A supervised person]
+  can a pilot or owner work on his own plane: [A certificated pilot]
+  who is allowed to perform maintenance: [The persons authorized, An uncertificated person]
+  can I work on planes before I am certified: [An uncertificated person, The supervisor must]
+  who can do preventive maintenance: [A certificated pilot, The persons authorized]
+cfr-43-7:
+  who can approve an aircraft for return to service: [Mechanics and inspection, A pilot with]
+cfr-43-9:
+  what has to be in a maintenance logbook entry under 43.9:
+    [A maintenance entry must describe, A maintenance entry must carry, If somebody other]
+  is total time required in a maintenance entry: [Total time in]
+  what does my signature in the logbook mean: [The signature is]
+cfr-43-10:
+  what do I do with a removed life limited part: [Whoever removes a, Accepted controls are]
+cfr-43-11:
+  what goes in an annual or 100 hour inspection entry under 43.11:
+    [An inspection entry, The entry carries, For an aircraft that passes]
+  what happens if an aircraft fails its annual: [For an aircraft that fails, The inspector signs]
+cfr-43-13:
+  do I have to follow the maintenance manual, what does 43.13 say:
+    [A mechanic must follow, Workmanship and materials]
+cfr-43-15:
+  is an engine runup required after an annual or 100 hour: [Before approving a, The piston engine]
+cfr-43-appendix-a-major-alterations:
+  examples of major alterations:
+    [Major alterations are, Airframe major alterations, Changing the basic]
+cfr-43-appendix-a-major-repairs:
+  where is the list of major repairs, with examples:
+    [Major repairs are, Airframe major repairs, Repairing damage larger]
+  can an a&p straighten a bent propeller blade: [Propeller major repairs]
+cfr-43-appendix-a-preventive-maintenance:
+  examples of preventive maintenance and where it is listed:
+    [Preventive maintenance is, Landing gear preventive, Engine preventive maintenance, Replacing safety wire]
+  can an owner change his own oil filter, tires or spark plugs:
+    [Engine preventive maintenance, Landing gear preventive]
+cfr-43-appendix-b:
+  how many copies of a 337, who gets them and how soon:
+    [FAA Form 337, One signed copy, The other copy]
+cfr-43-appendix-d:
+  where is the scope of an annual or 100 hour inspection listed:
+    ["Part 43, appendix", Appendix D covers]
+  what is done first before starting an annual or 100 hour: [Before either inspection]
+cfr-39-3:
+  what is an ad and is it mandatory: [An airworthiness directive, Compliance with an]
+  who issues ads and why: [The FAA issues, An airworthiness directive]
+  can I fly with an ad not complied with: [Compliance with an, Every flight or]
+cfr-39-19:
+  what is an amoc: [An alternative method]
+cfr-39-27:
+  who issues a special flight permit: [The local Flight]
+cfr-91-403:
+  who is responsible for keeping an aircraft airworthy and complying with ads:
+    [Primary responsibility for]
+cfr-91-407:
+  when is a test flight required after maintenance: [An operational check, No check flight]
+cfr-91-409:
+  when is a 100 hour inspection required: [A 100-hour inspection is]
+  can I fly over the 100 hour and by how much: [The 100-hour limit, Any overflown time]
+  how long is an annual good for, when is it due: [An annual inspection is]
+  can an annual count as a 100 hour: [An annual inspection satisfies, A 100-hour inspection counts]
+cfr-91-417:
+  how long must maintenance records be kept:
+    [Records of maintenance, Permanent records must, The permanent records show]
+  which records transfer when an aircraft is sold:
+    [Permanent records must, The permanent records show, The permanent records also]
+  how is ad compliance recorded: [An AD record]
+  who keeps the maintenance records: [Aircraft maintenance records]
+cfr-91-421:
+  who can zero time an engine: [A zero-time engine, An overhaul by]
+cfr-91-213:
+  what is an mel: [A minimum equipment]
+  can an aircraft fly with inoperative equipment: [Without an MEL, A deferred item]
+cfr-147-17:
+  how many hours is a part 147 school: [Part 147 sets]
+cfr-3-403:
+  what happens if I falsify or pencil whip a logbook entry:
+    [The penalty for, Falsification is making]
+ac-65-30b-civilian-experience:
+  how do I document or prove my ojt experience:
+    [The applicant takes, Acceptable evidence includes, A personal maintenance]
+  how many hours is 18 or 30 months of experience: [The FAA counts]
+  who signs off my work hours so I can test: [The applicant takes, Acceptable evidence includes]
+  does part time work count, how many hours make a month: [The FAA counts]
+ac-65-30b-military-experience:
+  does my military time as a crew chief count toward an a&p:
+    [Military aviation maintenance, Appendix A of, A service member]
+  what paperwork proves military experience: [A service member, A veteran may, An applicant may]
+  I was a navy, army or air force mechanic, what do I bring to the fsdo:
+    [Other military applicants, A veteran may, An applicant may]
+  does my mos qualify: [Military aviation maintenance, Appendix A of]
+  does military tech school training time count: [Time in training]
+  what is jsamtcc: [A service member]
+ac-65-30b-applying-to-test:
+  what form do I fill out to apply for the tests: [FAA Form 8610-2, A part 147, An applicant who]
+  do I retake general when adding a second rating: [The general written]
+  what tests do I have to take for an a&p: [Each mechanic rating, Knowledge testing centers]
+  what is form 8610-2: [FAA Form 8610-2]
+  do I need an faa inspector to sign me off to test: [An applicant who, A part 147]
+faa-knowledge-test-format:
+  how many questions are on the written tests and what is the time limit:
+    [The General knowledge, The Airframe knowledge, The Powerplant knowledge]
+  what do I bring to be admitted to the written test: [To be admitted]
+  how long is the general test: [The General knowledge]
+  how long is the airframe test: [The Airframe knowledge]
+  how long is the powerplant test: [The Powerplant knowledge]
+  how many questions can I miss and still pass: [The passing score]
+  how old do I have to be to take the written tests: [No minimum age]
+  what are the three written tests: [The FAA mechanic]
+faa-knowledge-test-registration:
+  how do I sign up and schedule the written test: [Registration for an, The applicant then]
+  can I use a calculator on the test: [On test day, "Notes, dictionaries, other"]
+  what is an ftn: [Registration for an]
+faa-knowledge-test-report:
+  how long are my written test results good for: [A written test, An applicant whose]
+  what are the codes on my test report: [The test report, The examiner retests]
+  I lost my test report: [A lost report]
+  I passed my written years ago, has it expired: [A written test, An applicant whose]
+  how long after the written do I have to take the o&p: [A written test, An applicant whose]
+faa-oral-and-practical-test:
+  who gives the oral and practical: [The oral and]
+  what do I bring to the oral and practical: [The applicant brings]
+  what happens in the oral and practical: [The oral test, The practical test]
+  can I use references or books in the oral: [No reference material, The practical test]
+  what do I bring to my dme: [The applicant brings]
+  do I need my own tools for the practical: [The examiner supplies]
+  what is a designated mechanic examiner: [The oral and]

@@ -1,0 +1,303 @@
+term-fire-triangle:
+  three things a fire needs: [A fire needs, Taking away any]
+term-operating-parts:
+  part 121 vs 135 vs 145: [Part 121 is, Part 135 is, Part 145 is]
+  do I need an a&p to work at a repair station: [A person does]
+term-friction:
+  types of friction:
+    [Friction is the, "Static friction, or", Sliding friction acts, "Rolling friction, which"]
+term-motion:
+  speed vs velocity: [Speed is how]
+term-sound:
+  what is the speed of sound and what affects it: [The speed of, The density and]
+  what is mach number: [Mach number is]
+term-stability:
+  what is dihedral for: [Dihedral is the, Lateral stability is]
+  static vs dynamic stability: [Static stability is, Dynamic stability is]
+  what is dutch roll: [Dutch roll is, A yaw damper]
+  longitudinal, lateral and directional stability axes:
+    [Longitudinal stability is, Lateral stability is, Directional stability is]
+term-metal-properties:
+  ductility vs malleability: [Ductility is the, Malleability is the]
+term-quenching:
+  what is quenching and which medium is fastest: [Quenching is the, Brine quenches fastest]
+term-hardness-testing:
+  how is metal hardness tested, brinell vs rockwell:
+    [Hardness testing checks, The Brinell tester, The Rockwell tester]
+term-composite-advantages:
+  advantages and disadvantages of composites: [The advantages of, The disadvantages of]
+term-plain-nuts:
+  how is a castle nut safetied: [The slots of, The AN310 castle]
+term-magnesium-corrosion:
+  what does magnesium corrosion look like: [Magnesium corrosion first]
+  how do I remove corrosion from magnesium: [Magnesium corrosion is, Steel tools and]
+term-rust-removal:
+  how do I remove rust from steel: [Rust is removed, The protective coating]
+term-rigid-and-flexible-lines:
+  when is flexible hose used instead of rigid tubing: [Flexible hose is, Rigid tubing is]
+term-snips-and-hacksaws:
+  which way do hacksaw teeth point: [A hacksaw blade]
+term-drills-and-reamers:
+  standard drill point angle: [The standard drill]
+  how is a reamer used: [A reamer smooths, A hole to, A reamer is]
+term-taps-and-dies:
+  tap vs die: [A tap cuts]
+term-atoms-and-conductors:
+  conductor vs insulator: [A conductor is, An insulator has]
+term-capacitor-types:
+  what affects capacitance: [Three factors affect]
+term-megger:
+  what is a megger used for: ["A megger, or"]
+term-cells:
+  how many cells in a 12 or 24 volt lead acid battery: [A 12-volt lead-acid, A lead-acid cell]
+  how is battery capacity rated: [Battery capacity is]
+term-generator-construction:
+  what do interpoles do: [Interpoles are small, Armature reaction is]
+  parts of a dc generator: [The three main]
+term-wing-structure:
+  main parts of a wing, spars vs ribs: [The main structural, A spar is, Ribs give a]
+term-autorotation:
+  what happens when a helicopter engine quits, what is autorotation:
+    [Autorotation is flight, Autorotation lets a]
+term-clecos:
+  what are clecos for: [A Cleco is]
+term-riveting-tools:
+  what is a bucking bar for: [A bucking bar]
+term-lightening-holes:
+  why are there lightening holes and why are they flanged: [Lightening holes are, The edge of]
+term-brazing:
+  brazing vs welding: [Brazing joins metals, Brazing needs less, A brazed joint]
+term-fiber-orientation:
+  why does ply orientation matter: [Fiber orientation sets, Each repair ply]
+term-wire-identification:
+  how far apart are wire identification marks: [Wire identification marks]
+term-conduit:
+  how big should conduit be for a wire bundle: [The inside diameter]
+term-airspeed-indicator:
+  how does an airspeed indicator work: [An airspeed indicator, Pitot pressure fills]
+term-attitude-indicator:
+  how does an attitude indicator work: [An attitude indicator]
+term-gear-arrangements:
+  advantages of tricycle gear: [The advantages of]
+term-octane:
+  what does octane rating mean: [The octane rating]
+  why is there lead in avgas: [Tetraethyl lead (TEL)]
+term-camshaft:
+  how fast does the camshaft turn: [The camshaft of]
+term-reduction-gearing:
+  why use propeller reduction gears: [Propeller reduction gearing, A propeller loses]
+term-water-injection:
+  why use water injection in a turbine: [Water injection restores]
+term-overhaul:
+  top overhaul vs major overhaul: [A top overhaul, A major overhaul]
+term-cold-cylinder-check:
+  how do I find a dead cylinder: [A cold cylinder, The engine is]
+cfr-3-5:
+  what makes an aircraft airworthy: [An aircraft is]
+cfr-21-181:
+  does an airworthiness certificate expire:
+    [A standard airworthiness, The airworthiness certificate]
+cfr-21-197:
+  how can I fly to a shop with an expired or overdue annual: [A special flight, With a ferry]
+  what is a ferry permit: [A special flight, With a ferry]
+cfr-91-203:
+  what documents must be on board and where is the airworthiness certificate displayed:
+    [An aircraft must, The airworthiness certificate]
+term-safety-wire-twists:
+  how many twists per inch of safety wire: [Safety wire is]
+term-clevis-bolts:
+  what loads is a clevis bolt for: [A clevis bolt]
+term-minimum-bend-radius:
+  what is minimum bend radius: [The minimum bend radius of, The minimum bend radius depends]
+term-tire-balance-mark:
+  what is the red dot on a tire: [The red dot]
+term-wire-gauge:
+  which wire gauge number is bigger or thicker: [In the American]
+term-valve-clearance:
+  what does too much or too little valve clearance do: [Too much valve, Too little valve]
+term-turbine-sections:
+  main sections of a turbine engine: [The main sections]
+term-stator-vanes:
+  what do stator vanes do: [Stator vanes slow]
+term-dump-valve:
+  what does the pressurizing and dump valve do: [The pressurizing and]
+term-dropped-plug:
+  I dropped a spark plug, can I still use it: [A spark plug]
+term-wrench-calibration:
+  how often is a torque wrench calibrated: [A torque wrench]
+term-vacuum-bagging:
+  why vacuum bag a composite repair: [Vacuum bagging uses]
+term-gyro-power:
+  what powers gyro instruments: [Gyroscopic instruments are, A stream of]
+term-tank-vents:
+  why are fuel tanks vented: [A fuel tank]
+term-anti-ice:
+  anti ice vs deice: [Anti-icing equipment prevents, Deicing equipment removes]
+cfr-65-3:
+  do I have to be a us citizen to get an a&p: [U.S. citizenship is, Outside the United]
+term-reducing-fractions:
+  how do I simplify or reduce a fraction: [A fraction is, Dividing both parts]
+term-rivet-head-markings:
+  how do I identify a rivet by its head marking: [Rivet head markings]
+  which rivet has a dimple, how do I identify an ad rivet: [Rivet head markings]
+term-chrome-molybdenum:
+  what is 4130 chromoly steel: ["Chrome-molybdenum steel, or", The molybdenum adds]
+  what are exhaust systems made of: [Inconel is an]
+term-diffuser:
+  where is pressure highest in a turbine engine: [The diffuser slows, The diffuser is]
+term-spark-plug-installation:
+  how do I install a spark plug, do I use anti seize:
+    [Before a spark, The compound must, The plug is]
+term-spark-plug-gap:
+  how do I check spark plug gap: [Spark plug gap]
+term-air-data-computer:
+  what does the air data computer do: [An air data, The flight controls]
+term-rib-lacing-spacing:
+  what determines rib stitch spacing: [The maximum spacing]
+term-oxygen-cylinder-tests:
+  how often do oxygen bottles need a hydrostatic test: [A DOT 3AA, A 3HT cylinder]
+term-analog-elt-test:
+  when can I test an elt and for how long: [An analog 121.5, Calling the tower]
+term-annual-and-100-hour:
+  annual vs 100 hour inspection: [Annual and 100-hour, An airframe and, The other difference]
+  who can do a 100 hour inspection: [An airframe and]
+  can an a&p do an annual: [An airframe and]
+term-fuel-tank-types:
+  types of fuel tanks: [The three types]
+term-internal-flaws:
+  which ndt methods find internal or subsurface cracks:
+    [Radiography and ultrasonic, Ultrasonic inspection is]
+term-fitting-types:
+  when is a bulkhead fitting used: [A bulkhead fitting]
+  types of tube fittings: [The four types]
+term-float-carburetor-systems:
+  what are the systems of a float carburetor: [The six systems]
+term-carburetor-types:
+  disadvantages of a float carburetor: [The main disadvantage, Abrupt maneuvers also]
+  types of carburetors: [The two types]
+term-pre-oiling:
+  why pre-oil an engine: [Pre-oiling forces oil, Dry bearings would]
+term-low-tension-ignition:
+  high tension vs low tension magneto: [A low-tension magneto, The low-tension system]
+term-pressurized-magnetos:
+  why are magnetos pressurized: [Magnetos on high-altitude]
+term-breaker-point-inspection:
+  what do good breaker points look like: [Healthy magneto breaker]
+  what causes burned or pitted points, signs of a bad condenser:
+    ["Coarse, sooty points", Pitted points generally]
+term-mixture-effects:
+  what happens if the mixture is too lean: [A mixture that is too lean, A very lean]
+  what happens if the mixture is too rich: [A mixture that is too rich]
+term-black-smoke:
+  what does black exhaust smoke mean: [Black smoke or]
+term-valve-stretch:
+  how do I check a valve for stretch: [Valve stretch is, A stretched valve]
+term-cylinder-barrel-inspection:
+  how do I measure cylinder wear, taper and out of round: [A cylinder barrel, The tool is]
+term-chrome-cylinder-marking:
+  how do I identify a chrome cylinder, what color: [A chrome-plated cylinder]
+term-engine-run-in:
+  why break in an engine after overhaul: ["Engine run-in, or"]
+term-flameout:
+  what causes a flameout: [A turbine engine, A rich blowout, A lean flameout]
+term-wood-propeller-tipping:
+  why are there holes in the tips of a wood propeller: [Small holes in]
+term-temper-designations:
+  what does the t3 or t6 in 2024-t3 mean: [The temper designation, T3 means solution]
+term-weld-joints:
+  types of weld joints: [The basic types]
+term-drilling-stainless:
+  how do I drill stainless steel, what speed and angle: [Stainless steel is, Steady pressure keeps]
+term-scribes:
+  can I use a scribe for layout on aluminum: [A scribe may]
+term-dope-types:
+  nitrate vs butyrate dope: [Nitrate dope sticks, Butyrate may be]
+  can I put nitrate over butyrate: [Butyrate may be]
+term-fabric-shrinking:
+  how is polyester fabric shrunk tight, at what temperature:
+    [Polyester fabric is, Shrinking is done]
+term-wet-layup:
+  wet layup vs prepreg: [A wet layup, Many wet layup, Unlike heat-cured prepreg]
+term-hand-pumps:
+  what is a hydraulic hand pump for: [A hydraulic hand]
+  single vs double action hand pump: [A single-action hand]
+term-hydraulic-advantages:
+  why do aircraft use hydraulics, what are the advantages: [The advantages of]
+term-segmented-rotor-brakes:
+  what type of brakes do large aircraft use: [A segmented rotor, Slots or gaps]
+term-emergency-brakes:
+  how do brakes work if hydraulic pressure fails: [A brake accumulator, Its air or]
+term-tire-nitrogen:
+  why use nitrogen in tires: [Tires are inflated]
+  how much pressure can a tire lose in a day: ["After reinflation, a", The new tire]
+term-shimmy-damper:
+  what does a shimmy damper do: [A shimmy damper, The damper is]
+term-pressurization-sources:
+  where does the air for cabin pressurization come from: [Air for cabin, Turbine aircraft use]
+term-pressurization-purpose:
+  why pressurize the cabin: [A cabin is, The system must]
+  what is the maximum cabin altitude: [The system must]
+term-vane-fuel-pump:
+  what type is the engine driven fuel pump: [The engine-driven fuel]
+  why does a fuel pump have a bypass valve: [A relief valve]
+term-water-in-fuel-test:
+  how do I check fuel for water: [Water in fuel, One field test]
+term-nicad-state-of-charge:
+  how do I check the charge of a nicad, can I use a hydrometer: [The state of, A hydrometer is]
+term-battery-connections:
+  batteries in series vs parallel: [Batteries connected in series, Batteries connected in parallel]
+term-ac-advantages:
+  why use ac instead of dc, what are the advantages: [Large aircraft use, AC motors are]
+term-relays-and-solenoids:
+  relay vs solenoid: [A relay has, Relays only switch]
+term-wire-stripping:
+  how many nicked or broken strands are allowed when stripping wire:
+    [Copper wire of, Aluminum wire may]
+term-aluminum-wire:
+  aluminum vs copper wire: [Aluminum wire is, Aluminum wire takes]
+term-shorts:
+  what happens in a short circuit and how do I find one: [A short circuit, A short is]
+term-commutator:
+  what does the commutator do: [The commutator of, It is a]
+term-compound-motor:
+  types of dc motors: [The three types, A compound motor]
+term-halon-action:
+  how does halon put out a fire: [Halon puts out]
+term-fire-detector-types:
+  types of fire detection systems: [The two common, Spot detectors include, Continuous loops cover]
+term-secondary-controls:
+  what are the secondary flight controls: ["The secondary, or"]
+term-drag-types:
+  types of drag, parasite vs induced: [Three types of, Parasite drag comes, Induced drag is]
+term-hand-propping:
+  how do I hand prop an engine safely:
+    [Hand propping is, The person at, The switch goes, A propeller is]
+term-taxi-signalman:
+  where do I stand when marshalling an aircraft: [A taxi signalman]
+term-corrosion-forms:
+  what are the types or forms of corrosion: [The common forms]
+term-corrosion-climate:
+  what climate or environment speeds up corrosion: [Corrosion is fastest]
+term-cadmium-plating:
+  why are bolts cadmium plated: [Cadmium plating protects]
+term-torque:
+  formula for torque: [Torque is a, A 10-pound push]
+term-cotter-pin-reuse:
+  can I reuse a cotter pin: [A cotter pin]
+term-turbofan-advantages:
+  turbofan vs turbojet: [A turbojet sends, Nearly all airliners]
+  why do airliners use turbofans: [Nearly all airliners]
+term-turbine-blade-types:
+  impulse vs reaction turbine blades:
+    [An impulse turbine, A reaction blade, A reaction-impulse blade]
+term-starting-spark:
+  why is the spark retarded for starting, what causes kickback: [The spark is]
+term-clean-aircraft:
+  why must frost be removed before flight: ["Frost, ice and", Such deposits disturb]
+term-idle-cutoff:
+  why shut down with the mixture instead of the mags: [A reciprocating engine, Cutting off the]
+term-forward-cg:
+  what happens if the cg is too far forward or nose heavy: [If the center]
+  what happens if the cg is too far aft or tail heavy: [Longitudinal stability depends]
+term-hydraulic-fluid-colors:
+  what color is skydrol: [Synthetic hydraulic fluids]
