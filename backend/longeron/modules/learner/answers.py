@@ -1,6 +1,7 @@
 """Graded answers, and their application to the learner state in one fixed order."""
 
-from collections.abc import Callable, Iterable
+from collections import Counter
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import groupby
@@ -8,9 +9,10 @@ from uuid import UUID
 
 from longeron.core.areas import Area
 from longeron.modules.learner.bank import QuestionMetadata
+from longeron.modules.learner.history import QuestionHistory, update_history
 from longeron.modules.learner.mastery import Mastery
 from longeron.modules.learner.ratings import AreaRating
-from longeron.modules.learner.state import LearnerState
+from longeron.modules.learner.state import LearnerScores
 from longeron.modules.learner.trend import DailySnapshot, take_snapshot
 
 # The answer's time, session id and question id.
@@ -40,21 +42,39 @@ class Checkpoint:
 
 
 def apply_area_answers(
-    state: LearnerState,
+    scores: LearnerScores,
     area: Area,
     answers: Iterable[GradedAnswer],
+    earlier_attempt_counts: Mapping[str, int],
     get_local_date: Callable[[datetime], date],
 ) -> list[tuple[DailySnapshot, Checkpoint]]:
-    """Apply one area's `answers` to `state` in order. Return the result of each of their days."""
+    """Apply one area's `answers` to `scores` in order. Return the result of each of their days."""
     ordered_answers = sorted(answers, key=lambda answer: answer.sort_key)
-    subtopics = state.bank.blueprints[area].test_weights
+    subtopics = scores.bank.blueprints[area].test_weights
+    attempt_counts = Counter(earlier_attempt_counts)
     daily_results = []
     for day, group in groupby(ordered_answers, lambda answer: get_local_date(answer.answered_at)):
         day_answers = list(group)
         for answer in day_answers:
-            state.apply_answer(answer.question, answer.is_correct, answer.answered_at)
-        masteries = {code: item for code, item in state.masteries.items() if code in subtopics}
-        checkpoint = Checkpoint(state.ratings[area], masteries, day_answers[-1].sort_key)
-        snapshot = take_snapshot(state, area, day, day_answers[-1].answered_at)
+            question = answer.question
+            scores.score_answer(
+                question, answer.is_correct, answer.answered_at, attempt_counts[question.id]
+            )
+            attempt_counts[question.id] += 1
+        masteries = {code: item for code, item in scores.masteries.items() if code in subtopics}
+        checkpoint = Checkpoint(scores.ratings[area], masteries, day_answers[-1].sort_key)
+        snapshot = take_snapshot(scores, area, day, day_answers[-1].answered_at)
         daily_results.append((snapshot, checkpoint))
     return daily_results
+
+
+def extend_histories(
+    histories: Mapping[str, QuestionHistory], answers: Iterable[GradedAnswer]
+) -> dict[str, QuestionHistory]:
+    """Return `histories` with the later `answers` applied in order."""
+    extended = dict(histories)
+    for answer in sorted(answers, key=lambda answer: answer.sort_key):
+        extended[answer.question.id] = update_history(
+            extended.get(answer.question.id), answer.is_correct, answer.answered_at
+        )
+    return extended

@@ -15,7 +15,7 @@ class AnswerRow(Base):
     """The log from which every other table of this module can be rebuilt."""
 
     __tablename__ = "answers"
-    __table_args__ = (Index(None, "user_id", "answered_at"),)
+    __table_args__ = (Index(None, "user_id", "answered_at"), Index(None, "user_id", "question_id"))
 
     session_id: Mapped[UUID] = mapped_column(
         ForeignKey("sessions.id", ondelete="CASCADE"), primary_key=True

@@ -41,6 +41,26 @@ class LearnerScores:
             self.get_rating(area), blueprint.test_weights, blueprint.test_length, now
         )
 
+    def score_answer(
+        self,
+        question: QuestionMetadata,
+        is_correct: bool,
+        answered_at: datetime,
+        earlier_attempt_count: int,
+    ) -> None:
+        """Update the mastery and the rating in place."""
+        self.masteries[question.subtopic] = update_mastery(
+            self.get_mastery(question.subtopic), is_correct, answered_at
+        )
+        self.ratings[question.area] = update_rating(
+            self.get_rating(question.area),
+            subtopic=question.subtopic,
+            difficulty=question.difficulty,
+            is_correct=is_correct,
+            earlier_attempt_count=earlier_attempt_count,
+            answered_at=answered_at,
+        )
+
 
 @dataclass
 class LearnerState(LearnerScores):
@@ -51,16 +71,8 @@ class LearnerState(LearnerScores):
     ) -> None:
         """Update the state in place. Answers must be applied in chronological order."""
         history = self.histories.get(question.id)
-        self.masteries[question.subtopic] = update_mastery(
-            self.get_mastery(question.subtopic), is_correct, answered_at
-        )
-        self.ratings[question.area] = update_rating(
-            self.get_rating(question.area),
-            subtopic=question.subtopic,
-            difficulty=question.difficulty,
-            is_correct=is_correct,
-            earlier_attempt_count=history.attempt_count if history else 0,
-            answered_at=answered_at,
+        self.score_answer(
+            question, is_correct, answered_at, history.attempt_count if history else 0
         )
         self.histories[question.id] = update_history(history, is_correct, answered_at)
 

@@ -47,14 +47,8 @@ def list_area_answers_after(user_id: UUID, area: Area, after: datetime) -> list[
     )
 
 
-def list_question_answers_until(
-    user_id: UUID, question_ids: Collection[str], until: datetime
-) -> list[GradedAnswer]:
-    return _list_answers(
-        AnswerRow.user_id == user_id,
-        AnswerRow.question_id.in_(question_ids),
-        AnswerRow.answered_at <= until,
-    )
+def list_question_answers(user_id: UUID, question_ids: Collection[str]) -> list[GradedAnswer]:
+    return _list_answers(AnswerRow.user_id == user_id, AnswerRow.question_id.in_(question_ids))
 
 
 def list_answers_since(user_id: UUID, since: datetime) -> list[GradedAnswer]:
