@@ -1,6 +1,7 @@
 """The application factory."""
 
 from apiflask import APIFlask
+from flask import Response
 from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -35,6 +36,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
 
     # Flask runs after-request functions in reverse order: commit first, log last.
     register_request_logging(app)
+    app.after_request(_forbid_caching)
     Compress(app)
     limiter.init_app(app)
     app.after_request(end_request_transaction)
@@ -57,3 +59,9 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
+
+
+def _forbid_caching(response: Response) -> Response:
+    """A phone's HTTP cache would otherwise keep a user's data on disk after sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

@@ -1,5 +1,6 @@
 """Read access to the question bank."""
 
+from functools import lru_cache
 from threading import Lock
 
 from flask import current_app
@@ -16,6 +17,7 @@ from longeron.modules.content.schemas import (
 )
 
 _catalog_lock = Lock()
+_whole_bank_lock = Lock()
 
 
 def get_catalog() -> Catalog:
@@ -28,11 +30,22 @@ def get_catalog() -> Catalog:
         return catalog
 
 
-def get_bank_changes(since_revision: int | None) -> BankChanges:
+def serialize_bank_changes(since_revision: int) -> bytes:
+    """Return `BankChanges` as JSON. A `since_revision` of 0 is the whole bank."""
     catalog = get_catalog()
     # A cursor is ahead of the database after a restore from a backup.
-    if since_revision is None or since_revision > catalog.revision:
-        since_revision = 0
+    if since_revision == 0 or since_revision > catalog.revision:
+        with _whole_bank_lock:
+            return _serialize_whole_bank(catalog)
+    return _build_changes(catalog, since_revision).model_dump_json(by_alias=True).encode()
+
+
+@lru_cache(maxsize=1)
+def _serialize_whole_bank(catalog: Catalog) -> bytes:
+    return _build_changes(catalog, 0).model_dump_json(by_alias=True).encode()
+
+
+def _build_changes(catalog: Catalog, since_revision: int) -> BankChanges:
     changed_questions = [
         question for question in catalog.questions.values() if question.revision > since_revision
     ]
