@@ -1,0 +1,1 @@
+"""Valid request sequences that cover every API route, for the contract tests and benchmarks."""
