@@ -1,5 +1,7 @@
 """Gunicorn configuration. Flask-SocketIO requires one worker process per instance."""
 
+import gc
+
 from longeron.core.background import run_in_background
 from longeron.core.broadcasts import start_broadcast_relay
 from longeron.core.request_limits import MAX_SOCKET_COUNT
@@ -19,6 +21,12 @@ control_socket_disable = True
 
 def post_worker_init(worker):
     start_broadcast_relay(worker.wsgi)
-    # The first assistant message would otherwise wait for the search index.
     with worker.wsgi.app_context():
-        run_in_background(lambda: get_indexes(get_catalog()))
+        run_in_background(_build_caches)
+
+
+def _build_caches():
+    """Build the catalog and the search index before a request needs them."""
+    get_indexes(get_catalog())
+    # A full garbage collection pauses every thread. Frozen objects are not scanned.
+    gc.freeze()

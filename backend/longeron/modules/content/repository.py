@@ -9,14 +9,16 @@ from longeron.modules.content.models import ContentRevision, ContentRow, Questio
 
 RowT = TypeVar("RowT", bound=ContentRow)
 
+_SELECT_REVISION = select(ContentRevision.revision)
+
 
 def get_revision() -> int:
-    return db.session.execute(select(ContentRevision.revision)).scalar_one()
+    return db.session.execute(_SELECT_REVISION).scalar_one()
 
 
 def lock_content() -> None:
     """Block every other content change until the transaction ends."""
-    db.session.execute(select(ContentRevision.revision).with_for_update())
+    db.session.execute(_SELECT_REVISION.with_for_update())
 
 
 def list_rows(model: type[RowT]) -> Sequence[RowT]:

@@ -5,7 +5,7 @@ from datetime import date
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from longeron.core.database import db
 from longeron.modules.goals.enums import GoalStatus
@@ -18,6 +18,11 @@ _DISPLAY_ORDER = (
     GoalRow.due_date.nulls_last(),
     GoalRow.created_at,
     GoalRow.id,
+)
+_SELECT_OPEN_RECOMMENDED_GOALS = (
+    select(GoalRow)
+    .filter_by(user_id=bindparam("user_id"), status=GoalStatus.OPEN)
+    .where(GoalRow.kind.is_not(None))
 )
 
 
@@ -71,8 +76,7 @@ def list_recommended_goals(user_id: UUID, limit: int) -> Sequence[GoalRow]:
 
 
 def list_open_recommended_goals(user_id: UUID) -> Sequence[GoalRow]:
-    statement = select(GoalRow).filter_by(user_id=user_id, status=GoalStatus.OPEN)
-    return db.session.scalars(statement.where(GoalRow.kind.is_not(None))).all()
+    return db.session.scalars(_SELECT_OPEN_RECOMMENDED_GOALS, {"user_id": user_id}).all()
 
 
 def list_goals_credited_by(user_id: UUID, session_id: UUID) -> Sequence[GoalRow]:

@@ -1,5 +1,6 @@
 """Daily snapshots of an area, and the trend and pace that follow from them."""
 
+from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
@@ -39,11 +40,12 @@ def build_trend(stored: Sequence[DailySnapshot], current: DailySnapshot) -> list
 
     `stored` is in date order. A day without a snapshot repeats the latest one before it.
     """
-    initial = DailySnapshot(current.area, date.min, INITIAL_READINESS, None, 0)
+    snapshots = [DailySnapshot(current.area, date.min, INITIAL_READINESS, None, 0), *stored]
+    days = [snapshot.day for snapshot in snapshots]
     trend = []
     for day_offset in range(1 - TREND_DAY_COUNT, 0):
         day = current.day + timedelta(days=day_offset)
-        latest = next((snapshot for snapshot in reversed(stored) if snapshot.day <= day), initial)
+        latest = snapshots[bisect_right(days, day) - 1]
         trend.append(replace(latest, day=day))
     return [*trend, current]
 

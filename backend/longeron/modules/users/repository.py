@@ -1,11 +1,15 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from longeron.core.areas import Area
 from longeron.core.database import db, try_insert_row
 from longeron.modules.users.models import ExamDate, User
+
+# key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
+_LOCK_USER = select(User).with_for_update(key_share=True).execution_options(populate_existing=True)
+_LOCK_USER_BY_ID = _LOCK_USER.filter_by(id=bindparam("user_id"))
 
 
 def find_user(user_id: UUID) -> User | None:
@@ -25,11 +29,13 @@ def delete_user(user_id: UUID) -> None:
     db.session.execute(delete(User).where(User.id == user_id))
 
 
-def lock_user(**column_values: object) -> User | None:
-    """Lock the matching user and reload its attributes."""
-    # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
-    statement = select(User).filter_by(**column_values).with_for_update(key_share=True)
-    return db.session.scalar(statement.execution_options(populate_existing=True))
+def lock_user(user_id: UUID) -> User | None:
+    """Lock the user and reload its attributes."""
+    return db.session.scalar(_LOCK_USER_BY_ID, {"user_id": user_id})
+
+
+def lock_user_by_email(email: str) -> User | None:
+    return db.session.scalar(_LOCK_USER.filter_by(email=email))
 
 
 def get_exam_dates(user_id: UUID) -> dict[Area, date]:

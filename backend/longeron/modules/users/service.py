@@ -58,12 +58,12 @@ def find_user_by_email(email: str) -> User | None:
 
 def lock_user(user: User) -> None:
     """Serialize this user's writes until the transaction ends, and reload `user`."""
-    if repository.lock_user(id=user.id) is None:
+    if repository.lock_user(user.id) is None:
         raise AuthenticationError("unauthorized", f"user {user.id} was deleted")
 
 
 def lock_user_by_email(email: str) -> User | None:
-    return repository.lock_user(email=email)
+    return repository.lock_user_by_email(email)
 
 
 def get_exam_dates(user: User) -> dict[Area, date]:

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, Executable, Text, any_, bindparam, select
 
 from longeron.core.database import db
 from longeron.modules.learner.history import QuestionHistory
@@ -11,21 +11,27 @@ from longeron.modules.learner.repository.upsert import upsert_rows
 _SELECT_HISTORIES = select(
     QuestionHistoryRow.question_id,
     *(getattr(QuestionHistoryRow, name) for name in QuestionHistory._fields),
+).where(QuestionHistoryRow.user_id == bindparam("user_id"))
+_SELECT_QUESTION_HISTORIES = _SELECT_HISTORIES.where(
+    QuestionHistoryRow.question_id == any_(bindparam("question_ids", type_=ARRAY(Text)))
 )
+_SELECT_MISSED_HISTORIES = _SELECT_HISTORIES.where(QuestionHistoryRow.correct_streak == 0)
 
 
 def load_all_histories(user_id: UUID) -> dict[str, QuestionHistory]:
-    return _load_histories(user_id)
+    return _load_histories(_SELECT_HISTORIES, user_id=user_id)
 
 
 def load_question_histories(
     user_id: UUID, question_ids: Collection[str]
 ) -> dict[str, QuestionHistory]:
-    return _load_histories(user_id, QuestionHistoryRow.question_id.in_(question_ids))
+    return _load_histories(
+        _SELECT_QUESTION_HISTORIES, user_id=user_id, question_ids=list(question_ids)
+    )
 
 
 def load_missed_histories(user_id: UUID) -> dict[str, QuestionHistory]:
-    return _load_histories(user_id, QuestionHistoryRow.correct_streak == 0)
+    return _load_histories(_SELECT_MISSED_HISTORIES, user_id=user_id)
 
 
 def save_histories(user_id: UUID, histories: Mapping[str, QuestionHistory]) -> None:
@@ -33,7 +39,6 @@ def save_histories(user_id: UUID, histories: Mapping[str, QuestionHistory]) -> N
     upsert_rows(QuestionHistoryRow, user_id, rows)
 
 
-def _load_histories(user_id: UUID, *conditions: ColumnElement[bool]) -> dict[str, QuestionHistory]:
-    statement = _SELECT_HISTORIES.where(QuestionHistoryRow.user_id == user_id, *conditions)
-    rows = db.session.connection().execute(statement).all()
+def _load_histories(statement: Executable, **parameters: object) -> dict[str, QuestionHistory]:
+    rows = db.session.connection().execute(statement, parameters).all()
     return {row[0]: QuestionHistory._make(row[1:]) for row in rows}

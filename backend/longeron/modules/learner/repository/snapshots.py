@@ -4,7 +4,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, select, union_all
+from sqlalchemy import bindparam, delete, select, union_all
 
 from longeron.core.areas import Area
 from longeron.core.database import db
@@ -21,19 +21,22 @@ from longeron.modules.learner.trend import TREND_DAY_COUNT, DailySnapshot
 
 _MASTERIES_ADAPTER = TypeAdapter(dict[str, Mastery])
 _SNAPSHOT_COLUMNS = [getattr(DailySnapshotRow, field.name) for field in fields(DailySnapshot)]
-
-
-def list_recent_snapshots(user_id: UUID, today: date) -> list[DailySnapshot]:
-    """Return each area's last TREND_DAY_COUNT snapshots before `today`, oldest first."""
-    area_statements = (
+_SELECT_RECENT_SNAPSHOTS = union_all(
+    *(
         select(*_SNAPSHOT_COLUMNS)
-        .filter_by(user_id=user_id, area=area)
-        .where(DailySnapshotRow.day < today)
+        .filter_by(user_id=bindparam("user_id"), area=area)
+        .where(DailySnapshotRow.day < bindparam("today"))
         .order_by(DailySnapshotRow.day.desc())
         .limit(TREND_DAY_COUNT)
         for area in Area
     )
-    rows = db.session.connection().execute(union_all(*area_statements).order_by("day")).all()
+).order_by("day")
+
+
+def list_recent_snapshots(user_id: UUID, today: date) -> list[DailySnapshot]:
+    """Return each area's last TREND_DAY_COUNT snapshots before `today`, oldest first."""
+    parameters = {"user_id": user_id, "today": today}
+    rows = db.session.connection().execute(_SELECT_RECENT_SNAPSHOTS, parameters).all()
     return [DailySnapshot(*row) for row in rows]
 
 
