@@ -38,6 +38,8 @@ class ChatCompletionsModel:
         self._url = f"{base_url.rstrip('/')}/chat/completions"
         self._parameters = {"model": model_name, "temperature": 0, "max_tokens": MAX_REPLY_TOKENS}
         self._headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
+        # Each client would otherwise load the certificate store again.
+        self._ssl_context = httpx.create_ssl_context()
 
     def stream_text(
         self, messages: Sequence[ChatMessage], *, idle_timeout_seconds: float
@@ -45,7 +47,9 @@ class ChatCompletionsModel:
         body = {**self._parameters, "messages": messages, "stream": True}
         try:
             with (
-                httpx.Client(headers=self._headers, timeout=idle_timeout_seconds) as client,
+                httpx.Client(
+                    headers=self._headers, verify=self._ssl_context, timeout=idle_timeout_seconds
+                ) as client,
                 connect_sse(client, "POST", self._url, json=body) as event_source,
             ):
                 event_source.response.raise_for_status()
@@ -72,7 +76,9 @@ class ChatCompletionsModel:
             "messages": messages,
             "response_format": {"type": "json_object"},
         }
-        async with httpx.AsyncClient(headers=self._headers, timeout=None) as client:
+        async with httpx.AsyncClient(
+            headers=self._headers, verify=self._ssl_context, timeout=None
+        ) as client:
             response = await client.post(self._url, json=body)
         completion = _Completion.model_validate_json(response.raise_for_status().content)
         return completion.choices[0].message.content or ""
