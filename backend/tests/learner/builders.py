@@ -54,3 +54,7 @@ def answer_area(
 ) -> None:
     for subtopic in state.bank.list_subtopics([area]):
         answer_unseen(state, subtopic, results, answered_at)
+
+
+def count_due(state: LearnerState, question_ids: list[str]) -> int:
+    return sum(state.is_due(question_id, NOW) for question_id in question_ids)

@@ -70,3 +70,18 @@ def test_missing_ready_date_has_a_reason(
     projection = project_after(results, answers_per_day, questions_per_subtopic)
 
     assert (projection.status, projection.ready_date) == (expected, None)
+
+
+def test_repeats_count_toward_the_ready_date():
+    projection = project_after(BORDERLINE_RESULTS, 10, questions_per_subtopic=16)
+
+    unseen_count = 12 * (16 - len(BORDERLINE_RESULTS))
+    assert projection.status is ReadyStatus.PROJECTED
+    assert projection.required_question_count > unseen_count
+
+
+def test_small_bank_reports_the_score_that_its_unseen_questions_reach():
+    projection = project_after(BORDERLINE_RESULTS, 10, questions_per_subtopic=8)
+
+    assert projection.required_question_count == 12 * (8 - len(BORDERLINE_RESULTS))
+    assert 67 < projection.target_score < 80

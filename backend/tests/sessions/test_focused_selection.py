@@ -13,7 +13,7 @@ from longeron.modules.sessions.selection.practice import (
     select_random_session,
     select_refresher,
 )
-from tests.learner.builders import NOW, answer_area, answer_unseen, build_state
+from tests.learner.builders import NOW, answer_area, answer_unseen, build_state, count_due
 
 HYDRAULICS = "AM.II.F"
 LAST_WEEK = NOW - timedelta(days=8)
@@ -47,13 +47,32 @@ def test_premium_drill_stays_in_the_subtopic_when_it_runs_short(state, picker):
     assert count_subtopics(question_ids) == {HYDRAULICS: 8}
 
 
-def test_free_goal_drill_is_filled_to_15(picker):
+def test_free_goal_drill_starts_with_the_goal_and_is_filled_to_15(picker):
     goal_ids = ("AM.I.B-01", "AM.II.C-02", "AM.III.D-03")
 
     question_ids = select_drill(picker, QuestionFocus(question_ids=goal_ids), is_premium=False)
 
-    assert set(goal_ids) < set(question_ids)
+    assert set(question_ids[:3]) == set(goal_ids)
     assert len(question_ids) == 15
+
+
+def test_free_drill_is_filled_with_unseen_questions(state, picker):
+    answer_area(state, Area.GENERAL, [False] * 10, LAST_WEEK)
+    answer_area(state, Area.POWERPLANT, [True, False] * 15, LAST_WEEK)
+    answer_area(state, Area.AIRFRAME, [True] * 5, LAST_WEEK)
+
+    question_ids = select_drill(picker, QuestionFocus(subtopics=(HYDRAULICS,)), is_premium=False)
+
+    assert state.histories.keys().isdisjoint(question_ids)
+
+
+def test_free_drill_is_filled_with_due_misses_once_every_question_is_seen(state, picker):
+    for area in Area:
+        answer_area(state, area, [True, False] * 15, LAST_WEEK)
+
+    question_ids = select_drill(picker, QuestionFocus(subtopics=(HYDRAULICS,)), is_premium=False)
+
+    assert count_due(state, question_ids) == 15
 
 
 def test_goal_drill_skips_unpublished_questions(picker):
@@ -131,4 +150,4 @@ def test_focus_can_put_unseen_questions_first(state, picker, prefers_unseen, exp
     answer_unseen(state, HYDRAULICS, [False] * 8, LAST_WEEK)
     focus = QuestionFocus(subtopics=(HYDRAULICS,), prefers_unseen=prefers_unseen)
 
-    assert picker.count_due(select_drill(picker, focus, is_premium=True)) == expected_due_count
+    assert count_due(state, select_drill(picker, focus, is_premium=True)) == expected_due_count

@@ -7,7 +7,7 @@ from longeron.core.areas import Area
 from longeron.modules.learner.state import get_study_areas
 from longeron.modules.sessions.selection.picker import QuestionPicker
 from longeron.modules.sessions.selection.weak_areas import select_weak_area_session
-from tests.learner.builders import NOW, answer_area, answer_unseen, build_state
+from tests.learner.builders import NOW, answer_area, answer_unseen, build_state, count_due
 
 DAY = timedelta(days=1)
 
@@ -79,12 +79,20 @@ def test_orders_due_misses_then_unseen_then_least_recently_seen():
     assert picked_ids == [due_id, "AM.I.A-03", oldest_id, newer_id]
 
 
-def test_due_misses_fill_at_most_a_third():
+def test_due_misses_fill_a_fifth_while_unseen_questions_remain():
     state = build_state()
     answer_area(state, Area.GENERAL, [False] * 10, NOW - 3 * DAY)
-    picker = create_picker(state)
 
-    assert picker.count_due(select_weak_area_session(picker)) == 5
+    assert count_due(state, select_weak_area_session(create_picker(state))) == 3
+
+
+def test_due_misses_fill_a_third_once_every_question_is_seen():
+    state = build_state()
+    answer_area(state, Area.GENERAL, [True, False] * 15, NOW - 8 * DAY)
+
+    question_ids = select_weak_area_session(create_picker(state))
+
+    assert (count_due(state, question_ids), len(question_ids)) == (5, 15)
 
 
 def test_widens_the_pool_when_the_weak_subtopic_runs_short():

@@ -18,7 +18,7 @@ PLANNING_BLOCK_SIZE = 5
 # Later attempts at a question teach almost nothing.
 MAX_ATTEMPTS_PER_QUESTION = 3
 # Real sessions include reviews and stronger subtopics, so they need more than the best order does.
-SELECTION_OVERHEAD_FACTOR = 1.15
+SELECTION_OVERHEAD_FACTOR = 1.1
 MAX_PROJECTION_DAYS = 365
 
 

@@ -4,7 +4,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from itertools import zip_longest
 
-from longeron.modules.sessions.selection.picker import QuestionPicker
+from longeron.core.areas import Area
+from longeron.modules.sessions.selection.picker import DueMissBudget, QuestionPicker
 from longeron.modules.sessions.selection.weak_areas import (
     STANDARD_SESSION_LENGTH,
     pick_weak_questions,
@@ -26,6 +27,8 @@ class QuestionFocus:
     question_ids: tuple[str, ...] = ()
     # The most focus questions in one session. The free plan lowers it to FREE_DRILL_FOCUS_COUNT.
     question_count: int = STANDARD_SESSION_LENGTH
+    # The area that a free drill is filled from first. None means every area under study.
+    filler_area: Area | None = None
 
     @property
     def is_empty(self) -> bool:
@@ -33,23 +36,15 @@ class QuestionFocus:
 
 
 def select_drill(picker: QuestionPicker, focus: QuestionFocus, *, is_premium: bool) -> list[str]:
-    """A premium drill stays in `focus`. A free drill is filled to 15 questions from weak areas."""
+    """A premium drill stays in `focus`. A free drill is then filled to 15 from weak areas."""
     if focus.is_empty:
         return select_weak_area_session(picker)
     if is_premium:
         return picker.interleave_subtopics(_pick_focus(picker, focus, focus.question_count))
 
     question_ids = _pick_focus(picker, focus, min(focus.question_count, FREE_DRILL_FOCUS_COUNT))
-    for excluded_subtopics in (focus.subtopics, ()):
-        missing_count = STANDARD_SESSION_LENGTH - len(question_ids)
-        if missing_count > 0:
-            question_ids += pick_weak_questions(
-                picker,
-                missing_count,
-                due_limit=missing_count // 3,
-                excluded_subtopics=excluded_subtopics,
-            )
-    return picker.interleave_subtopics(question_ids)
+    filler_ids = _pick_filler(picker, focus, STANDARD_SESSION_LENGTH - len(question_ids))
+    return picker.interleave_subtopics(question_ids) + filler_ids
 
 
 def _pick_focus(picker: QuestionPicker, focus: QuestionFocus, count: int) -> list[str]:
@@ -64,3 +59,20 @@ def _pick_focus(picker: QuestionPicker, focus: QuestionFocus, count: int) -> lis
         question_id for row in zip_longest(*groups) for question_id in row if question_id
     ]
     return picker.pick_first(round_robin_ids, count)
+
+
+def _pick_filler(picker: QuestionPicker, focus: QuestionFocus, count: int) -> list[str]:
+    """Pick unseen questions from other weak subtopics, and repeats only when those run out."""
+    other_subtopics = [code for code in picker.study_subtopics if code not in focus.subtopics]
+    area_subtopics = [
+        code
+        for code in other_subtopics
+        if focus.filler_area in (None, picker.bank.area_by_subtopic[code])
+    ]
+    subtopics_with_unseen = [code for code in area_subtopics if picker.count_unseen(code) >= count]
+    budget = DueMissBudget(limit=count, limit_with_unseen=0)
+    question_ids: list[str] = []
+    for pool in (subtopics_with_unseen, area_subtopics, other_subtopics, picker.study_subtopics):
+        if missing_count := count - len(question_ids):
+            question_ids += pick_weak_questions(picker, pool, missing_count, budget)
+    return question_ids

@@ -2,6 +2,7 @@
 
 from collections import Counter, deque
 from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from enum import IntEnum
 from random import Random
@@ -14,6 +15,19 @@ class _Priority(IntEnum):
     DUE_MISS = 0
     UNSEEN = 1
     SEEN = 2
+
+
+@dataclass
+class DueMissBudget:
+    """Limits the due misses of one session."""
+
+    limit: int
+    # The lower limit that applies in a subtopic that still has unseen questions.
+    limit_with_unseen: int
+    used_count: int = 0
+
+    def has_capacity(self, *, has_unseen: bool) -> bool:
+        return self.used_count < (self.limit_with_unseen if has_unseen else self.limit)
 
 
 class QuestionPicker:
@@ -48,18 +62,18 @@ class QuestionPicker:
         return sorted(available_ids, key=self._get_priority)
 
     def pick_from_subtopics(
-        self, subtopics: Iterable[str], count: int, due_limit: int | None = None
+        self, subtopics: Iterable[str], count: int, budget: DueMissBudget | None = None
     ) -> list[str]:
-        """Pick up to `count` questions round-robin, at most `due_limit` of them due misses."""
-        remaining_due_count = count if due_limit is None else due_limit
+        """Pick up to `count` questions round-robin. Without `budget`, due misses are unlimited."""
+        budget = budget or DueMissBudget(limit=count, limit_with_unseen=count)
         picked_ids: list[str] = []
         queue = deque(subtopics)
         while queue and len(picked_ids) < count:
             subtopic = queue.popleft()
-            question_id = self._find_next(subtopic, allows_due=remaining_due_count > 0)
+            question_id = self._find_next(subtopic, budget)
             if question_id is not None:
                 picked_ids += self.pick_first([question_id], 1)
-                remaining_due_count -= self.state.is_due(question_id, self.now)
+                budget.used_count += self.state.is_due(question_id, self.now)
                 queue.append(subtopic)
         return picked_ids
 
@@ -71,8 +85,12 @@ class QuestionPicker:
             self.picked_counts[self.bank.questions[question_id].subtopic] += 1
         return picked_ids
 
-    def count_due(self, question_ids: Iterable[str]) -> int:
-        return sum(self.state.is_due(question_id, self.now) for question_id in question_ids)
+    def count_unseen(self, subtopic: str) -> int:
+        """Count the questions of `subtopic` that are neither answered nor picked."""
+        return sum(
+            question_id not in self.state.histories and question_id not in self._picked_ids
+            for question_id in self.bank.question_ids_by_subtopic[subtopic]
+        )
 
     def interleave_subtopics(self, question_ids: Sequence[str]) -> list[str]:
         """Spread each subtopic's questions evenly over the session, keeping their order."""
@@ -86,10 +104,11 @@ class QuestionPicker:
                 positions[question_id] = (index + offset) / len(group)
         return sorted(question_ids, key=lambda question_id: positions[question_id])
 
-    def _find_next(self, subtopic: str, allows_due: bool) -> str | None:
+    def _find_next(self, subtopic: str, budget: DueMissBudget) -> str | None:
         if subtopic not in self._ordered_ids_by_subtopic:
-            question_ids = self.bank.question_ids_by_subtopic.get(subtopic, [])
+            question_ids = self.bank.question_ids_by_subtopic[subtopic]
             self._ordered_ids_by_subtopic[subtopic] = self.order_by_priority(question_ids)
+        allows_due = budget.has_capacity(has_unseen=self.count_unseen(subtopic) > 0)
         for question_id in self._ordered_ids_by_subtopic[subtopic]:
             if question_id in self._picked_ids:
                 continue
@@ -101,6 +120,6 @@ class QuestionPicker:
         history = self.state.histories.get(question_id)
         if history is None:
             return _Priority.UNSEEN, self.now
-        if history.due_at and history.due_at <= self.now:
+        if history.due_at and history.is_due(self.now):
             return _Priority.DUE_MISS, history.due_at
         return _Priority.SEEN, history.last_seen_at

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from longeron.modules.sessions.selection.picker import QuestionPicker
+from longeron.modules.sessions.selection.picker import DueMissBudget, QuestionPicker
 from longeron.modules.sessions.selection.weak_areas import pick_weak_questions, rank_by_gain
 
 REFRESHER_LENGTH = 5
@@ -33,7 +33,9 @@ def select_refresher(picker: QuestionPicker) -> list[str]:
         if question_id in histories and histories[question_id].miss_count > 0
     )
     question_ids = picker.pick_first(missed_ids, REFRESHER_LENGTH)
-    question_ids += pick_weak_questions(picker, REFRESHER_LENGTH - len(question_ids), due_limit=0)
+    budget = DueMissBudget(limit=0, limit_with_unseen=0)
+    missing_count = REFRESHER_LENGTH - len(question_ids)
+    question_ids += pick_weak_questions(picker, picker.study_subtopics, missing_count, budget)
     return picker.interleave_subtopics(question_ids)
 
 

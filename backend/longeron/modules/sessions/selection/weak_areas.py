@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 
 from longeron.modules.learner.mastery import MIN_RELIABLE_ATTEMPTS, Mastery, divide_half_up
 from longeron.modules.learner.standing import build_standing, compute_marginal_gain
-from longeron.modules.sessions.selection.picker import QuestionPicker
+from longeron.modules.sessions.selection.picker import DueMissBudget, QuestionPicker
 
 STANDARD_SESSION_LENGTH = 15
 WEAK_PERCENT = 70
@@ -17,9 +17,10 @@ _NEVER = datetime.min.replace(tzinfo=UTC)
 def select_weak_area_session(
     picker: QuestionPicker, length: int = STANDARD_SESSION_LENGTH
 ) -> list[str]:
-    due_limit = length // 3
+    # A repeat teaches less than an unseen question, so due misses displace only a few of those.
+    budget = DueMissBudget(limit=length // 3, limit_with_unseen=length // 5)
     weak_count = divide_half_up(length * WEAK_PERCENT, 100)
-    question_ids = pick_weak_questions(picker, weak_count, due_limit=due_limit)
+    question_ids = pick_weak_questions(picker, picker.study_subtopics, weak_count, budget)
 
     focus_subtopics = {picker.bank.questions[question_id].subtopic for question_id in question_ids}
     other_subtopics = _rank_by_staleness(
@@ -30,21 +31,14 @@ def select_weak_area_session(
     ]
     # Each pool is wider than the one before, and is used only if that one runs short.
     for subtopics in (review_subtopics, other_subtopics, picker.study_subtopics):
-        question_ids += picker.pick_from_subtopics(
-            subtopics, length - len(question_ids), due_limit - picker.count_due(question_ids)
-        )
+        question_ids += picker.pick_from_subtopics(subtopics, length - len(question_ids), budget)
     return picker.interleave_subtopics(question_ids)
 
 
 def pick_weak_questions(
-    picker: QuestionPicker,
-    count: int,
-    *,
-    due_limit: int,
-    excluded_subtopics: Collection[str] = (),
+    picker: QuestionPicker, subtopics: Collection[str], count: int, budget: DueMissBudget
 ) -> list[str]:
-    """Pick from the few weakest subtopics, and from the next ones when those run short."""
-    subtopics = [code for code in picker.study_subtopics if code not in excluded_subtopics]
+    """Pick from the few weakest of `subtopics`, and from the next ones when those run short."""
     masteries = {code: picker.state.get_mastery(code) for code in subtopics}
     weak_subtopics = rank_by_gain(picker, (code for code in subtopics if masteries[code].is_weak))
     lowest_score_subtopics = sorted(
@@ -57,9 +51,7 @@ def pick_weak_questions(
         while ranking and len(question_ids) < count:
             missing_count = count - len(question_ids)
             group_size = math.ceil(missing_count / QUESTIONS_PER_WEAK_SUBTOPIC)
-            question_ids += picker.pick_from_subtopics(
-                ranking[:group_size], missing_count, due_limit - picker.count_due(question_ids)
-            )
+            question_ids += picker.pick_from_subtopics(ranking[:group_size], missing_count, budget)
             del ranking[:group_size]
     return question_ids
 
