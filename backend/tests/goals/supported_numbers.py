@@ -6,6 +6,7 @@ from collections import Counter
 from datetime import date
 
 from longeron.modules.goals.enums import GoalKind
+from longeron.modules.learner.standing import build_standing
 
 FORM_NAME = "Form 8610-2"
 DATE_OR_NUMBER = re.compile(
@@ -49,7 +50,7 @@ def normalize_values(values):
 def list_kind_values(snapshot, card):
     match card.kind:
         case GoalKind.PRACTICE_SUBTOPIC:
-            return list_subtopic_values(snapshot.state, card.subtopic)
+            return list_subtopic_values(snapshot, card.subtopic)
         case GoalKind.REVIEW_MISSED_QUESTIONS:
             return list_miss_values(snapshot, card.area)
         case GoalKind.ASSESS_UNDERSAMPLED_SUBTOPICS:
@@ -70,7 +71,8 @@ def list_kind_values(snapshot, card):
     return area_values + list_record_values(snapshot)
 
 
-def list_subtopic_values(state, subtopic):
+def list_subtopic_values(snapshot, subtopic):
+    state = snapshot.state
     mastery, question_ids = state.masteries[subtopic], state.bank.question_ids_by_subtopic[subtopic]
     seen_count = len(state.histories.keys() & question_ids)
     return [
@@ -78,6 +80,7 @@ def list_subtopic_values(state, subtopic):
         len(mastery.recent_results),
         math.floor(round(100 * mastery.score, 2) + 0.5),
         round(100 * state.bank.get_test_weight(subtopic)),
+        round(build_standing(state, subtopic, snapshot.now).expected_score),
         *(seen_count, len(question_ids), len(question_ids) - seen_count),
     ]
 
@@ -91,7 +94,7 @@ def list_miss_values(snapshot, area):
         and history.correct_streak == 0
         and history.is_due(snapshot.now)
     )
-    return [counts.total(), *counts.values()]
+    return [counts.total(), len(counts), *counts.values()]
 
 
 def list_coverage_values(snapshot, area):

@@ -59,7 +59,8 @@ def test_check_result_decides_whether_the_subtopic_returns(
 ):
     dismiss_card(student, list_cards(student)[0], reason="already_mastered")
     run_drill(student, catalog, accept_kind(student, "practice_subtopic"), is_correct=is_correct)
-    set_time(get_evening(8))
+    # The dismissal has expired, and the user has not been away long enough to get only one drill.
+    set_time(f"{get_date(8)}T09:00:00-06:00")
 
     assert (HYDRAULICS in list_subtopics(student)) is is_offered
 

@@ -4,6 +4,7 @@ The signal receivers run in the sender's transaction, with the user locked.
 """
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
@@ -60,7 +61,7 @@ def _resolve_focus(user: User, goal_id: UUID, state: LearnerState, now: datetime
     rules = RULES_BY_KIND[goal.scope.kind]
     if rules.action_type is not GoalActionType.START_DRILL:
         raise ConflictError("goal_has_no_drill", f"goal {goal_id} has action {rules.action_type}")
-    return rules.build_focus(goal, state, now)
+    return replace(rules.build_focus(goal, state, now), filler_area=goal.scope.area)
 
 
 def _credit_answers(

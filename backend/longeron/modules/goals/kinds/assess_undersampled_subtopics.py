@@ -82,7 +82,7 @@ def _explain_gaps(snapshot: LearnerSnapshot, area: Area, subtopics: Sequence[str
     subject_count = len(snapshot.standings[area])
     too_few = f"fewer than {MIN_RELIABLE_ATTEMPTS} answers"
     if len(subtopics) == subject_count:
-        reason = f"You have {too_few} in all {subject_count} subjects, so any could be a weak spot."
+        reason = f"Each of the {subject_count} subjects has {too_few}, so any could be a weak spot."
     elif len(subtopics) == 1:
         title = snapshot.subtopics[subtopics[0]].title
         reason = f"You have {too_few} in {title}, which is about {share} of the test."
@@ -90,7 +90,7 @@ def _explain_gaps(snapshot: LearnerSnapshot, area: Area, subtopics: Sequence[str
         reason = f"You have {too_few} in {len(subtopics)} subjects worth about {share} of the test."
     return Explanation(
         headline="Blind spots",
-        title=f"Untested {area.label} subjects",
+        title=f"Barely tried {area.label} subjects",
         reason=reason,
         advice="A few answers in each subject will show where to spend your time.",
         evidence=[

@@ -15,6 +15,7 @@ from longeron.modules.goals.kinds.practice_subtopic_text import explain_subtopic
 from longeron.modules.goals.records import GoalRecord, GoalScope
 from longeron.modules.goals.snapshot import LearnerSnapshot
 from longeron.modules.learner.answers import GradedAnswer
+from longeron.modules.learner.forecast import READY_SCORE
 from longeron.modules.learner.standing import SubtopicStanding, compute_expected_gain
 from longeron.modules.learner.state import LearnerState
 from longeron.modules.sessions.selection.focus import QuestionFocus
@@ -24,8 +25,9 @@ REDUCED_TARGETS = (5, 10, 20)
 CHECK_TARGET = 5
 CHECK_PASS_COUNT = 4
 CANDIDATES_PER_AREA = 4
-# Below this many attempts, one drill shows whether a second is worth its time.
-MIN_ATTEMPTS_FOR_LARGER_TARGET = 5
+# A second drill is recommended in advance only for a subtopic that is reliably weak.
+MIN_ATTEMPTS_FOR_LARGER_TARGET = 8
+MIN_WEAKNESS_FOR_LARGER_TARGET = 1.2
 
 
 class PracticeSubtopic(StudyKindRules):
@@ -60,7 +62,7 @@ class PracticeSubtopic(StudyKindRules):
             gain = compute_expected_gain(standing, TARGETS[0])
             return gain * _compute_gain_weight(snapshot, standing)
 
-        standings = [item for item in snapshot.standings[area] if item.mastery.attempts > 0]
+        standings = [item for item in snapshot.standings[area] if _needs_drill(snapshot, item)]
         is_first = True
         for standing in sorted(standings, key=compute_value, reverse=True):
             scope = self._find_scope(snapshot, standing)
@@ -108,6 +110,7 @@ class PracticeSubtopic(StudyKindRules):
             snapshot.forecasts[standing.area].is_measured
             and not snapshot.is_back_after_gap
             and mastery.attempts >= MIN_ATTEMPTS_FOR_LARGER_TARGET
+            and _compute_weakness(snapshot, standing) >= MIN_WEAKNESS_FOR_LARGER_TARGET
             and standing.unseen_count >= TARGETS[1]
         )
         return Candidate(
@@ -122,12 +125,24 @@ class PracticeSubtopic(StudyKindRules):
         )
 
 
+def _needs_drill(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
+    """Exclude an untried subtopic, and one that is at READY_SCORE in an area that is too."""
+    lowest_score = min(standing.expected_score, snapshot.forecasts[standing.area].score)
+    is_ready = snapshot.is_likely_pass(standing.area) and lowest_score >= READY_SCORE
+    return standing.mastery.attempts > 0 and not is_ready
+
+
 def _compute_gain_weight(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> float:
-    """Return the subtopic's expected miss rate relative to its area's.
+    """Return a ranking factor that favors weak subtopics.
 
     Gains differ little between subtopics, and a weak one costs more than its points: the oral test
     returns to every topic that was missed on the written.
     """
+    return _compute_weakness(snapshot, standing) ** 2
+
+
+def _compute_weakness(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> float:
+    """Return the subtopic's expected miss rate relative to its area's."""
     return (100 - standing.expected_score) / (100 - snapshot.forecasts[standing.area].score)
 
 

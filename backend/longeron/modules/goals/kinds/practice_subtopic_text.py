@@ -1,9 +1,12 @@
 """The user-facing text of `practice_subtopic`."""
 
+from statistics import median
+
 from longeron.modules.content.catalog import CatalogSubtopic
 from longeron.modules.goals.candidate import Evidence, Explanation
 from longeron.modules.goals.enums import EvidenceTopic
 from longeron.modules.goals.snapshot import LearnerSnapshot
+from longeron.modules.learner.forecast import PASS_SCORE
 from longeron.modules.learner.mastery import (
     MIN_RELIABLE_ATTEMPTS,
     Mastery,
@@ -12,7 +15,6 @@ from longeron.modules.learner.mastery import (
 )
 from longeron.modules.learner.standing import SubtopicStanding, compute_expected_gain
 
-HIGH_ACCURACY = 0.8
 # Subtopics are compared by the gain of one drill.
 COMPARED_QUESTION_COUNT = 10
 
@@ -29,7 +31,7 @@ def explain_subtopic(
     """`is_first` marks an area's best candidate. The others are worded differently from it."""
     title, area = snapshot.subtopics[standing.subtopic].title, standing.area
     subject = title.lower().replace("&", "and")
-    reason = _write_first_reason(snapshot, standing) if is_first else _write_other_reason(standing)
+    reason = _write_reason(snapshot, standing, is_first)
     if is_check:
         headline, advice = "Quick check", f"A short check will settle {subject}."
         reason = (
@@ -43,48 +45,54 @@ def explain_subtopic(
     else:
         is_weak = standing.mastery.band is MasteryBand.RED and not _is_accurate(standing.mastery)
         headline = "Weak spot" if is_weak else "Points to gain"
-        purpose = "this week" if area is snapshot.next_area else f"for {area.label}"
-        advice = f"Focus on {subject} {purpose}."
+        advice = f"Focus on {subject} this week."
+        if area is not snapshot.next_area:
+            advice = f"Get ahead on {area.label}, starting with {subject}."
     return Explanation(headline, title, reason, advice, _list_evidence(standing))
 
 
-def _write_first_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> str:
+def _write_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding, is_first: bool) -> str:
+    """State the recent results and the strongest cause of the subtopic's rank."""
     mastery, results = standing.mastery, _describe_results(standing.mastery)
     seen_count = standing.question_count - standing.unseen_count
-    if standing.unseen_count > seen_count and _is_accurate(mastery):
-        coverage = f"you’ve seen only {seen_count} of the {standing.question_count} questions here"
-        if mastery.band is MasteryBand.GREEN and mastery.attempts > 2 * seen_count:
-            return f"Your mastery of {_format_score(mastery)} is mostly from repeats: {coverage}."
-        return f"{results}, but {coverage}."
-    if _is_accurate(mastery):
-        return f"{results}. Keep it sharp: this subject is {_describe_share(standing)}."
+    coverage = f"you’ve seen only {seen_count} of the {standing.question_count} questions here"
+    share = f"about {_format_share(standing)} of the {standing.area.label} test"
+    is_mostly_unseen, is_accurate = standing.unseen_count > seen_count, _is_accurate(mastery)
+    is_memorized = mastery.band is MasteryBand.GREEN and mastery.attempts > 2 * seen_count
+    if is_first and is_memorized and is_mostly_unseen:
+        return f"Your mastery of {_format_score(mastery)} is mostly from repeats: {coverage}."
+
     if _is_weakest(snapshot, standing):
-        return f"{results}, and it’s your weakest {standing.area.label} subject."
-    return f"{results}, and this subject is {_describe_share(standing)}."
-
-
-def _write_other_reason(standing: SubtopicStanding) -> str:
-    share, results = _describe_share(standing), _describe_results(standing.mastery)
-    unseen = f"{standing.unseen_count} questions here are still new to you"
-    if standing.unseen_count < COMPARED_QUESTION_COUNT:
-        return f"This subject is {share}. {results}."
-    if _is_accurate(standing.mastery):
-        return f"This subject is {share}, and {unseen}."
-    return f"{results}, and {unseen}."
+        cause = f"it’s your weakest {standing.area.label} subject"
+    elif is_accurate and _is_expected_to_fail(snapshot, standing):
+        cause = f"on new questions here, expect about {round(standing.expected_score)}%"
+    elif is_first and _has_high_test_weight(snapshot, standing):
+        cause = f"few subjects count for more: it’s {share}"
+    elif is_mostly_unseen and (is_accurate or not is_first):
+        cause = coverage
+    else:
+        cause = f"this subject is {share}"
+    return f"{results}, {'but' if is_accurate else 'and'} {cause}."
 
 
 def _is_accurate(mastery: Mastery) -> bool:
-    return sum(mastery.recent_results) >= HIGH_ACCURACY * len(mastery.recent_results)
+    return 100 * sum(mastery.recent_results) >= PASS_SCORE * len(mastery.recent_results)
+
+
+def _is_expected_to_fail(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
+    is_measured = snapshot.forecasts[standing.area].is_measured
+    return is_measured and round(standing.expected_score) < PASS_SCORE
+
+
+def _has_high_test_weight(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
+    weights = (item.test_weight for item in snapshot.standings[standing.area])
+    return standing.test_weight > median(weights)
 
 
 def _has_largest_gain(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
     gain = compute_expected_gain(standing, COMPARED_QUESTION_COUNT)
     others = snapshot.standings[standing.area]
     return all(compute_expected_gain(other, COMPARED_QUESTION_COUNT) <= gain for other in others)
-
-
-def _describe_share(standing: SubtopicStanding) -> str:
-    return f"about {_format_share(standing)} of the {standing.area.label} test"
 
 
 def _describe_results(mastery: Mastery) -> str:
@@ -100,11 +108,11 @@ def _describe_results(mastery: Mastery) -> str:
 
 def _is_weakest(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
     """Compare mastery scores, so that the claim agrees with the knowledge map."""
-    lowest_score = min(item.mastery.score for item in snapshot.standings[standing.area])
+    others = (item for item in snapshot.standings[standing.area] if item is not standing)
     return (
         snapshot.forecasts[standing.area].is_measured
         and standing.mastery.attempts >= MIN_RELIABLE_ATTEMPTS
-        and standing.mastery.score == lowest_score
+        and all(standing.mastery.score < other.mastery.score for other in others)
     )
 
 

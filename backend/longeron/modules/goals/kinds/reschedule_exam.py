@@ -6,7 +6,8 @@ from datetime import date, timedelta
 from longeron.core.areas import Area
 from longeron.modules.certification.records import RETEST_WAIT_DAY_COUNT
 from longeron.modules.goals.candidate import Candidate, Explanation, Priority
-from longeron.modules.goals.enums import CloseReason, GoalActionType, GoalKind
+from longeron.modules.goals.enums import CloseReason, GoalActionType, GoalKind, GoalStatus
+from longeron.modules.goals.feedback import HIDDEN_DAY_COUNT
 from longeron.modules.goals.kinds import evidence
 from longeron.modules.goals.kinds.base import KindRules, UserFacts, find_area_close_reason
 from longeron.modules.goals.records import GoalRecord, GoalScope
@@ -33,6 +34,7 @@ class RescheduleExam(KindRules):
                 snapshot.is_exam_within(area, NEAR_EXAM_DAY_COUNT)
                 and forecast.label is ForecastLabel.NOT_YET
                 and forecast.first_attempt_count >= MIN_FIRST_ATTEMPT_COUNT
+                and not _was_moved_recently(snapshot, area)
             ):
                 scope = GoalScope(kind=self.kind, area=area, exam_date=snapshot.exam_dates[area])
                 text = f"Consider moving your {area.label} test"
@@ -61,6 +63,12 @@ class RescheduleExam(KindRules):
             return CloseReason.EXAM_DATE_PASSED
         is_unlikely = area and facts.compute_forecast(area).label is ForecastLabel.NOT_YET
         return None if is_unlikely else CloseReason.FORECAST_IMPROVED
+
+
+def _was_moved_recently(snapshot: LearnerSnapshot, area: Area) -> bool:
+    key = GoalScope(kind=GoalKind.RESCHEDULE_EXAM, area=area).key
+    goals = snapshot.list_goals_closed_within(HIDDEN_DAY_COUNT)
+    return any(goal.scope.key == key and goal.status is GoalStatus.DONE for goal in goals)
 
 
 def _get_current_date(goal: GoalRecord, facts: UserFacts) -> date:

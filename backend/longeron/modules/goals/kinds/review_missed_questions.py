@@ -8,8 +8,7 @@ from datetime import datetime
 from longeron.core.areas import Area
 from longeron.modules.goals.candidate import Candidate, Evidence, Explanation
 from longeron.modules.goals.cost import Cost, compute_drill_length, estimate_drill_cost
-from longeron.modules.goals.enums import EvidenceTopic, GoalKind, GoalUnit
-from longeron.modules.goals.feedback import was_completed_within
+from longeron.modules.goals.enums import EvidenceTopic, GoalKind, GoalStatus, GoalUnit
 from longeron.modules.goals.kinds.base import StudyKindRules, UserFacts
 from longeron.modules.goals.records import GoalRecord, GoalScope
 from longeron.modules.goals.snapshot import NEAR_EXAM_DAY_COUNT, LearnerSnapshot
@@ -22,10 +21,14 @@ TARGETS = (5, 10, 20)
 PREFERRED_TARGET = 10
 MIN_DUE_COUNT = 3
 EVIDENCE_SUBTOPIC_COUNT = 3
-# New questions teach more than repeats do, so reviews are this far apart until an exam is near.
-REVIEW_INTERVAL_DAYS = 21
-# The model values every repeat alike, but a miss is a gap that is known to exist.
-KNOWN_GAP_WEIGHT = 3
+# The reason names a subtopic only if it has more than this share of the due misses.
+MIN_NAMED_SUBTOPIC_SHARE = 0.2
+# New questions teach more than repeats do. Until an exam is near, the next review waits for this
+# many days or this many completed goals, whichever comes first.
+REVIEW_INTERVAL_DAYS = 28
+REVIEW_INTERVAL_GOAL_COUNT = 10
+# The model values every repeat alike, but a missed question has more left to teach.
+MISS_GAIN_WEIGHT = 3
 
 
 class ReviewMissedQuestions(StudyKindRules):
@@ -35,7 +38,7 @@ class ReviewMissedQuestions(StudyKindRules):
     action_label = "Review misses"
 
     def generate_candidates(self, snapshot: LearnerSnapshot) -> Iterator[Candidate]:
-        was_reviewed = was_completed_within(snapshot, self.kind, REVIEW_INTERVAL_DAYS)
+        was_reviewed = _was_reviewed_recently(snapshot)
         for area in snapshot.focus_areas:
             if was_reviewed and not snapshot.is_exam_within(area, NEAR_EXAM_DAY_COUNT):
                 continue
@@ -84,8 +87,15 @@ class ReviewMissedQuestions(StudyKindRules):
             sizes=sizes,
             preferred_target=PREFERRED_TARGET,
             deadline=self.get_deadline(snapshot, scope),
-            gain_weight=KNOWN_GAP_WEIGHT,
+            gain_weight=MISS_GAIN_WEIGHT,
         )
+
+
+def _was_reviewed_recently(snapshot: LearnerSnapshot) -> bool:
+    goals = snapshot.list_goals_closed_within(REVIEW_INTERVAL_DAYS)
+    goals.sort(key=lambda goal: goal.closed_at or snapshot.now)
+    completed_kinds = [goal.scope.kind for goal in goals if goal.status is GoalStatus.DONE]
+    return GoalKind.REVIEW_MISSED_QUESTIONS in completed_kinds[-REVIEW_INTERVAL_GOAL_COUNT:]
 
 
 def _group_due_misses(snapshot: LearnerSnapshot, area: Area) -> dict[str, list[str]]:
@@ -114,17 +124,17 @@ def _explain_misses(snapshot: LearnerSnapshot, area: Area, due_counts: Counter[s
         for code, count in due_counts.most_common(EVIDENCE_SUBTOPIC_COUNT)
     ]
     (subtopic, largest_count), due_count = largest_counts[0], due_counts.total()
-    if largest_count == 1:
-        distribution = "each in a different subject"
-    elif largest_count == due_count:
+    if largest_count == due_count:
         distribution = f"all of them {subtopic.question_label} questions"
-    else:
+    elif largest_count > max(MIN_NAMED_SUBTOPIC_SHARE * due_count, 1):
         distribution = f"including {largest_count} {subtopic.question_label} questions"
+    else:
+        distribution = f"spread over {len(due_counts)} subjects"
     return Explanation(
         headline="Fix your misses",
         title=f"Missed {area.label} questions",
-        reason=f"You have {due_count} due for another try, {distribution}.",
-        advice="Go back to what you missed before it fades.",
+        reason=f"You have {due_count} misses due for another try, {distribution}.",
+        advice="Go back over your misses, so they don’t cost you points twice.",
         evidence=[
             Evidence(EvidenceTopic.RESULTS, "Misses due for another try", str(due_count)),
             *(

@@ -54,7 +54,6 @@ class TakePracticeTest(StudyKindRules):
 
     def _build_candidate(self, snapshot: LearnerSnapshot, area: Area) -> Candidate:
         scope = GoalScope(kind=self.kind, area=area)
-        is_ready_score_in_range = snapshot.forecasts[area].upper_bound >= READY_SCORE
         return Candidate(
             scope=scope,
             explanation=_explain_test(snapshot, area),
@@ -64,10 +63,17 @@ class TakePracticeTest(StudyKindRules):
                 )
                 for score in (PASS_SCORE, READY_SCORE)
             ],
-            preferred_target=READY_SCORE if is_ready_score_in_range else PASS_SCORE,
+            preferred_target=_choose_target_score(snapshot, area),
             deadline=self.get_deadline(snapshot, scope),
             priority=Priority.MEDIUM,
         )
+
+
+def _choose_target_score(snapshot: LearnerSnapshot, area: Area) -> int:
+    latest = snapshot.find_latest_exam(area)
+    has_passed_latest = latest is not None and latest.score_percent >= PASS_SCORE
+    is_ready_score_in_range = snapshot.forecasts[area].upper_bound >= READY_SCORE
+    return READY_SCORE if has_passed_latest or is_ready_score_in_range else PASS_SCORE
 
 
 def _is_test_useful(snapshot: LearnerSnapshot, area: Area) -> bool:

@@ -10,15 +10,15 @@ from longeron.modules.goals.enums import GoalKind
 from longeron.modules.goals.feedback import compute_affinity
 from longeron.modules.goals.snapshot import LearnerSnapshot
 
-# Nearness rises linearly from 1, this many days before an exam, to MAX_NEARNESS on its day.
-NEARNESS_DAY_COUNT = 30
-MAX_NEARNESS = 3
+# The proximity factor rises linearly from 1, this many days before an exam, to MAX_PROXIMITY.
+PROXIMITY_DAY_COUNT = 30
+MAX_PROXIMITY = 3
 # Factors for a test other than the next one.
-UNMEASURED_TEST_FACTOR = 0.2
-AFTER_BOOKED_TEST_FACTOR = 0.5
-UNBOOKED_TEST_FACTOR = 0.8
-# Doubt is this plus the probability of failing.
-MIN_DOUBT = 0.4
+UNMEASURED_TEST_FACTOR = 0.15
+AFTER_BOOKED_TEST_FACTOR = 0.25
+UNBOOKED_TEST_FACTOR = 0.5
+# The risk factor is this plus the probability of failing.
+BASE_RISK = 0.4
 # Each further candidate of a kind is worth this share of the one before, which varies the advice.
 REPEATED_KIND_FACTOR = 0.4
 # A study goal below this many test points per hour is not worth the user's time.
@@ -50,12 +50,12 @@ def _compute_score(snapshot: LearnerSnapshot, candidate: Candidate) -> float:
 
 
 def _compute_urgency(snapshot: LearnerSnapshot, area: Area) -> float:
-    """Return a factor for how near and how doubtful the area's exam is."""
+    """Return a factor for the proximity of the area's exam and the risk of failing it."""
     exam_date = snapshot.get_upcoming_exam_date(area)
-    day_count = snapshot.count_days_until(exam_date) if exam_date else NEARNESS_DAY_COUNT
-    nearness = 1 + (MAX_NEARNESS - 1) * max(1 - day_count / NEARNESS_DAY_COUNT, 0)
-    doubt = MIN_DOUBT + 1 - snapshot.forecasts[area].pass_probability
-    return nearness * doubt * _get_order_factor(snapshot, area)
+    day_count = snapshot.count_days_until(exam_date) if exam_date else PROXIMITY_DAY_COUNT
+    proximity = 1 + (MAX_PROXIMITY - 1) * max(1 - day_count / PROXIMITY_DAY_COUNT, 0)
+    risk = BASE_RISK + 1 - snapshot.forecasts[area].pass_probability
+    return proximity * risk * _get_order_factor(snapshot, area)
 
 
 def _get_order_factor(snapshot: LearnerSnapshot, area: Area) -> float:

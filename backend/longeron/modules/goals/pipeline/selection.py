@@ -17,6 +17,7 @@ MAX_RECOMMENDATION_COUNT = 3
 # With this many goals due within a week, only a deadline is worth another.
 FULL_WEEK_GOAL_COUNT = 3
 MIN_SESSION_BUDGET_NEAR_EXAM = 3
+SESSION_BUDGET_AFTER_GAP = 1
 FIRST_STUDY_GOAL_DURATION = timedelta(days=4)
 
 
@@ -46,12 +47,12 @@ def schedule_goal(
     snapshot: LearnerSnapshot, plan: Sequence[PlannedGoal], candidate: Candidate, size: Size
 ) -> PlannedGoal | None:
     """Return the goal with a due date, or None unless it fits beside `plan` and the open goals."""
-    if not _has_free_slot(snapshot, plan, candidate):
+    if not _is_within_goal_limits(snapshot, plan, candidate):
         return None
     kind, commitments = candidate.scope.kind, list_commitments(snapshot, plan)
     if any(item.kind in RULES_BY_KIND[kind].conflicting_kinds for item in commitments):
         return None
-    if not _suits_weekly_goal(snapshot, commitments, kind, size.cost.session_count):
+    if not _is_within_session_budget(snapshot, commitments, kind, size.cost.session_count):
         return None
     due_date = _choose_due_date(snapshot, candidate)
     if not capacity.is_feasible(snapshot, commitments, size.cost, due_date):
@@ -68,11 +69,14 @@ def list_commitments(snapshot: LearnerSnapshot, plan: Iterable[PlannedGoal]) -> 
 
 def get_session_budget(snapshot: LearnerSnapshot) -> int:
     """Return the most sessions that open and recommended goals may ask for together."""
-    is_exam_near = snapshot.is_exam_within(snapshot.next_area, NEAR_EXAM_DAY_COUNT)
-    return max(snapshot.weekly_goal, MIN_SESSION_BUDGET_NEAR_EXAM if is_exam_near else 0)
+    if snapshot.is_exam_within(snapshot.next_area, NEAR_EXAM_DAY_COUNT):
+        return max(snapshot.weekly_goal, MIN_SESSION_BUDGET_NEAR_EXAM)
+    if snapshot.study_areas and snapshot.is_back_after_gap:
+        return SESSION_BUDGET_AFTER_GAP
+    return snapshot.weekly_goal
 
 
-def _has_free_slot(
+def _is_within_goal_limits(
     snapshot: LearnerSnapshot, plan: Sequence[PlannedGoal], candidate: Candidate
 ) -> bool:
     kind = candidate.scope.kind
@@ -85,7 +89,7 @@ def _has_free_slot(
     )
 
 
-def _suits_weekly_goal(
+def _is_within_session_budget(
     snapshot: LearnerSnapshot, commitments: Sequence[Commitment], kind: GoalKind, session_count: int
 ) -> bool:
     """Drills count toward `complete_sessions`, which is therefore of use only beyond them."""

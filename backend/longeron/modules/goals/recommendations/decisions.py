@@ -83,8 +83,8 @@ def _build_accepted_goal(
     stored = storage.load_set(user)
     item = _get_item(stored, recommendation_id)
     snapshot = build_learner_snapshot(user, now)
-    undecided_snapshot = staleness.exclude_decisions(snapshot, stored)
-    candidate = staleness.find_current_candidate(undecided_snapshot, item)
+    comparison_snapshot = staleness.build_comparison_snapshot(snapshot, stored)
+    candidate = staleness.find_current_candidate(comparison_snapshot, item)
     if candidate is None:
         raise StaleRecommendationError(recommendation_id)
 

@@ -52,13 +52,13 @@ def _list_statuses(
     snapshot: LearnerSnapshot, stored: storage.StoredSet
 ) -> list[RecommendationStatus]:
     goals = {goal.id: goal for goal in snapshot.goals}
-    undecided_snapshot = staleness.exclude_decisions(snapshot, stored)
+    comparison_snapshot = staleness.build_comparison_snapshot(snapshot, stored)
 
     def get_status(item: storage.StoredRecommendation) -> RecommendationStatus:
         if item.id in goals:
             is_accepted = goals[item.id].starts_on is not None
             return RecommendationStatus.ACCEPTED if is_accepted else RecommendationStatus.DISMISSED
-        candidate = staleness.find_current_candidate(undecided_snapshot, item)
+        candidate = staleness.find_current_candidate(comparison_snapshot, item)
         return RecommendationStatus.PENDING if candidate else RecommendationStatus.STALE
 
     return [get_status(item) for item in stored.items]

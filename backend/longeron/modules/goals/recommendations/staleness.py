@@ -1,6 +1,7 @@
 """Whether a stored recommendation still holds for the user's current data."""
 
 from dataclasses import replace
+from datetime import timedelta
 
 from longeron.modules.goals.candidate import Candidate
 from longeron.modules.goals.kinds.registry import RULES_BY_KIND
@@ -13,10 +14,16 @@ from longeron.modules.goals.recommendations.storage import StoredRecommendation,
 from longeron.modules.goals.snapshot import LearnerSnapshot
 
 
-def exclude_decisions(snapshot: LearnerSnapshot, stored: StoredSet) -> LearnerSnapshot:
-    """Remove the goals of `stored`: they were planned together, so none makes another stale."""
+def build_comparison_snapshot(snapshot: LearnerSnapshot, stored: StoredSet) -> LearnerSnapshot:
+    """Return `snapshot` without the changes that make no recommendation of `stored` stale.
+
+    These are the goals created from `stored`, which were planned together, and the misses that
+    became due in the day after `stored.generated_at`.
+    """
     other_goals = [goal for goal in snapshot.goals if goal.id not in stored.item_ids]
-    return replace(snapshot, goals=other_goals)
+    generated_at = stored.generated_at or snapshot.now
+    is_recent = snapshot.now - generated_at < timedelta(days=1)
+    return replace(snapshot, goals=other_goals, now=generated_at if is_recent else snapshot.now)
 
 
 def find_current_candidate(
