@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from dev.seed.goals import accept_goal
 from longeron.core.areas import Area
+from longeron.modules.content.catalog import CatalogQuestion
 from longeron.modules.content.service import get_catalog
 from longeron.modules.goals.enums import GoalKind
 from longeron.modules.quotas.periods import get_week_period
@@ -22,9 +23,11 @@ from longeron.modules.sessions.starting import start_session
 from longeron.modules.users.models import User
 
 SECONDS_PER_ANSWER = 40
+DRILL_GOAL_TARGET = 10
 STUDY_TIME = time(18, 30)
-# Each answer closes this share of the gap between a subtopic's accuracy and 100%.
-LEARNING_SHARE = 0.02
+# Each new question closes this share of the gap between a subtopic's accuracy and 100%.
+LEARNING_SHARE = 0.03
+REPEAT_ACCURACY = 0.8
 
 
 class DemoStudent:
@@ -38,6 +41,8 @@ class DemoStudent:
             code: min(self._random.gauss(initial_accuracies[subtopic.area], 0.16), 0.97)
             for code, subtopic in self._catalog.subtopics.items()
         }
+        self._seen_ids: set[str] = set()
+        self._rounding_errors = dict.fromkeys(Area, 0.0)
 
     def run_session(self, started_at: datetime, kind: SessionKind, **options: object) -> None:
         session_id = UUID(int=self._random.getrandbits(128), version=4)
@@ -52,58 +57,78 @@ class DemoStudent:
         )
         complete_session(self._user, self._catalog, session_id, completion, answers[-1].at)
 
-    def run_goal_drill(self, started_at: datetime, target_value: int) -> None:
-        """Accept the recommended subtopic goal at `target_value` questions, and run one drill."""
-        goal_id = accept_goal(self._user, GoalKind.PRACTICE_SUBTOPIC, target_value, started_at)
+    def run_goal_drill(self, started_at: datetime) -> None:
+        """Accept the recommended subtopic goal and complete it in one drill."""
+        goal_id = accept_goal(self._user, GoalKind.PRACTICE_SUBTOPIC, DRILL_GOAL_TARGET, started_at)
         kind = SessionKind.DRILL if goal_id else SessionKind.PRACTICE
         self.run_session(started_at, kind, goal_id=goal_id)
 
     def _answer_question(self, question_id: str, at: datetime) -> AnswerSubmission:
         question = self._catalog.questions[question_id]
-        accuracy = self._accuracies[question.subtopic]
-        self._accuracies[question.subtopic] += LEARNING_SHARE * (1 - accuracy)
-        offset = 0 if self._random.random() < accuracy else self._random.choice([1, 2])
+        offset = 0 if self._draw_result(question) else self._random.choice([1, 2])
         chosen_index = (question.correct_index + offset) % len(question.choices)
         return AnswerSubmission(question_id=question_id, chosen_index=chosen_index, at=at)
+
+    def _draw_result(self, question: CatalogQuestion) -> bool:
+        """Return whether the answer is correct.
+
+        First attempts use error diffusion, so that sampling noise does not move the forecast.
+        """
+        if question.id in self._seen_ids:
+            return self._random.random() < REPEAT_ACCURACY
+        self._seen_ids.add(question.id)
+        accuracy = self._accuracies[question.subtopic]
+        self._accuracies[question.subtopic] += LEARNING_SHARE * (1 - accuracy)
+        corrected_accuracy = accuracy + self._rounding_errors[question.area]
+        is_correct = corrected_accuracy >= 0.5
+        self._rounding_errors[question.area] = corrected_accuracy - is_correct
+        return is_correct
 
 
 def seed_free_study_history(user: User, now: datetime) -> None:
     """Take a diagnostic, then three sessions a week. At least one is left in the current week."""
-    student = DemoStudent(user, {Area.GENERAL: 0.7, Area.AIRFRAME: 0.62, Area.POWERPLANT: 0.5})
+    student = DemoStudent(user, {Area.GENERAL: 0.62, Area.AIRFRAME: 0.58, Area.POWERPLANT: 0.5})
     student.run_session(user.created_at, SessionKind.DIAGNOSTIC)
-    study_times = _list_study_times(user, now, iso_weekdays=(1, 3, 6))
+    study_times = _list_study_times(user, now, day_offsets=(1, 3, 6))
     week_start = get_week_period(now, user.timezone).starts_at
     earlier_session_count = sum(study_time < week_start for study_time in study_times)
     study_times = study_times[: earlier_session_count + 2]
     for study_time in study_times[:-3]:
         student.run_session(study_time, SessionKind.PRACTICE)
-    for study_time, target_value in zip(study_times[-3:], (10, 10, 20), strict=True):
-        student.run_goal_drill(study_time, target_value)
+    for study_time in study_times[-3:]:
+        student.run_goal_drill(study_time)
 
 
 def seed_premium_study_history(user: User, now: datetime) -> None:
-    """Study General for three weeks, then Airframe, each with a practice test near its end."""
-    student = DemoStudent(user, {Area.GENERAL: 0.8, Area.AIRFRAME: 0.58, Area.POWERPLANT: 0.55})
+    """Study General, then both ratings, then Airframe, which ends borderline."""
+    student = DemoStudent(user, {Area.GENERAL: 0.8, Area.AIRFRAME: 0.55, Area.POWERPLANT: 0.55})
     student.run_session(user.created_at, SessionKind.DIAGNOSTIC)
-    study_times = _list_study_times(user, now, iso_weekdays=(1, 2, 3, 4, 6))
-    for area, times in ((Area.GENERAL, study_times[:15]), (Area.AIRFRAME, study_times[15:])):
-        for study_time in times:
-            if study_time == times[-3]:
-                student.run_session(study_time, SessionKind.PRACTICE_TEST, area=area)
-            elif study_time in study_times[-2:]:
-                student.run_goal_drill(study_time, 20)
-            else:
-                student.run_session(study_time, SessionKind.PRACTICE, areas=[area])
-    accept_goal(user, GoalKind.PRACTICE_SUBTOPIC, 10, now)
+    study_times = _list_study_times(user, now, day_offsets=(1, 2, 3, 4, 6))
+    for study_time in study_times[:14]:
+        student.run_session(study_time, SessionKind.PRACTICE, areas=[Area.GENERAL])
+    student.run_session(study_times[14], SessionKind.PRACTICE_TEST, area=Area.GENERAL)
+    for study_time in study_times[15:-15]:
+        student.run_session(
+            study_time, SessionKind.PRACTICE, areas=[Area.AIRFRAME, Area.POWERPLANT]
+        )
+    for study_time in study_times[-15:-4]:
+        student.run_session(study_time, SessionKind.PRACTICE, areas=[Area.AIRFRAME])
+    student.run_session(study_times[-4], SessionKind.PRACTICE_TEST, area=Area.AIRFRAME)
+    for study_time in study_times[-3:]:
+        student.run_goal_drill(study_time)
+    accept_goal(user, GoalKind.PRACTICE_SUBTOPIC, DRILL_GOAL_TARGET, now)
 
 
-def _list_study_times(user: User, now: datetime, iso_weekdays: Collection[int]) -> list[datetime]:
-    """Return STUDY_TIME of each matching day after the sign-up date and before today."""
+def _list_study_times(user: User, now: datetime, day_offsets: Collection[int]) -> list[datetime]:
+    """Return STUDY_TIME on `day_offsets` of each week since sign-up, up to yesterday.
+
+    Weeks start on the sign-up date, so that the history is the same on any weekday.
+    """
     sign_up_date = user.get_local_date(user.created_at)
     day_count = (user.get_local_date(now) - sign_up_date).days
-    days = (sign_up_date + timedelta(days=offset) for offset in range(1, day_count))
+    first_time = datetime.combine(sign_up_date, STUDY_TIME, ZoneInfo(user.timezone))
     return [
-        datetime.combine(day, STUDY_TIME, ZoneInfo(user.timezone)).astimezone(UTC)
-        for day in days
-        if day.isoweekday() in iso_weekdays
+        (first_time + timedelta(days=offset)).astimezone(UTC)
+        for offset in range(1, day_count)
+        if offset % 7 in day_offsets
     ]
