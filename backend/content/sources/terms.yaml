@@ -2475,3 +2475,97 @@
   text: >-
     Synthetic hydraulic fluids such as Skydrol may be dyed purple or green, while mineral-based
     fluid is dyed red.
+
+- id: term-strut-bottoming
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Shock Strut Operation (p. 13-10)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=741"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A shock strut bottoms out on landing when it has too little fluid or air, and the impact then
+    goes straight into the airframe.
+
+- id: term-thermography
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Thermography (p. 10-37)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=413"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Thermography is a nondestructive inspection that finds flaws in thin composite parts by heating
+    them and mapping the surface temperature. A flawed area shows up because it conducts heat less
+    well than a sound one.
+
+- id: term-electromagnet-core
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Electromagnetism (p. 12-12)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=453"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A soft iron core makes an electromagnet stronger, because iron is more permeable than air and so
+    increases and concentrates the coil's flux.
+
+- id: term-wye-and-delta
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Wye and Delta Connections (p. 12-156)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=597"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    In a three-phase wye connection, line voltage is 1.73 times the phase voltage and line current
+    equals the phase current. In a delta connection, the phases are joined end to end, so line
+    voltage equals the phase voltage and line current is 1.73 times the phase current.
+
+- id: term-ahrs
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Attitude and Heading Reference Systems (p. 10-54)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=573"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An attitude and heading reference system (AHRS) replaces spinning gyros with solid-state
+    sensors, which it combines with GPS and air data to drive the flight deck displays.
+
+- id: term-drilling-titanium
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Drilling Titanium (p. 4-84)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=246"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Titanium is drilled with short, sharp carbide or cobalt bits and plenty of cutting fluid. A dull
+    bit, or one left to ride in the hole, overheats the metal and makes it very hard to drill
+    further.
+
+- id: term-tbo
+  title: "FAA-H-8083-32B, Chapter 11"
+  section: "Time Between Overhauls (p. 11-1)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=434"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Time between overhauls (TBO) is the interval that an engine's manufacturer sets from one
+    overhaul to the next, in operating hours or years.
+
+- id: term-resin-injection
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Resin Injection Repairs (p. 7-39)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=376"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A small delamination in a lightly loaded laminate can be repaired by resin injection. Two holes
+    are drilled at the edges of the delamination, and thin resin is injected into one until it runs
+    out of the other.
+
+- id: term-finishing-tape
+  title: "FAA-H-8083-31B, Chapter 3"
+  section: "Finishing Tapes (p. 3-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=158"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Finishing tape, or surface tape, goes over all the seams, edges and ribs of a fabric covering to
+    protect them from abrasion.
+
+- id: term-flammable-solvents
+  title: "FAA-H-8083-30B, Chapter 8"
+  section: "Flammable & Combustible Agents (p. 8-25)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=349"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Solvents with a flash point below 100 °F, such as avgas, acetone and toluol, are a fire hazard
+    and are not to be used for cleaning aircraft.

@@ -27,7 +27,8 @@ _WORD_PATTERN = re.compile(
 _APOSTROPHE_PATTERN = re.compile(r"['’](?:s\b)?")
 # Nouns that the stemmer would merge with an unrelated word, as "regulator" with "regulation".
 _UNSTEMMED_NOUN_PATTERN = re.compile(
-    r"(\w+ator|directive|rating|bearing|fitting|drawing|housing|lining|coupling|positive)s?"
+    r"(\w+ator|directive|rating|bearing|fitting|drawing|housing|lining|coupling|positive"
+    r"|normalizing)s?"
 )
 _SENTENCE_BOUNDARY_PATTERN = re.compile(
     r"(?<=[.!?])\s+(?=[A-Z§“\"(\d])|(?<=[.!?][”\")])\s+(?=[A-Z])"

@@ -7,6 +7,7 @@ from sqlalchemy import text
 from longeron.core.database import commit_transaction, db
 from longeron.modules.content.models import ContentRevision, ContentRow
 from longeron.modules.content.repository import get_revision
+from longeron.modules.retrieval.service import refresh_imported_index
 
 CONTENT_TABLE_NAMES = [model.__tablename__ for model in ContentRow.__subclasses__()]
 
@@ -30,6 +31,7 @@ def isolate_database(app):
         )
         if get_revision() != initial_revision:
             _restore_content_snapshot()
+            refresh_imported_index()
 
 
 def _restore_content_snapshot():
@@ -50,7 +52,14 @@ def _restore_content_snapshot():
         deletes.append(
             f"DELETE FROM {table} WHERE {key} NOT IN (SELECT {key} FROM snapshot.{table})"
         )
-    _commit_statements([*upserts, *reversed(deletes)])
+    _commit_statements(
+        [
+            *upserts,
+            "ALTER TABLE questions DISABLE TRIGGER reject_delete",
+            *reversed(deletes),
+            "ALTER TABLE questions ENABLE TRIGGER reject_delete",
+        ]
+    )
 
 
 def _commit_statements(statements):

@@ -3,8 +3,6 @@
 import re
 from dataclasses import dataclass
 
-from longeron.modules.retrieval.subjects import Predicate
-
 _NUMBER = (
     r"(?:\d+(?:[,./]\d+)*(?: \d/\d+)?"
     r"|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|half|twice)\b)"
@@ -26,7 +24,6 @@ class AnswerType:
     sentence_pattern: str
     # True when a sentence that does not match `sentence_pattern` can hardly be the answer.
     is_value: bool = False
-    predicate: Predicate | None = None
 
     def matches_question(self, question: str) -> bool:
         return re.search(rf"(?i)\b(?:{self.question_pattern})(?!\w)", question) is not None
@@ -45,14 +42,13 @@ def _define_quantity(names: str, units: str) -> AnswerType:
 DEFINITION = AnswerType(
     r"what(?:['’]?s| is| are)|define|explain|mean|stand for",
     r"(?:is|are) (?:a|an|the|any)|means|called",
-    predicate=Predicate.DEFINITION,
 )
 
 # In order of precedence.
 _ANSWER_TYPES = (
     AnswerType(
         r"how (?:long(?! .* be\W*$)|often|soon|frequently)"
-        r"|how many (?:hour|day|month|year)s|good for|time limit",
+        r"|how many (?:hour|day|month|year)s|time limit",
         rf"{_NUMBER} (?:\w+ )?{_TIME_UNIT}|(?:a|every|each) {_TIME_UNIT}|yearly|annually|daily",
         is_value=True,
     ),
@@ -85,7 +81,6 @@ _ANSWER_TYPES = (
     AnswerType(
         r"purpose|function|point of|job of|what\w* (?!.* i do).* (?:for|do)|how do\w* .* work",
         r"so|prevents?|keeps?|lets?|allows?|protects?|purpose|used to|by \w+ing",
-        predicate=Predicate.ACTION,
     ),
     AnswerType(
         r"why|reason|what happens",

@@ -16,6 +16,7 @@ from longeron.modules.retrieval.lexicon import (
     GENERIC_WEIGHT,
     IGNORED_WORDS,
     MAX_ENTRY_WORD_COUNT,
+    TRADE_TERMS,
     Phrase,
 )
 
@@ -62,6 +63,7 @@ class ConceptSet:
             for first, second in pairwise(self._concepts)
         ]
         self.terms = set("".join(key for item in self._concepts for key in item.strengths).split())
+        self.trade_terms = self.terms & TRADE_TERMS
         self.has_unknown_topic = not all(
             concept.is_generic or concept.passage_scores.any() for concept in self._concepts
         )

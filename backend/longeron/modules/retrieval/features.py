@@ -6,11 +6,9 @@ from typing import NamedTuple
 
 from longeron.modules.retrieval.answer_types import AnswerType
 from longeron.modules.retrieval.concepts import ConceptSet
-from longeron.modules.retrieval.index import IndexedPassage, join_terms
+from longeron.modules.retrieval.index import OPENING_TERM_COUNT, IndexedPassage, join_terms
 from longeron.modules.retrieval.samples import SampleQuestion
-from longeron.modules.retrieval.subjects import find_subjects
 
-MODIFIED_SUBJECT_FACTOR = 0.6
 FULL_MATCHED_WEIGHT = 12
 
 
@@ -20,8 +18,6 @@ class Features(NamedTuple):
     bm25_score: float = 0
     passage_coverage: float = 0
     heading_coverage: float = 0
-    # The mean coverage of the passage's sentences.
-    mean_coverage: float = 0
     passage_adjacency: float = 0
     sentence_coverage: float = 0
     # Counts the heading, the passage's first sentence and the preceding sentence too.
@@ -30,26 +26,24 @@ class Features(NamedTuple):
     exclusive_coverage: float = 0
     # Of the best bank question whose answer is this sentence.
     bank_answer_coverage: float = 0
-    # Of the closest sample question that this sentence answers: its coverage of the question times
-    # the question's coverage of it, squared so that a partial match counts little.
+    # Of the sentence together with the closest sample question that it answers.
+    sample_coverage: float = 0
+    # How closely that sample's wording matches, when it asks for the same kind of answer.
     sample_similarity: float = 0
-    # As `sample_similarity`, for a sample that asks for the same kind of answer.
-    typed_sample_similarity: float = 0
-    # A similar product that counts the terms of the sample's answer and of the heading too.
+    # How closely that sample matches when its answer and the heading count too.
     sample_answer_similarity: float = 0
+    # Of the sentence's first terms, which usually are its subject.
     subject_coverage: float = 0
-    # As `subject_coverage`, for a subject with the kind of predicate that the question asks for.
-    predicate_coverage: float = 0
     sentence_adjacency: float = 0
     has_answer_wording: float = 0
     lacks_requested_value: float = 0
     # The coverages that no earlier sentence of the passage reaches. Notes define a term first.
     added_sentence_coverage: float = 0
     added_subject_coverage: float = 0
-    # The coverage of the first sentence, when the question asks what something is or does.
-    opening_coverage: float = 0
     # Whether the question has a word, other than a generic one, that no passage matches.
     has_unknown_topic: float = 0
+    # Whether the question and the passage share a word of the trade.
+    has_trade_term: float = 0
     # The absolute concept weight in the passage. A few common words match by chance more often.
     matched_weight: float = 0
 
@@ -58,54 +52,49 @@ def compute_features(
     entry: IndexedPassage, bm25_score: float, concepts: ConceptSet, answer_type: AnswerType | None
 ) -> Iterator[tuple[int, Features, SampleQuestion | None]]:
     """Yield the index, features and closest sample of each sentence at or after a match."""
+    all_terms = entry.all_terms
     heading = concepts.match_terms(entry.heading_terms)
     rows = [concepts.match_terms(terms) for terms in entry.sentence_terms]
     bank_coverages = [0.0] * len(rows)
     for index, terms in entry.question_terms:
         bank_coverages[index] = max(bank_coverages[index], sum(concepts.match_terms(terms)))
     similarities = {sample: _measure_sample(sample, concepts) for sample in entry.samples}
-    passage_coverage = sum(concepts.match_terms(entry.all_terms))
+    passage_coverage = sum(concepts.match_terms(all_terms))
     mention_counts = [max(sum(map(bool, column)), 1) for column in zip(*rows, strict=True)]
-    mean_coverage = sum(map(sum, rows)) / len(rows)
-    passage_adjacency = concepts.compute_adjacency(entry.all_terms)
-    asks_for_description = answer_type is not None and answer_type.predicate is not None
+    passage_adjacency = concepts.compute_adjacency(all_terms)
+    has_trade_term = any(join_terms([term]) in all_terms for term in concepts.trade_terms)
     best_sentence_coverage = best_subject_coverage = 0.0
 
-    for index, (sentence, row) in enumerate(zip(entry.sentences, rows, strict=True)):
+    for index, (terms, row) in enumerate(zip(entry.sentence_terms, rows, strict=True)):
         preceding_row = rows[index - 1] if index else heading
         samples = [sample for sample in entry.samples if index in sample.sentence_indexes]
-        sample = max(samples, key=similarities.__getitem__, default=None)
+        sample = max(samples, key=lambda item: similarities[item], default=None)
         similarity = similarities[sample] if sample else 0.0
         if not (any(row) or any(preceding_row) or similarity):
             continue
-        has_wording = answer_type is not None and answer_type.matches_sentence(sentence)
-        subject_coverage, predicate_coverage = (
-            _measure_subjects(sentence, concepts, answer_type) if any(row) else (0, 0)
-        )
+        sample_terms = join_terms(sample.term_shares) if sample else ""
+        has_wording = bool(answer_type and answer_type.matches_sentence(entry.sentences[index]))
+        subject_coverage = sum(concepts.match_terms(join_terms(terms.split()[:OPENING_TERM_COUNT])))
         features = Features(
             bm25_score=bm25_score,
             passage_coverage=passage_coverage,
             heading_coverage=sum(heading),
-            mean_coverage=mean_coverage,
             passage_adjacency=passage_adjacency,
             sentence_coverage=sum(row),
             local_coverage=sum(map(max, row, heading, rows[0], preceding_row)),
             exclusive_coverage=sum(map(truediv, row, mention_counts)),
             bank_answer_coverage=bank_coverages[index],
-            sample_similarity=similarity,
-            typed_sample_similarity=similarity * bool(sample and sample.answer_type is answer_type),
-            sample_answer_similarity=_measure_sample_answer(entry, sample, concepts)
-            if sample
-            else 0,
+            sample_coverage=sum(concepts.match_terms(terms + sample_terms)),
+            sample_similarity=similarity if sample and sample.answer_type is answer_type else 0,
+            sample_answer_similarity=_measure_answer(entry, sample, concepts) if sample else 0,
             subject_coverage=subject_coverage,
-            predicate_coverage=predicate_coverage,
-            sentence_adjacency=concepts.compute_adjacency(entry.sentence_terms[index]),
+            sentence_adjacency=concepts.compute_adjacency(terms),
             has_answer_wording=has_wording,
             lacks_requested_value=bool(answer_type and answer_type.is_value and not has_wording),
             added_sentence_coverage=max(sum(row) - best_sentence_coverage, 0),
             added_subject_coverage=max(subject_coverage - best_subject_coverage, 0),
-            opening_coverage=sum(row) if index == 0 and asks_for_description else 0,
             has_unknown_topic=concepts.has_unknown_topic,
+            has_trade_term=has_trade_term,
             matched_weight=min(passage_coverage * concepts.total_weight / FULL_MATCHED_WEIGHT, 1),
         )
         yield index, features, sample
@@ -114,27 +103,12 @@ def compute_features(
 
 
 def _measure_sample(sample: SampleQuestion, concepts: ConceptSet) -> float:
+    """Multiply each question's coverage of the other. Squaring discounts a partial match."""
     coverage = sum(concepts.match_terms(join_terms(sample.term_shares)))
     return (coverage * sample.compute_coverage(concepts.terms)) ** 2
 
 
-def _measure_sample_answer(
-    entry: IndexedPassage, sample: SampleQuestion, concepts: ConceptSet
-) -> float:
+def _measure_answer(entry: IndexedPassage, sample: SampleQuestion, concepts: ConceptSet) -> float:
     answer_terms = [entry.sentence_terms[index] for index in sample.sentence_indexes]
     terms = "".join([entry.heading_terms, join_terms(sample.term_shares), *answer_terms])
     return sum(concepts.match_terms(terms)) ** 2 * sample.compute_coverage(concepts.terms)
-
-
-def _measure_subjects(
-    sentence: str, concepts: ConceptSet, answer_type: AnswerType | None
-) -> tuple[float, float]:
-    subject_coverage = predicate_coverage = 0.0
-    for subject in find_subjects(sentence, concepts.terms):
-        coverage = sum(concepts.match_terms(join_terms(subject.terms)))
-        if subject.has_modifier:
-            coverage *= MODIFIED_SUBJECT_FACTOR
-        subject_coverage = max(subject_coverage, coverage)
-        if answer_type and subject.predicate is answer_type.predicate and not subject.has_modifier:
-            predicate_coverage = max(predicate_coverage, coverage)
-    return subject_coverage, predicate_coverage

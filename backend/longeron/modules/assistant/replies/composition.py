@@ -13,13 +13,13 @@ from longeron.modules.retrieval.ranking import SentenceMatch
 # Context is added until the text from the first source has this many words.
 TARGET_WORD_COUNT = 90
 # From this similarity, a sample question's whole answer is quoted.
-MIN_SAMPLE_SIMILARITY = 0.2
+MIN_SAMPLE_SIMILARITY = 0.3
 # The distances from the best score within which a sentence is context, or adds a second source.
-MAX_CONTEXT_SCORE_GAP = 3.5
-MAX_SECOND_SOURCE_SCORE_GAP = 2.0
+MAX_CONTEXT_SCORE_GAP = 2.5
+MAX_SECOND_SOURCE_SCORE_GAP = 1.5
 # A sentence is also context when it has a word of the question that few others have.
-MIN_EXCLUSIVE_COVERAGE = 0.15
-MIN_CONTINUATION_COVERAGE = 0.2
+MIN_EXCLUSIVE_COVERAGE = 0.22
+MIN_CONTINUATION_COVERAGE = 0.35
 MIN_NEW_TERM_SHARE = 0.5
 
 _BACK_REFERENCE_PATTERN = re.compile(

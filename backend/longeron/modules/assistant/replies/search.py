@@ -27,9 +27,11 @@ _ELLIPSIS_PATTERN = re.compile(
 # Pay, prices, opinions, history, current events and other machines. Such questions can share all
 # of their words with a source that does not answer them.
 _OUT_OF_SCOPE_PATTERN = re.compile(
-    r"\b(?:salary|salaries|wages?|pays|hiring|prices?|how much .{0,60}\b(?:cost|earn|paid)|cheap\w*"
+    r"\b(?:salary|salaries|wages?|pays|hiring|prices?|should i buy"
+    r"|how much .{0,60}\b(?:cost|earn|paid|pay|(?:mechanic|a&p)s? make)|cheap\w*"
     r"|who (?:invented|makes|sells|won)|when was .{0,40}(?:invented|built|founded)|favorite"
-    r"|(?:you|^)\s?recommend|(?:best|good) (?:brand|school|airline|company|book)|phone number"
+    r"|(?:you|^)\s?recommend|(?:best|good) (?:a&p )?(?:brand|school|airline|company|book)"
+    r"|phone number"
     r"|what (?:was|is) my|this (?:year|week)|right now|near me|(?:pilot|driver)\S* licen[cs]e"
     r"|(?:my|an?) (?:car|truck|motorcycle|bike|boat|house|lawn ?mower|phone|laptop))\b",
     re.IGNORECASE,

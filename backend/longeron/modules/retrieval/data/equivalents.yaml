@@ -141,6 +141,7 @@
 - [igniter, ignitor]
 - [logbook, log book]
 - [mag, magneto]
+- [multigrade, multiviscosity, multi viscosity, multi weight]
 - [nosewheel, nose wheel]
 - [preventive, preventative]
 - [prop, propeller]

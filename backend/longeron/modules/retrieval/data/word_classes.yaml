@@ -10,6 +10,8 @@ ignored: >-
   abt bc cuz coworker classmate friend dad uncle brother husband wife yesterday tonight rn
   tbh imo ya yall alot lemme dunno wonder heard told saw seen nvm omg ugh whatever
   havent hasnt wasnt werent wouldnt couldnt aint ill youd theyd itll whys whatre uncles dads buddys
+  besides except whenever wherever although however therefore otherwise regarding concerning
+  generally mostly mainly perhaps somehow anyhow nowadays etc
   helping helps knowing supposedly apparently literally obviously seriously probably
 
 # Words that say little about the topic. They keep a fraction of their weight.
@@ -17,7 +19,7 @@ generic: >-
   able after aircraft airplane allowed already always apart area around aviation away back bad basic
   before best better between big both bring call called care case cause check come common consider
   correct count day determine different done down during easy end engine enough example faa far find
-  first general get getting give go goes going gone good got happen hard high idea important instead
+  first get getting give go goes going gone good got happen hard high idea important instead
   job keep kind last later legal legally let list little long look lot made main make matter method
   more most name need needed never new next normal normally now number off often ok okay once one
   only other out over own part people per person pick place plane point possible problem proper
@@ -29,7 +31,25 @@ generic: >-
   sometimes somewhere til till went whole write
   two three four five six through act acting putting using ask came coming sit sitting
   everybody everyone everything nobody feel seem middle stay tried bunch ago away
-  weird funny crazy awhile
+  twice weird funny crazy awhile
+
+# Words of the trade. One of them makes a weak match more likely to be on topic.
+trade: >-
+  accumulator acetylene actuator aileron airfoil airframe airspeed airworthy airworthiness alclad
+  alloy alodine alternator altimeter altitude aluminum ammeter annual anneal anodize antenna apu
+  armature autopilot avgas avionics baffle ballast bearing bleed bonding borescope bulkhead cabin
+  camshaft capacitor carb carburetor cg cockpit combustion combustor commutator compass composite
+  compression compressor corrosion corrode cotter cowl cowling crankcase crankshaft cylinder datum
+  deice delamination detonation diffuser diode dme dope drawing blueprint egt elevator elt exhaust
+  extinguisher faa fabric fastener firewall fitting flap flare flutter fsdo fuel fuselage gear
+  generator governor gyro halon hangar helicopter honeycomb hydraulic ia igniter ignition impedance
+  inductor inspection inspector jet landing logbook mag magnesium magneto manifold micrometer
+  mixture mos nacelle ndi ndt nicad nozzle ohm ohmmeter ojt oleo oral o&p overhaul oxygen penetrant
+  piston pitot pneumatic powerplant pressurize prop propeller radial recip rectifier relay repairman
+  reservoir resistor retest reverser rigging rivet rotor rpm rudder skydrol solder solenoid spar
+  spoiler stator strut sump supercharger tach taxi tcds thermocouple throttle thrust titanium torque
+  transistor transponder tubing turbine turbo turbocharger turbofan turboprop turnbuckle valve
+  venturi viscosity voltage wastegate weld wing
 
 # Makes and models. A question that names one is about a specific aircraft, engine or part.
 products: >-

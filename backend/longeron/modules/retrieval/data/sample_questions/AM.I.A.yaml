@@ -26,11 +26,14 @@ am-i-a-resistor-color-code:
   what does the gold or silver fourth band mean: [A gold fourth, The fourth band]
 am-i-a-variable-resistors:
   rheostat vs potentiometer: [A rheostat is, A potentiometer has, A potentiometer controls]
+  what does a rheostat do: [A rheostat is]
+  what does a potentiometer do: [A potentiometer controls, A potentiometer has]
 am-i-a-circuit-protection:
   fuse vs circuit breaker: ["Fuses, current limiters", A blown fuse]
   what is a current limiter or slow blow fuse: [A current limiter]
   can I keep resetting a breaker that keeps popping: [A breaker that]
   are automatic reset breakers allowed: [Breakers that reset]
+  what does a fuse do: ["Fuses, current limiters", A fuse carries]
 am-i-a-switches:
   what do spst and dpdt mean: ["A single-pole, single-throw", "A double-pole, double-throw"]
   normally open vs normally closed switch: [A normally open, A normally closed]
@@ -91,6 +94,7 @@ am-i-a-transformers:
   does a transformer work on dc: [A transformer works]
   what happens to current in a step up transformer: [A transformer cannot, A step-down transformer]
   step up vs step down transformer turns ratio: [The turns ratio, A step-down transformer]
+  what does a transformer do: [A transformer uses]
 am-i-a-ammeters-and-voltmeters:
   how do I hook up an ammeter or voltmeter, series or parallel:
     [An ammeter measures, An ammeter has]
@@ -110,6 +114,7 @@ am-i-a-lead-acid-batteries:
   constant voltage vs constant current charging:
     [In constant-voltage charging, Constant-current charging takes]
   what gas does a battery give off while charging: [A charging battery]
+  what is a hydrometer for: [A hydrometer shows]
 am-i-a-nickel-cadmium-and-lithium-batteries:
   what is the electrolyte in a nicad: [A nickel-cadmium (NiCd)]
   nicad cell voltage: [Each NiCd cell]
@@ -125,6 +130,7 @@ am-i-a-rectifiers-and-zener-diodes:
   half wave vs full wave rectifier: [A half-wave rectifier, A full-wave bridge, A bridge rectifier]
   what is a zener diode used for: [A zener diode, "At breakdown, a"]
   how many diodes in a bridge rectifier: [A full-wave bridge]
+  what does a rectifier do: [A rectifier uses]
 am-i-a-transistors:
   what are the three parts or leads of a transistor: [The three regions, A transistor is]
   npn vs pnp: [An NPN transistor, The emitter arrow]
@@ -156,3 +162,4 @@ am-i-a-induction-motors:
 am-i-a-generator-voltage-regulation:
   how does a voltage regulator control generator output:
     [Field current is, When generator voltage climbs, When generator voltage sags]
+  what does a voltage regulator do: [Voltage regulation keeps, Field current is]

@@ -6,6 +6,7 @@ am-i-b-sectional-views:
   what does a sectional view show: [A sectional view, Crosshatching marks the]
   types of sectional views: [A full section, A half section, A revolved section, A removed section]
   what is a half section: [A half section, Half sections suit]
+  which drawing view shows the inside of a part: [A sectional view]
 am-i-b-title-blocks:
   what information is in the title block: [A title block gives, A title block also]
   where is the title block: [A title block identifies]

@@ -10,11 +10,14 @@ am-i-c-datum-and-arm:
   where do I find the datum location: [The manufacturer chooses, Common datum locations]
   what is an arm: [An arm is the, An arm is positive]
   is an arm ahead of the datum positive or negative: [An arm is positive]
+  what does arm mean in weight and balance: [An arm is the, An arm is positive]
+  what does datum mean in weight and balance: [The datum is, The manufacturer chooses]
 am-i-c-moment-and-center-of-gravity:
   what is a moment and how do I calculate it: [A moment is, Moments are expressed]
   sign of the moment when adding or removing weight forward or aft of the datum:
     [Adding weight aft, Removing weight aft]
   what is center of gravity: [The center of, An aircraft hung]
+  what does moment mean in weight and balance: [A moment is, Moments are expressed]
 am-i-c-maximum-weights:
   what is zero fuel weight: [Maximum zero fuel, Everything loaded beyond]
   ramp weight vs takeoff weight: [Maximum ramp weight, Maximum takeoff weight, Ramp weight exceeds]

@@ -18,6 +18,7 @@ am-i-d-tube-flaring:
 am-i-d-line-identification:
   how are fluid lines identified or marked: [Fluid line markers, Most markers are, Markers go at]
   what does phdan mean: [PHDAN stands for]
+  how do I tell what a fluid line carries: [Fluid line markers, Most markers are]
 am-i-d-flared-fittings:
   what color are aluminum and steel an fittings: [AN aluminum fittings]
   what does the sleeve on a flared fitting do: [The sleeve backs]

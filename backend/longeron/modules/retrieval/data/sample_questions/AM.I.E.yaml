@@ -19,12 +19,14 @@ am-i-e-steel-heat-treatment:
   what is case hardening: [Case hardening puts, Carburizing and nitriding]
   what is heat treatment of steel for: [Heat treatment of]
   which treatment leaves steel softest: [Annealing heats steel]
+  why normalize steel after welding: [Normalizing relieves stresses, Normalizing also heats]
 am-i-e-structural-stresses:
   five stresses on an aircraft:
     [Aircraft structure carries, Tension resists being, Compression resists being, Torsion is the, Shear resists one, Bending combines two]
   stress vs strain: [Stress is the]
   what is shear stress: [Shear resists one]
   bending is a combination of which stresses: [Bending combines two]
+  what is torsion: [Torsion is the]
 am-i-e-bolt-markings-and-grip:
   what do bolt head markings mean:
     [Bolt head markings, An asterisk marks, A single dash, "A triangle, raised"]

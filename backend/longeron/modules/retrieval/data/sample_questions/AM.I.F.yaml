@@ -49,10 +49,12 @@ am-i-f-unsatisfactory-turbine-starts:
   what is a hung start and what causes it: [In a hung, A hung start]
   hot start vs hung start: [In a hot, In a hung]
   what do I do after a failed turbine start: [After any unsatisfactory, An engine that]
+  the turbine does not light off: [A failure to, After any unsatisfactory]
 am-i-f-towing-equipment:
   who is needed to tow an aircraft: [A qualified person, A wing walker]
   does someone have to be in the cockpit on the brakes when towing: [A qualified person]
   what does a wing walker do: [A wing walker]
+  where does the tow bar attach: [A tricycle-gear aircraft, A tailwheel aircraft]
 am-i-f-towing-procedure:
   how fast can I tow an aircraft: [Towing speed is]
   precautions before towing: [A typical towing, A steerable nosewheel]

@@ -17,6 +17,8 @@ am-i-g-intergranular-stress-fretting:
   what causes stress corrosion cracking: [Stress corrosion cracking]
   what is fretting corrosion: [Fretting corrosion occurs, A smoking rivet]
   what does shot peening do: [Shot peening resists]
+  which corrosion makes aluminum flake or peel in layers:
+    [Exfoliation is advanced, Exfoliation is most]
 am-i-g-prevention-program:
   how do I prevent corrosion:
     [A Corrosion Prevention, A sound CPCP, Drain holes and, Damaged protective coatings]

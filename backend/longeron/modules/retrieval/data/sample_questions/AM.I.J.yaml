@@ -49,6 +49,7 @@ am-i-j-bernoullis-principle:
   what happens to pressure and velocity in a venturi: [In subsonic flow, A venturi is]
   what happens to air in a convergent or divergent duct:
     [The narrowing part, In subsonic flow, In the diverging]
+  what happens to pressure when air speeds up: [Bernoulli's principle says]
 am-i-j-atmosphere:
   standard day temperature and pressure at sea level: [Standard sea level]
   what is density altitude: [Density altitude is, Higher temperature or]

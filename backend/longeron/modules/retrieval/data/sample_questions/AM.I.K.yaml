@@ -23,12 +23,15 @@ am-i-k-liquid-penetrant:
     [The steps are, Visible dye shows, Deep cracks give]
   can dye penetrant find subsurface cracks: [Penetrant cannot find, Liquid penetrant inspection]
   can dye penetrant be used on aluminum or plastic: [Liquid penetrant inspection]
+  how long do I leave penetrant on: [Finer cracks need, The steps are]
 am-i-k-eddy-current:
   how does eddy current inspection work: [Eddy current inspection uses, "A crack, corrosion"]
   what is eddy current used to find: [Eddy current inspection finds, "Paint, primer and"]
   does paint have to be removed for eddy current: ["Paint, primer and"]
+  which ndt method uses a probe coil: [Eddy current inspection uses]
 am-i-k-ultrasonic-pulse-echo:
   how does ultrasonic inspection work: [Pulse-echo ultrasonic inspection, Sound reflects from]
+  which ndt method uses sound waves: [Pulse-echo ultrasonic inspection]
 am-i-k-magnetic-particle:
   what metals can be magnetic particle inspected, does it work on aluminum:
     [Magnetic particle inspection]

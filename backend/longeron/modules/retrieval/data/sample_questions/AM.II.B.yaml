@@ -67,6 +67,7 @@ am-ii-b-composite-defects:
   delamination vs disbond: [A delamination is, "A disbond, or"]
   best fiber to resin ratio: [A fiber-to-resin ratio]
   resin rich vs resin starved: [A resin-rich part, A resin-starved area]
+  what is delamination: [A delamination is]
 am-ii-b-tap-testing:
   how does a coin tap test work: [A tap test, Well-bonded structure gives, A dull thud]
   what does a dull thud mean when tapping a composite: [A dull thud, Well-bonded structure gives]

@@ -4,6 +4,7 @@ am-ii-c-primary-controls:
   what axis do ailerons control: ["Ailerons, on the"]
   why are outboard ailerons locked out at high speed: [At high speed]
   what do ailerons do: ["Ailerons, on the", Ailerons move in, The lowered aileron]
+  which way do ailerons move: [Ailerons move in, The lowered aileron]
 am-ii-c-dual-purpose-and-flaps:
   what is a fowler flap: [A Fowler flap]
   what is a stabilator: [A stabilator is]

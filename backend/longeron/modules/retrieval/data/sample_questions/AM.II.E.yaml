@@ -6,6 +6,7 @@ am-ii-e-shock-struts:
   what is a shock strut filled with: [The strut has]
   how do I keep a strut piston clean and what does the wiper do:
     [A packing gland, Cleaning the exposed]
+  what does a shock strut do: [A shock strut]
 am-ii-e-strut-servicing:
   how do I service a shock strut: [The gas is, When all pressure, The strut is then inflated]
   how do I know a strut is inflated correctly:

@@ -28,10 +28,12 @@ am-ii-f-reservoir-servicing:
 am-ii-f-filters:
   what happens when a hydraulic filter clogs: [If an element, A differential pressure]
   what does the red pop up button on a filter mean: [A differential pressure]
+  what does a hydraulic filter do: [A hydraulic filter, A micron element]
 am-ii-f-power-pumps:
   what is a constant displacement pump: [A constant-displacement hydraulic, The flow per]
   why does a pump shaft have a shear section: [The coupling has]
   types of hydraulic pumps: [The gear pump, Piston pumps may]
+  what does a hydraulic pump do: [A constant-displacement hydraulic, The gear pump]
 am-ii-f-selector-and-check-valves:
   what does a selector valve do: [A selector valve]
   what does a check valve do: [A check valve]
@@ -61,6 +63,7 @@ am-ii-f-actuators-and-backup-power:
   what is a ram air turbine for: [A ram air]
   what does a ptu do: [A power transfer, The PTU passes]
   how is hydraulic fluid cooled: [Transport aircraft cool]
+  what does a hydraulic actuating cylinder do: [A hydraulic actuating]
 am-ii-f-seals:
   what is a backup ring for and which side does it go: [A Teflon backup]
   how do I install an o-ring: [A new O-ring, Pointed or sharp, "After installation, the"]

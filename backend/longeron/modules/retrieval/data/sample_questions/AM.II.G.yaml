@@ -47,6 +47,7 @@ am-ii-g-vapor-cycle:
   bubbles in the sight glass: [Bubbles in the]
   what refrigerant is used, can r12 and r134a be mixed: [R134a has largely]
   what does the air conditioning compressor do: [The compressor sends]
+  what does the ac condenser do: [The compressor sends]
 am-ii-g-expansion-valve:
   what does the expansion valve do: [The thermostatic expansion, The valve should]
 am-ii-g-vapor-cycle-servicing:

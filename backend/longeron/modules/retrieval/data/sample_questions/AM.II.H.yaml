@@ -5,6 +5,8 @@ am-ii-h-pitot-static-system:
   which instruments use the pitot static system: [Static pressure goes, "Pitot, or ram"]
   which instrument uses pitot pressure: ["Pitot, or ram"]
   what is the alternate static source: [An alternate static, An unpressurized aircraft]
+  what does the pitot tube do: ["Pitot, or ram", A pitot tube]
+  what does the static port do: [Static pressure goes, Static vents are]
 am-ii-h-altimeter:
   how does an altimeter work: [A pressure altimeter, The barometric scale]
   what is pressure altitude: [Pressure altitude is]
@@ -28,6 +30,7 @@ am-ii-h-compass-maintenance:
     [For the swing, "Heading north, the", "Heading south, the", Readings are then]
   compass has bubbles or low fluid, can I refill it: [A compass inspection, An airframe mechanic]
   what is a compass correction card: [Readings are then]
+  how do I correct compass deviation: [Swinging a compass, Readings are then]
 am-ii-h-vacuum-system:
   what does the vacuum relief valve do: [The vacuum regulator]
 am-ii-h-dry-air-pumps:

@@ -19,6 +19,8 @@ am-ii-i-ils:
   parts of an ils: [An instrument landing, The localizer gives, The glideslope gives]
   localizer vs glideslope: [The localizer gives, The glideslope gives]
   marker beacon light colors: [The outer marker]
+  what does the localizer do: [The localizer gives]
+  what does the glideslope do: [The glideslope gives]
 am-ii-i-dme:
   how does distance measuring equipment work: [Distance measuring equipment, The airborne DME]
   where is the dme antenna mounted: [The DME antenna]
@@ -61,5 +63,6 @@ am-ii-i-antenna-installation:
 am-ii-i-autopilot-components:
   parts of an autopilot: [An autopilot controls, The sensing elements, The output elements]
   what do autopilot servos do: [The output elements]
+  what does an autopilot do: [An autopilot controls]
 am-ii-i-autothrottle:
   what does a yaw damper do: [A yaw damper suppresses, The yaw damper]

@@ -3,6 +3,7 @@ am-ii-j-fuel-jettison:
 am-ii-j-gravity-and-pump-feed:
   gravity feed vs pump feed fuel system: [A gravity-feed system, Low-wing and mid-wing]
   why do low wing airplanes need a fuel pump: [Low-wing and mid-wing]
+  what does the fuel selector valve do: [The selector offers, A typical pump-feed]
 am-ii-j-transport-fuel-systems:
   what is crossfeed for: [Crossfeed valves and]
   what is a surge tank: [Surge tanks outboard]
@@ -20,6 +21,7 @@ am-ii-j-strainers-and-filters:
   what is a gascolator: [A gascolator is, The main strainer]
   where is the main fuel strainer located: [The main strainer]
   what is a fuel tank sump for: [A tank's outlet]
+  what does a fuel strainer do: [Fuel strainers are, The main strainer]
 am-ii-j-quantity-indication:
   how does a capacitance fuel gauge work: [Each probe has, Large aircraft use, A bridge circuit]
   types of fuel quantity gauges: [A fuel quantity]

@@ -8,6 +8,7 @@ am-ii-k-three-unit-regulators:
   what does the reverse current relay do: [The reverse-current relay opens]
 am-ii-k-dc-alternators:
   how does an alternator make dc: [A direct current, A rectifier of]
+  what does an alternator do: [A direct current]
 am-ii-k-alternator-care-and-load-limits:
   maximum continuous electrical load on a generator: [Where placards or]
   what happens if the battery is hooked up backwards: [Connecting a battery]
@@ -35,6 +36,7 @@ am-ii-k-circuit-protection:
   does a circuit breaker protect the wire or the equipment: [An aircraft circuit, A breaker is]
   what is a trip free breaker: [A trip-free breaker]
   what size breaker for a wire gauge: [Typical breaker ratings]
+  what does a circuit breaker do: [An aircraft circuit, A breaker is]
 am-ii-k-switch-derating:
   why derate a switch: [Switch derating means, An incandescent lamp, Relay and solenoid]
 am-ii-k-wire-size-and-voltage-drop:
@@ -60,6 +62,7 @@ am-ii-k-terminals:
   how many terminals can go on one stud: [One stud may]
 am-ii-k-bonding:
   what is electrical bonding and why do we do it: [Bonding is the]
+  what does a bonding strap or jumper do: [Bonding is the, Conductive objects on]
 am-ii-k-connectors:
   what do I do with unused connector cavities: [Every cavity of]
 am-ii-k-exterior-lights:

@@ -7,6 +7,8 @@ am-ii-o-freeze-protection:
   how are potable water lines and drain masts kept from freezing:
     ["Heater blankets, inline", The heated items, Water and waste]
   what is gray water: [Waste water tanks]
+  how is the lavatory waste system kept from freezing:
+    ["Heater blankets, inline", The heated items]
 am-ii-o-lavatory-and-galley-corrosion:
   why do lavatory and galley areas corrode:
     [Spilled food and, Even a spill, Prevention consists of]

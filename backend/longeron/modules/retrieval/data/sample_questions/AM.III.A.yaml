@@ -18,6 +18,7 @@ am-iii-a-piston-rings:
   can chrome rings go in a chrome cylinder: [Chrome rings are]
   what are piston rings made of: [Most rings are, Some engines use]
   what does the oil control ring do: [Oil control rings]
+  what do compression rings do: [Piston rings seal, Compression rings occupy]
 am-iii-a-cylinders:
   what is a choked cylinder bore: [A choked barrel]
   what are cylinder heads and barrels made of: [An air-cooled cylinder, The barrel is]

@@ -57,6 +57,7 @@ am-iii-b-epr-and-egt:
   what is epr: [Engine pressure ratio, EPR is turbine]
   what is the most critical turbine engine limit: [Gas temperature at]
   egt vs tit vs itt: [Turbine inlet temperature, Depending on the]
+  what is a flat rated engine: [The flat rating]
 am-iii-b-ground-operation:
   why let a turbine cool at idle before shutdown: [After prolonged high, Without that cooling]
   turbine engine fire during start: [If a fire, If the fire]
@@ -64,3 +65,5 @@ am-iii-b-troubleshooting:
   high egt and fuel flow with low rpm: [High EGT and, Turbine damage is]
 am-iii-b-apu-and-abnormal-starts:
   what does an apu do: [An auxiliary power, APU air heats]
+  what do I do for a hung start: [A hung start, After any failed]
+  what do I do for a hot start: [A hot start, After any failed]

@@ -10,6 +10,8 @@ am-iii-e-continuous-loop-detection:
   kidde vs fenwal loop: [A Kidde element, A Fenwal element is]
   how does a continuous loop fire detector work:
     [A continuous-loop fire, Heat at any, Kidde core resistance]
+  how does a fenwal system work: [A Fenwal element is, Heat at any]
+  how does a kidde system work: [A Kidde element, Kidde core resistance]
 am-iii-e-dual-loop-systems:
   why use dual fire loops: [A dual-loop fire, The dual-loop arrangement]
   what does the fire test switch check: [The flight deck, A successful test]

@@ -8,6 +8,7 @@ am-iii-g-piston-engine-oil-types:
   what oil is used for break in and why: [Straight mineral oils, Additives in some, Mineral oil is]
   what is ashless dispersant oil: [Ashless dispersant (AD), The dispersant keeps]
   advantage of multigrade oil: [Multigrade oil lubricates]
+  why use multiviscosity oil: [Multigrade oil lubricates]
 am-iii-g-dry-sump-system:
   what is a dry sump system: [A dry-sump lubrication, A pressure pump]
   how much expansion space does an oil tank need and why: [A reciprocating engine's]
@@ -24,6 +25,7 @@ am-iii-g-cooler-and-temperature:
     [A thermostatic flow, When the oil, As the oil]
   where is oil temperature measured: [The oil temperature, In a dry-sump]
   what does the oil cooler do: [An oil cooler]
+  what does the oil cooler flow control valve do: [A thermostatic flow, When the oil, As the oil]
 am-iii-g-wet-sump-system:
   what is a wet sump system: [A wet-sump lubrication, The oil then]
 am-iii-g-oil-change-and-filter-inspection:

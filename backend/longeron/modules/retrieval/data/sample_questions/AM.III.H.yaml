@@ -20,6 +20,7 @@ am-iii-h-impulse-coupling:
   why does a magneto click when the prop is turned: [A working impulse, An impulse coupling is]
 am-iii-h-shower-of-sparks:
   what is shower of sparks: [A shower of, The starting vibrator, The retard breaker]
+  what are retard breaker points, why two sets of points: [The retard breaker, A shower of]
 am-iii-h-spark-plugs:
   hot vs cold spark plug, what is heat range:
     [Heat range describes, A hot plug, High-compression engines tend]

@@ -20,6 +20,7 @@ am-iii-i-idle-and-mixture-control:
     [The mixture control, Venturi suction depends, A needle-type mixture]
   why does a carburetor need an idle system: [The idling system of, Idle fuel leaves]
   what is idle cutoff: [The idle cutoff]
+  why lean the mixture as you climb to altitude: [Venturi suction depends, The mixture control]
 am-iii-i-accelerating-and-economizer:
   what does the accelerator pump do: [The accelerating system, Airflow rises at]
   engine stumbles or hesitates when the throttle opens quickly:

@@ -5,6 +5,7 @@ am-iii-j-carburetor-icing:
     [Carburetor icing is, "Fuel evaporation, or", Throttle ice forms, Impact ice comes]
   why does carb ice form, even on a warm day: ["Fuel evaporation, or", Evaporation ice is]
   what are the signs of carburetor ice: [Evaporation ice lowers, A little throttle]
+  at what temperature can carb ice form: [Evaporation ice is, Throttle ice forms]
 am-iii-j-carburetor-heat:
   why does rpm drop with carb heat: [Heated air is, When no ice]
   where does carb heat come from: [Carburetor heat prevents]
@@ -31,6 +32,7 @@ am-iii-j-turbocharger-controllers:
   what is bootstrapping: [Bootstrapping is a, Bootstrapping appears when]
   what is overboost: [Overboost is manifold]
   what does the density controller do: [In a sea, The density controller]
+  what does the differential pressure controller do: [The differential pressure]
 am-iii-j-aftercooler:
   what does an intercooler do: ["An aftercooler, commonly", Cooling the compressed]
 am-iii-j-air-cooling-and-cowl-flaps:
@@ -39,6 +41,7 @@ am-iii-j-air-cooling-and-cowl-flaps:
   what are blast tubes for: [Blast tubes built]
   cowl flaps open or closed on the ground: [Cowl flaps are]
   what happens if an engine runs too hot: [Excess heat upsets]
+  what are baffles for on an air cooled engine: [Fins enlarge the]
 am-iii-j-augmentors:
   what does an augmentor tube do: ["An augmentor, also", Exhaust discharged into]
 am-iii-j-cowling-seals-and-fins:

@@ -18,6 +18,7 @@ am-iii-m-propeller-types:
   types of propellers:
     [A fixed-pitch propeller, A ground-adjustable propeller, A controllable-pitch propeller, A constant-speed propeller, A feathering propeller, A reverse-pitch propeller]
   fixed pitch vs constant speed propeller: [A fixed-pitch propeller, A constant-speed propeller]
+  what is a ground adjustable propeller: [A ground-adjustable propeller]
 am-iii-m-governor:
   what does the prop governor do: [A propeller governor, The governor contains]
   what does the governor do in an overspeed: [In an overspeed]

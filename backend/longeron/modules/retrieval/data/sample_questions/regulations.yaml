@@ -20,6 +20,8 @@ cfr-65-17:
   I failed the oral or practical, what now: [An applicant who, An applicant may]
   can I retest sooner than 30 days: [An applicant may, The retest statement]
   I failed my general, airframe or powerplant written: [An applicant who, An applicant may]
+  how long do I have to wait after failing airframe or powerplant again:
+    [An applicant who, An applicant may]
 cfr-65-18:
   what happens if I get caught cheating on the written: [Cheating on an, Cheating also allows]
 cfr-65-21:
@@ -36,6 +38,7 @@ cfr-65-71:
   can I get just the airframe or powerplant rating or do I need both: [A mechanic certificate]
   minimum age for a mechanic certificate: [Eligibility for a]
   time limit to pass all the written, oral and practical tests: [Eligibility for a]
+  do all three writtens have to be passed within 2 years: [Eligibility for a]
 cfr-65-75:
   can I take the general test early, before I graduate: [The general written, The document for]
   do I have to pass the writtens before the oral and practical: [Every section of]
@@ -73,6 +76,8 @@ cfr-65-83:
   what is the recent experience rule: [The recent experience, Qualifying activity includes]
   do I lose my a&p if I do not use it: [A lapse in, The recent experience]
   how do I get current again after a break: [A mechanic who, The recent experience]
+  how many months or hours must I work to stay current:
+    [The recent experience, Qualifying activity includes]
 cfr-65-85:
   what can I sign off with only an airframe rating:
     [The airframe rating lets, An airframe-rated mechanic, The airframe rating gives]
@@ -138,6 +143,8 @@ cfr-43-13:
     [A mechanic must follow, Workmanship and materials]
 cfr-43-15:
   is an engine runup required after an annual or 100 hour: [Before approving a, The piston engine]
+cfr-43-16:
+  what is in the airworthiness limitations section: [Airworthiness limitations are]
 cfr-43-appendix-a-major-alterations:
   examples of major alterations:
     [Major alterations are, Airframe major alterations, Changing the basic]
@@ -182,6 +189,7 @@ cfr-91-417:
     [Permanent records must, The permanent records show, The permanent records also]
   how is ad compliance recorded: [An AD record]
   who keeps the maintenance records: [Aircraft maintenance records]
+  how long does an owner keep annual and 100 hour inspection records: [Records of maintenance]
 cfr-91-421:
   who can zero time an engine: [A zero-time engine, An overhaul by]
 cfr-91-213:
@@ -207,6 +215,8 @@ ac-65-30b-military-experience:
   does my mos qualify: [Military aviation maintenance, Appendix A of]
   does military tech school training time count: [Time in training]
   what is jsamtcc: [A service member]
+  I was a marine corps or coast guard mechanic, can I test for my a&p:
+    [Military aviation maintenance, A service member, Other military applicants]
 ac-65-30b-applying-to-test:
   what form do I fill out to apply for the tests: [FAA Form 8610-2, A part 147, An applicant who]
   do I retake general when adding a second rating: [The general written]
@@ -223,6 +233,7 @@ faa-knowledge-test-format:
   how many questions can I miss and still pass: [The passing score]
   how old do I have to be to take the written tests: [No minimum age]
   what are the three written tests: [The FAA mechanic]
+  how many questions are on the general test: [The General knowledge]
 faa-knowledge-test-registration:
   how do I sign up and schedule the written test: [Registration for an, The applicant then]
   can I use a calculator on the test: [On test day, "Notes, dictionaries, other"]

@@ -35,6 +35,8 @@ term-rust-removal:
   how do I remove rust from steel: [Rust is removed, The protective coating]
 term-rigid-and-flexible-lines:
   when is flexible hose used instead of rigid tubing: [Flexible hose is, Rigid tubing is]
+term-pliers-and-punches:
+  why center punch before drilling: [A center punch]
 term-snips-and-hacksaws:
   which way do hacksaw teeth point: [A hacksaw blade]
 term-drills-and-reamers:
@@ -159,6 +161,7 @@ term-oxygen-cylinder-tests:
 term-analog-elt-test:
   when can I test an elt and for how long: [An analog 121.5, Calling the tower]
 term-annual-and-100-hour:
+  can an a&p sign off a 100 hour: [An airframe and]
   annual vs 100 hour inspection: [Annual and 100-hour, An airframe and, The other difference]
   who can do a 100 hour inspection: [An airframe and]
   can an a&p do an annual: [An airframe and]
@@ -282,6 +285,8 @@ term-cadmium-plating:
   why are bolts cadmium plated: [Cadmium plating protects]
 term-torque:
   formula for torque: [Torque is a, A 10-pound push]
+term-pins:
+  which way is a clevis pin installed: [A clevis pin goes]
 term-cotter-pin-reuse:
   can I reuse a cotter pin: [A cotter pin]
 term-turbofan-advantages:
@@ -301,3 +306,15 @@ term-forward-cg:
   what happens if the cg is too far aft or tail heavy: [Longitudinal stability depends]
 term-hydraulic-fluid-colors:
   what color is skydrol: [Synthetic hydraulic fluids]
+term-strut-bottoming:
+  why does a strut bottom out: [A shock strut]
+term-wye-and-delta:
+  wye vs delta: [In a three-phase, In a delta]
+term-drilling-titanium:
+  how do I drill titanium: [Titanium is drilled, A dull bit]
+term-resin-injection:
+  how do I repair a delamination: [A small delamination, Two holes are]
+term-finishing-tape:
+  where does finishing tape go and what is it for: ["Finishing tape, or"]
+term-flammable-solvents:
+  can I clean parts with avgas or gasoline: [Solvents with a]
