@@ -29,6 +29,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "pool_size": 10,
+            # Below the app's 15-second timeout, so that an overload does not queue dead requests.
+            "pool_timeout": 10,
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },

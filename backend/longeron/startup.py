@@ -1,24 +1,26 @@
-"""What an API instance does once its gunicorn worker has loaded the application."""
+"""Prepares an API instance between loading the application and serving its first request."""
 
 import gc
+import logging
 
 from flask import Flask
+from sqlalchemy.exc import OperationalError
 
-from longeron.core.background import run_in_background
 from longeron.core.broadcasts import start_broadcast_relay
 from longeron.modules.content.service import get_catalog
 from longeron.modules.retrieval.service import get_indexes
 
+logger = logging.getLogger(__name__)
 
-def start_background_work(app: Flask) -> None:
+
+def prepare_instance(app: Flask) -> None:
     start_broadcast_relay(app)
-    with app.app_context():
-        run_in_background(_build_caches)
-
-
-def _build_caches() -> None:
-    """Build the catalog and the search index before a request needs them."""
-    get_indexes(get_catalog())
+    # Requests that waited for these caches would hold every database connection.
+    try:
+        with app.app_context():
+            get_indexes(get_catalog())
+    except OperationalError as error:
+        logger.warning("caches will be built on first use; database unavailable: %s", error)
     # A full garbage collection pauses every thread. Frozen objects are not scanned again.
     gc.collect()
     gc.freeze()
