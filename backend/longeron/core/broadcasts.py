@@ -13,7 +13,7 @@ from sqlalchemy import func, select
 
 from longeron.core.database import db
 from longeron.core.realtime import socketio
-from longeron.core.settings import Settings
+from longeron.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +29,7 @@ def broadcast_event(event: str) -> None:
 
 def start_broadcast_relay(app: Flask) -> Event:
     """Relay broadcasts on a daemon thread until the returned event is set."""
-    settings: Settings = app.extensions["settings"]
+    settings = get_settings(app)
     url = settings.sqlalchemy_url.set(drivername="postgresql").render_as_string(hide_password=False)
     stop_event = Event()
     Thread(target=_run_relay, args=(url, stop_event), name="broadcast-relay", daemon=True).start()

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Self
 
-from flask import current_app
+from flask import Flask, current_app
 from pydantic import (
     Field,
     FilePath,
@@ -83,6 +83,6 @@ def load_settings(env_file: Path) -> Settings:
         raise SystemExit("\n".join(["Invalid server settings:", *lines])) from None
 
 
-def get_settings() -> Settings:
-    settings: Settings = current_app.extensions["settings"]
+def get_settings(app: Flask = current_app) -> Settings:
+    settings: Settings = app.extensions["settings"]
     return settings

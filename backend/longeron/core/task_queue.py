@@ -3,11 +3,13 @@
 from collections.abc import Mapping
 from typing import Any
 
-from celery import Celery, Task
+from celery import Celery, Task, shared_task
 from celery.schedules import crontab
 from flask import Flask
+from sqlalchemy import text
 
-from longeron.core.settings import Settings
+from longeron.core.database import commit_transaction, db
+from longeron.core.settings import get_settings
 
 
 def create_celery_app(app: Flask, task_schedules: Mapping[str, crontab]) -> Celery:
@@ -16,7 +18,7 @@ def create_celery_app(app: Flask, task_schedules: Mapping[str, crontab]) -> Cele
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    settings: Settings = app.extensions["settings"]
+    settings = get_settings(app)
     database_broker_url = f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
     celery_app: Celery = Celery(
         app.name,
@@ -29,3 +31,11 @@ def create_celery_app(app: Flask, task_schedules: Mapping[str, crontab]) -> Cele
     }
     celery_app.set_default()
     return celery_app
+
+
+@shared_task
+def delete_delivered_messages() -> None:
+    """The database broker only hides a delivered message, so its table grows without a bound."""
+    if get_settings().redis_url is None:
+        db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+        commit_transaction()

@@ -20,7 +20,7 @@ def request_offline_session(user, question_ids, started_at=None, **fields):
 
 
 def list_question_ids(catalog, subtopic, count):
-    return [question.id for question in catalog.published_questions_by_subtopic[subtopic][:count]]
+    return [item.id for item in catalog.questions.values() if item.subtopic == subtopic][:count]
 
 
 def build_answer(catalog, question_id, *, is_correct=True, at=None):

@@ -2,7 +2,7 @@ from typing import Self
 
 from pydantic import model_validator
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.auth.schemas import NewPassword, Password
 from longeron.modules.passkeys.schemas import PasskeyAssertion
 
@@ -31,6 +31,4 @@ class TimeZoneOption(ResponseSchema):
     utc_offset: str
 
 
-class TimeZoneList(ResponseSchema):
-    items: list[TimeZoneOption]
-    next_cursor: str | None
+class TimeZoneList(ListSchema[TimeZoneOption]): ...

@@ -29,7 +29,7 @@ def fail_stale_replies(user: User, now: datetime) -> None:
 
 
 def fail_all_stale_replies(now: datetime) -> None:
-    """Do the same for every user. Each reply is committed alone, so that locks are held briefly."""
+    """Fail every user's stale replies, one per transaction, so that locks are held briefly."""
     for reply in repository.list_stale_replies(None, now - STALE_REPLY_AGE):
         fail_reply(reply, reply.text)
         commit_transaction()

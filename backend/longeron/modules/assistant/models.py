@@ -41,7 +41,7 @@ class MessageRow(Base):
     status: Mapped[MessageStatus]
     text: Mapped[str]
     created_at: Mapped[datetime]
-    # Advances while a reply streams, so an old value identifies a stream that has died.
+    # Advances while a reply streams, so an old value identifies a terminated stream.
     updated_at: Mapped[datetime]
 
     # Prompts only: the bank question to explain, and the user's choice.

@@ -6,10 +6,10 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from longeron.core.clock import get_current_time
+from longeron.core.schemas import CursorQuery
 from longeron.modules.assistant import service, suggestions
 from longeron.modules.assistant.schemas import (
     MessageList,
-    MessageQuery,
     MessageRequest,
     ReplyEvent,
     SuggestedQuestionList,
@@ -37,9 +37,9 @@ def send_message(request: MessageRequest) -> Response:
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")
 @blueprint.auth_required(token_auth)
-@blueprint.input(MessageQuery, location="query", arg_name="query")
+@blueprint.input(CursorQuery, location="query", arg_name="query")
 @blueprint.output(MessageList)
-def list_messages(conversation_id: UUID, query: MessageQuery) -> MessageList:
+def list_messages(conversation_id: UUID, query: CursorQuery) -> MessageList:
     """Return the latest messages in chronological order. `nextCursor` leads to earlier ones."""
     cursor = int(query.cursor) if query.cursor else None
     return service.list_messages(get_current_user(), conversation_id, cursor, get_current_time())

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.assistant.models import MessageRole, MessageStatus
 
 
@@ -22,10 +22,6 @@ class MessageRequest(RequestSchema):
     chosen_index: int | None = Field(
         default=None, ge=0, le=2, description="The user's choice for `questionId`, in bank order."
     )
-
-
-class MessageQuery(RequestSchema):
-    cursor: str = Field(default="", pattern=r"^[0-9]{0,9}$")
 
 
 class MessageSource(ResponseSchema):
@@ -47,9 +43,7 @@ class Message(ResponseSchema):
     created_at: datetime
 
 
-class MessageList(ResponseSchema):
-    items: list[Message]
-    next_cursor: str | None
+class MessageList(ListSchema[Message]): ...
 
 
 class SuggestedQuestion(ResponseSchema):
@@ -58,9 +52,7 @@ class SuggestedQuestion(ResponseSchema):
     subtopic_title: str
 
 
-class SuggestedQuestionList(ResponseSchema):
-    items: list[SuggestedQuestion]
-    next_cursor: str | None
+class SuggestedQuestionList(ListSchema[SuggestedQuestion]): ...
 
 
 class _ReplyEventBase(ResponseSchema):

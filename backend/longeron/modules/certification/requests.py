@@ -1,24 +1,12 @@
-from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from longeron.core.areas import Area
-from longeron.core.schemas import RequestSchema
+from longeron.core.schemas import BoundedDate, RequestSchema
 from longeron.modules.certification.records import EligibilityBasis, StepStatus
 
-MIN_YEAR = 1950
-MAX_YEAR = 2100
-
-
-def _validate_year(value: date) -> date:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {value.year}")
-    return value
-
-
-BoundedDate = Annotated[date, AfterValidator(_validate_year)]
 ItemLabel = Annotated[str, Field(min_length=1, max_length=100)]
 AcsCodeText = Annotated[str, Field(max_length=2000, examples=["AM.I.A.K1, am.i.c.k2"])]
 Rating = Literal[Area.AIRFRAME, Area.POWERPLANT]

@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from longeron.core.areas import Area
-from longeron.core.schemas import ResponseSchema
+from longeron.core.schemas import ListSchema, ResponseSchema
 from longeron.modules.certification.records import EligibilityBasis, StepKey, StepStatus
 from longeron.modules.certification.requests import Rating
 
@@ -37,9 +37,7 @@ class ChecklistItem(ResponseSchema):
     blocking_keys: list[StepKey]
 
 
-class ChecklistItemList(ResponseSchema):
-    items: list[ChecklistItem]
-    next_cursor: str | None
+class ChecklistItemList(ListSchema[ChecklistItem]): ...
 
 
 class MissedAcsCode(ResponseSchema):

@@ -1,9 +1,8 @@
 """An immutable in-memory copy of the question bank, for selection, grading and sync."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
-from functools import cached_property
 
 from longeron.core.areas import Area
 
@@ -67,11 +66,3 @@ class Catalog:
     subtopic_by_acs_code: Mapping[str, str]
     # Includes unpublished questions, which open sessions and past answers may refer to.
     questions: Mapping[str, CatalogQuestion]
-
-    @cached_property
-    def published_questions_by_subtopic(self) -> Mapping[str, Sequence[CatalogQuestion]]:
-        groups: dict[str, list[CatalogQuestion]] = {code: [] for code in self.subtopics}
-        for question in self.questions.values():
-            if question.published:
-                groups[question.subtopic].append(question)
-        return groups

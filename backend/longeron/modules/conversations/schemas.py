@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 
 MAX_NAME_LENGTH = 60
 
@@ -20,9 +20,7 @@ class Project(ResponseSchema):
     conversation_count: int
 
 
-class ProjectList(ResponseSchema):
-    items: list[Project]
-    next_cursor: str | None
+class ProjectList(ListSchema[Project]): ...
 
 
 class ConversationRequest(RequestSchema):
@@ -48,6 +46,4 @@ class Conversation(ResponseSchema):
     updated_at: datetime
 
 
-class ConversationList(ResponseSchema):
-    items: list[Conversation]
-    next_cursor: str | None
+class ConversationList(ListSchema[Conversation]): ...

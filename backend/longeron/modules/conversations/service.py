@@ -75,9 +75,9 @@ def create_conversation(user: User, request: ConversationRequest, now: datetime)
 
 def rename_conversation(user: User, conversation_id: UUID, title: str) -> ConversationRow:
     lock_user(user)
-    get_conversation(user, conversation_id).title = title
-    # The query flushes the title, so a value that PostgreSQL rejects fails inside the view.
-    return get_conversation(user, conversation_id)
+    conversation = get_conversation(user, conversation_id)
+    conversation.title = title
+    return conversation
 
 
 def delete_conversation(user: User, conversation_id: UUID) -> None:

@@ -3,13 +3,13 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from longeron.core.clock import get_current_time
+from longeron.core.schemas import CursorQuery
 from longeron.modules.auth.guard import get_current_user, token_auth
 from longeron.modules.experience_log import service
 from longeron.modules.experience_log.schemas import (
     LogEntry,
     LogEntryContent,
     LogPage,
-    LogQuery,
     NewLogEntry,
 )
 
@@ -18,9 +18,9 @@ blueprint = APIBlueprint("experience_log", __name__)
 
 @blueprint.get("/log")
 @blueprint.auth_required(token_auth)
-@blueprint.input(LogQuery, location="query", arg_name="query")
+@blueprint.input(CursorQuery, location="query", arg_name="query")
 @blueprint.output(LogPage)
-def list_log_entries(query: LogQuery) -> LogPage:
+def list_log_entries(query: CursorQuery) -> LogPage:
     """Return the entries added, edited or deleted after `cursor`, oldest change first."""
     return service.list_changes(get_current_user(), int(query.cursor or 0))
 

@@ -4,19 +4,18 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, field_validator
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import BoundedDate, ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.experience_log.totals import LogCategory
 
 MAX_HOURS_PER_DAY = 24
 
-EntryDate = Annotated[date, Field(ge=date(1950, 1, 1))]
 EditTime = Annotated[AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC))]
 
 
 class LogEntryContent(RequestSchema):
     """`hours` is rounded to two decimals. `updatedAt` is the time of the edit, by default now."""
 
-    date: EntryDate
+    date: BoundedDate
     category: LogCategory
     task: str = Field(min_length=1, max_length=200)
     aircraft: str | None = Field(default=None, max_length=100)
@@ -48,18 +47,8 @@ class LogEntry(ResponseSchema):
     updated_at: datetime
 
 
-class LogQuery(RequestSchema):
-    cursor: str = Field(
-        default="",
-        pattern=r"^[0-9]{0,9}$",
-        description="The nextCursor or syncCursor of a previous reply. Empty for the whole log.",
-    )
-
-
-class LogPage(ResponseSchema):
+class LogPage(ListSchema[LogEntry]):
     """`nextCursor` is null on the last page, whose `syncCursor` later returns the new changes."""
 
-    items: list[LogEntry]
     removed_ids: list[UUID]
-    next_cursor: str | None
     sync_cursor: str

@@ -3,8 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from longeron.core.schemas import RequestSchema
-from longeron.modules.experience_log.schemas import EntryDate
+from longeron.core.schemas import BoundedDate, RequestSchema
 
 
 class ExportFormat(StrEnum):
@@ -17,5 +16,5 @@ class ExportRequest(RequestSchema):
 
     id: UUID = Field(default_factory=uuid4)
     format: ExportFormat
-    start_date: EntryDate | None = None
-    end_date: EntryDate | None = None
+    start_date: BoundedDate | None = None
+    end_date: BoundedDate | None = None

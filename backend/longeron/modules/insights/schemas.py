@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, WithJsonSchema
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.insights.topics import InsightTopic
 
 # The schema is inline, because APIFlask does not resolve a $ref in a query parameter.
@@ -41,6 +41,4 @@ class Insight(ResponseSchema):
     )
 
 
-class InsightList(ResponseSchema):
-    items: list[Insight]
-    next_cursor: str | None
+class InsightList(ListSchema[Insight]): ...

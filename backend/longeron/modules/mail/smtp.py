@@ -6,7 +6,7 @@ import ssl
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
 
-from longeron.core.settings import Settings
+from longeron.core.settings import Settings, get_settings
 from longeron.modules.mail.sender import MailMessage
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -31,7 +31,7 @@ class SmtpMailSender:
 
 
 def configure_mail(app: Flask) -> None:
-    settings: Settings = app.extensions["settings"]
+    settings = get_settings(app)
     app.config.update(
         MAIL_SERVER=settings.mail_server,
         MAIL_PORT=settings.mail_port,

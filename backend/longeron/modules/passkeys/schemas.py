@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.users.schemas import EmailAddress, TimezoneName
 
 Base64Url = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]+$", max_length=16384)]
@@ -119,6 +119,4 @@ class PasskeySummary(ResponseSchema):
     last_used_at: datetime | None
 
 
-class PasskeyList(ResponseSchema):
-    items: list[PasskeySummary]
-    next_cursor: str | None
+class PasskeyList(ListSchema[PasskeySummary]): ...

@@ -40,4 +40,3 @@ def count_open_reports(user_id: UUID) -> int:
 
 def insert_report(report: QuestionReport) -> None:
     db.session.add(report)
-    db.session.flush()

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from longeron.core.schemas import RequestSchema, ResponseSchema
+from longeron.core.schemas import ListSchema, RequestSchema, ResponseSchema
 from longeron.modules.question_lists.models import QuestionProblem
 
 
@@ -14,9 +14,7 @@ class MissedQuestion(ResponseSchema):
     is_due: bool
 
 
-class MissedQuestionList(ResponseSchema):
-    items: list[MissedQuestion]
-    next_cursor: str | None
+class MissedQuestionList(ListSchema[MissedQuestion]): ...
 
 
 class SavedQuestion(ResponseSchema):
@@ -24,9 +22,7 @@ class SavedQuestion(ResponseSchema):
     saved_at: datetime
 
 
-class SavedQuestionList(ResponseSchema):
-    items: list[SavedQuestion]
-    next_cursor: str | None
+class SavedQuestionList(ListSchema[SavedQuestion]): ...
 
 
 class QuestionReportRequest(RequestSchema):

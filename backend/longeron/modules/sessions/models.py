@@ -43,7 +43,7 @@ class StudySession(Base):
     kind: Mapped[SessionKind]
     status: Mapped[SessionStatus]
     question_ids: Mapped[list[str]] = mapped_column(ARRAY(Text, dimensions=1))
-    # Questions that were unpublished and unanswered at completion. The score leaves them out.
+    # Questions that were unpublished and unanswered at completion. The score excludes them.
     skipped_question_ids: Mapped[list[str]] = mapped_column(ARRAY(Text, dimensions=1), default=list)
     is_shortened: Mapped[bool]
     area: Mapped[Area | None]

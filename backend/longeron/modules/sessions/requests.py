@@ -66,10 +66,6 @@ class SessionCompletionRequest(RequestSchema):
     elapsed_seconds: int | None = Field(default=None, ge=0, le=MAX_ELAPSED_SECONDS)
 
 
-class ExamHistoryQuery(RequestSchema):
-    cursor: str = Field(default="", pattern=r"^[0-9]{0,6}$")
-
-
 def clamp_client_time(instant: datetime, now: datetime) -> datetime:
     """Clamp a time from a phone's clock, so that a wrong clock never loses a write."""
     return min(max(instant, _EARLIEST_CLIENT_TIME), now).astimezone(UTC)

@@ -3,12 +3,12 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from longeron.core.clock import get_current_time
+from longeron.core.schemas import CursorQuery
 from longeron.modules.auth.guard import get_current_user, token_auth
 from longeron.modules.content.service import get_catalog
 from longeron.modules.sessions import answering, offline, refresher, service, starting
 from longeron.modules.sessions.requests import (
     AnswerBatch,
-    ExamHistoryQuery,
     SessionCompletionRequest,
     SessionStartRequest,
 )
@@ -75,9 +75,9 @@ def list_open_sessions() -> OpenSessionList:
 
 @blueprint.get("/sessions/exams")
 @blueprint.auth_required(token_auth)
-@blueprint.input(ExamHistoryQuery, location="query", arg_name="query")
+@blueprint.input(CursorQuery, location="query", arg_name="query")
 @blueprint.output(ExamHistory)
-def list_exam_sessions(query: ExamHistoryQuery) -> ExamHistory:
+def list_exam_sessions(query: CursorQuery) -> ExamHistory:
     """Return the completed diagnostics and practice tests, latest first."""
     return service.list_exam_results(get_current_user(), get_catalog(), int(query.cursor or 0))
 

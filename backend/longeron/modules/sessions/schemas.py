@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from longeron.core.areas import Area
-from longeron.core.schemas import ResponseSchema
+from longeron.core.schemas import ListSchema, ResponseSchema
 from longeron.modules.sessions.models import SessionKind, SessionStatus
 
 
@@ -86,14 +86,10 @@ class SessionDetail(SessionOverview):
     summary: SessionSummary | None = Field(description="Null until the session is completed.")
 
 
-class OpenSessionList(ResponseSchema):
-    items: list[SessionDetail]
-    next_cursor: str | None
+class OpenSessionList(ListSchema[SessionDetail]): ...
 
 
-class ExamHistory(ResponseSchema):
-    items: list[SessionResult]
-    next_cursor: str | None
+class ExamHistory(ListSchema[SessionResult]): ...
 
 
 class RefresherOffer(ResponseSchema):

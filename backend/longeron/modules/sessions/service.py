@@ -72,7 +72,7 @@ def list_exam_results(user: User, catalog: Catalog, offset: int = 0) -> ExamHist
 
 
 def count_completed_sessions(user: User, starts_at: datetime, ends_at: datetime) -> int:
-    """Count the sessions completed from `starts_at` to before `ends_at`, refreshers aside."""
+    """Count the sessions completed from `starts_at` to before `ends_at`, except refreshers."""
     return repository.count_completed_sessions(user.id, starts_at, ends_at)
 
 

@@ -53,7 +53,7 @@ def _create_session(
         started_at = clamp_client_time(request.started_at or now, now)
         quota_time = offline.get_quota_time(user, started_at, now)
         plan = offline.plan_offline_session(user, catalog, request, quota_time)
-    counted_at = _consume_allowance(user, request, quota_time, now)
+    counted_at = _consume_offer_or_quota(user, request, quota_time, now)
 
     session = StudySession(
         id=request.id,
@@ -86,7 +86,7 @@ def _validate_subtopics(catalog: Catalog, request: SessionStartRequest) -> None:
             raise InvalidInputError("unknown_subtopic", message, field=field)
 
 
-def _consume_allowance(
+def _consume_offer_or_quota(
     user: User, request: SessionStartRequest, quota_time: datetime, now: datetime
 ) -> datetime:
     """Use the refresher offer or a quota. Return a time in the period that was charged."""

@@ -52,7 +52,7 @@ def extract_summary(title: str, text: str) -> Summary:
 
 
 def _list_usable_sentences(text: str) -> list[str]:
-    """Leave out subheadings, truncated teasers, boilerplate and duplicates."""
+    """Exclude subheadings, truncated teasers, boilerplate and duplicates."""
     sentences = (
         sentence
         for paragraph in re.split(r"\n\s*\n", text)
