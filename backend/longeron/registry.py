@@ -3,6 +3,7 @@
 from apiflask import APIFlask
 from celery.schedules import crontab
 
+from longeron.core.task_queue import delete_delivered_messages
 from longeron.modules.account.routes import blueprint as account_blueprint
 from longeron.modules.assistant.routes import blueprint as assistant_blueprint
 from longeron.modules.assistant.tasks import end_stale_replies
@@ -60,6 +61,7 @@ BLUEPRINTS = (
 
 # Celery beat schedules by task name, in UTC.
 TASK_SCHEDULES = {
+    delete_delivered_messages.name: crontab(hour=9, minute=0),
     end_stale_replies.name: crontab(minute="*"),
     import_news_feeds.name: crontab(minute=7),
     summarize_news.name: crontab(minute="*/5"),
