@@ -19,9 +19,12 @@ from longeron.dependencies import Dependencies
 from longeron.modules.content.service import get_catalog
 from longeron.modules.llm.chat_completions import ChatCompletionsModel
 from tests.support.api_user import ApiUser
-from tests.support.database import isolate_database
+from tests.support.database import isolate_database, save_content_snapshot
 from tests.support.language_model_stub import LanguageModelStub
 from tests.support.local_server import serve_wsgi_app
+
+# The clock of every test that uses `app` starts here, so that none depends on the real date.
+INITIAL_TIME = "2027-01-09T12:00:00-06:00"
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -51,13 +54,14 @@ def shared_app(settings, dependencies):
     app.testing = True
     try:
         prepare_database(app)
+        save_content_snapshot(app)
         yield app
     finally:
         drop_database(settings.sqlalchemy_url)
 
 
 @pytest.fixture
-def app(shared_app):
+def app(shared_app, set_time):
     limiter.reset()
     with isolate_database(shared_app):
         yield shared_app
@@ -72,24 +76,24 @@ def client(app):
 def execute_sql(app):
     """Run and commit one statement, as in a database console. Return its rows."""
 
-    def execute(statement, **parameters):
+    def execute_statement(statement, **parameters):
         with app.app_context(), db.engine.begin() as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else []
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
 def create_user(app, execute_sql):
     user_numbers = count(1)
 
-    def create(*, timezone="America/Chicago", plan="free"):
+    def sign_up_user(*, timezone="America/Chicago", plan="free"):
         user = ApiUser(app, f"user{next(user_numbers)}@example.com", timezone)
         execute_sql("UPDATE users SET plan = :plan WHERE id = :id", plan=plan, id=user.id)
         return user
 
-    return create
+    return sign_up_user
 
 
 @pytest.fixture
@@ -115,6 +119,7 @@ def set_time(time_machine):
     def move_clock(timestamp):
         time_machine.move_to(datetime.fromisoformat(timestamp).timestamp(), tick=True)
 
+    move_clock(INITIAL_TIME)
     return move_clock
 
 

@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 from dev.seed.accounts import DEMO_ACCOUNTS, DEMO_PASSWORD, seed_demo_accounts
 from longeron.core.clock import get_current_time
 from longeron.core.database import db
-from longeron.core.realtime import emit_to_user, socketio
+from longeron.core.realtime import emit_to_user
 from tests.support.concurrency import run_during_transaction
 from tests.support.database import CONTENT_TABLE_NAMES
 from tests.support.passkeys import create_passkey_proof, create_registered_authenticator
@@ -86,8 +86,8 @@ def test_write_that_is_concurrent_with_deletion_returns_401(app, user):
     assert response.status_code == 401
 
 
-def test_deletion_stops_events_to_open_sockets(app, user):
-    connection = socketio.test_client(app, auth={"token": user.access_token})
+def test_deletion_stops_events_to_open_sockets(user):
+    connection = user.connect_socket()
     delete_account(user)
 
     emit_to_user(user.id, "own_event", {})
@@ -95,10 +95,10 @@ def test_deletion_stops_events_to_open_sockets(app, user):
     assert [event["name"] for event in connection.get_received()] == ["reauthenticate"]
 
 
-def test_deleted_user_cannot_open_socket(app, user):
+def test_deleted_user_cannot_open_socket(user):
     delete_account(user)
 
-    assert not socketio.test_client(app, auth={"token": user.access_token}).is_connected()
+    assert not user.connect_socket().is_connected()
 
 
 def test_passkey_confirms_deletion(app, user):

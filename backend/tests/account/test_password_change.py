@@ -7,20 +7,16 @@ def change_password(user, proof):
     return user.put("/account/password", json={**proof, "newPassword": NEW_PASSWORD})
 
 
-def sign_in(client, user, password):
-    return client.post("/auth/login", json={"email": user.email, "password": password})
-
-
-def test_new_password_signs_in(client, user):
+def test_new_password_signs_in(user):
     change_password(user, {"password": user.password})
 
-    assert sign_in(client, user, NEW_PASSWORD).status_code == 200
+    assert user.sign_in(NEW_PASSWORD).status_code == 200
 
 
-def test_wrong_current_password_changes_nothing(client, user):
+def test_wrong_current_password_changes_nothing(user):
     change_password(user, {"password": "wrong"})
 
-    assert sign_in(client, user, user.password).status_code == 200
+    assert user.sign_in(user.password).status_code == 200
 
 
 def test_change_keeps_current_device_signed_in(user):
@@ -30,17 +26,17 @@ def test_change_keeps_current_device_signed_in(user):
 
 
 def test_change_signs_out_other_devices(client, user):
-    refresh_token = sign_in(client, user, user.password).json["refreshToken"]
+    refresh_token = user.sign_in(user.password).json["refreshToken"]
 
     change_password(user, {"password": user.password})
 
     assert client.post("/auth/refresh", json={"refreshToken": refresh_token}).status_code == 401
 
 
-def test_account_without_password_adds_one_with_passkey(client, user, execute_sql):
+def test_account_without_password_adds_one_with_passkey(user, execute_sql):
     authenticator = create_registered_authenticator(user)
     execute_sql("UPDATE users SET password_hash = NULL")
 
     change_password(user, create_passkey_proof(user, authenticator))
 
-    assert sign_in(client, user, NEW_PASSWORD).status_code == 200
+    assert user.sign_in(NEW_PASSWORD).status_code == 200

@@ -11,7 +11,7 @@ def test_task_fails_and_refunds_only_a_stale_reply(
     app, chat, execute_sql, age, expected_status, expected_used_count
 ):
     with chat.post_message("What is tare weight?"):
-        execute_sql("UPDATE messages SET updated_at = now() - CAST(:age AS interval)", age=age)
+        execute_sql("UPDATE messages SET updated_at = updated_at - CAST(:age AS interval)", age=age)
 
         with app.app_context():
             end_stale_replies()

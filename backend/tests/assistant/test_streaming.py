@@ -2,15 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from longeron.core.realtime import socketio
 from tests.support.assistant import Chat, parse_reply
 from tests.support.concurrency import run_concurrently
 
 QUESTION = "How much experience do I need for both ratings?"
-
-
-def connect_socket(app, user):
-    return socketio.test_client(app, auth={"token": user.access_token})
 
 
 def test_tokens_are_followed_by_dated_sources_and_done(chat):
@@ -35,16 +30,16 @@ def test_finished_reply_is_stored(chat):
     assert stored_reply["sources"] == reply.sources
 
 
-def test_other_devices_receive_the_same_events(app, chat):
-    socket = connect_socket(app, chat.user)
+def test_other_devices_receive_the_same_events(chat):
+    socket = chat.user.connect_socket()
 
     reply = chat.send_message(QUESTION)
 
     assert [(item["name"], item["args"][0]) for item in socket.get_received()] == reply.events
 
 
-def test_other_users_receive_no_events(app, chat, create_user):
-    socket = connect_socket(app, create_user())
+def test_other_users_receive_no_events(chat, create_user):
+    socket = create_user().connect_socket()
 
     chat.send_message(QUESTION)
 

@@ -52,7 +52,7 @@ def test_sign_out_revokes_access_token(client, user):
 
 
 def test_sign_out_keeps_other_device_signed_in(client, user):
-    other_login = client.post("/auth/login", json={"email": user.email, "password": user.password})
+    other_login = user.sign_in()
 
     client.post("/auth/logout", json={"refreshToken": user.refresh_token})
 
@@ -63,8 +63,8 @@ def test_socket_with_invalid_token_is_refused(app):
     assert not socketio.test_client(app, auth={"token": "invalid"}).is_connected()
 
 
-def test_socket_receives_only_its_own_users_events(app, user, create_user):
-    connection = socketio.test_client(app, auth={"token": user.access_token})
+def test_socket_receives_only_its_own_users_events(user, create_user):
+    connection = user.connect_socket()
 
     emit_to_user(create_user().id, "other_event", {})
     emit_to_user(user.id, "own_event", {})
@@ -72,8 +72,8 @@ def test_socket_receives_only_its_own_users_events(app, user, create_user):
     assert [event["name"] for event in connection.get_received()] == ["own_event"]
 
 
-def test_socket_receives_no_user_events_after_sign_out(app, client, user):
-    connection = socketio.test_client(app, auth={"token": user.access_token})
+def test_socket_receives_no_user_events_after_sign_out(client, user):
+    connection = user.connect_socket()
     client.post("/auth/logout", json={"refreshToken": user.refresh_token})
 
     emit_to_user(user.id, "own_event", {})

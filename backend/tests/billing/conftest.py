@@ -13,24 +13,24 @@ def configure_stores(settings, dependencies, monkeypatch):
     """Install the release verifiers. Each call adds to the settings of the previous ones."""
     store_settings = {"apple_root_certificate_file": None, "google_service_account_file": None}
 
-    def configure(**changes):
+    def apply_settings(**changes):
         store_settings.update(changes)
         verifiers = create_receipt_verifiers(settings.model_copy(update=store_settings))
         monkeypatch.setattr(dependencies, "receipt_verifiers", verifiers)
 
-    return configure
+    return apply_settings
 
 
 @pytest.fixture
 def create_trusted_signer(configure_stores, tmp_path):
-    def create(**options):
+    def create_signer(**options):
         signer = AppStoreSigner(**options)
         certificate_file = tmp_path / "root.cer"
         certificate_file.write_bytes(signer.root)
         configure_stores(apple_root_certificate_file=certificate_file)
         return signer
 
-    return create
+    return create_signer
 
 
 @pytest.fixture

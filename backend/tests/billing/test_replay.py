@@ -69,7 +69,7 @@ def test_shorter_second_subscription_does_not_shorten_the_plan(user, app_store):
     assert get_plan_expiry(user) == annual_period["expiresDate"]
 
 
-@pytest.mark.parametrize("plan_expires_at", [None, get_time_in_days(100)], ids=["never", "later"])
+@pytest.mark.parametrize("plan_expires_at", [None, "2099-01-01"])
 def test_expired_receipt_keeps_a_plan_set_by_an_operator(
     premium_user, app_store, execute_sql, plan_expires_at
 ):

@@ -3,7 +3,6 @@ import json
 import pytest
 
 from dev.fake_receipt_verifier import FakeReceiptVerifier
-from longeron.core.realtime import socketio
 from longeron.modules.billing.receipts import Store
 from tests.support.app_store import AppStoreSigner, get_time_in_days
 from tests.support.billing import get_error, send_receipt, send_transaction
@@ -50,8 +49,8 @@ def test_entitlement_lists_only_configured_stores(user, app_store):
     assert user.get("/billing/entitlement").json["availableStores"] == ["apple"]
 
 
-def test_plan_change_is_announced_once(app, user, app_store):
-    socket = socketio.test_client(app, auth={"token": user.access_token})
+def test_plan_change_is_announced_once(user, app_store):
+    socket = user.connect_socket()
     receipt = app_store.sign_transaction()
 
     send_receipt(user, "apple", receipt)

@@ -39,13 +39,20 @@ def test_pass_removes_the_exam_date(user):
     assert get_exam_dates(user) == {}
 
 
-def test_deleting_a_pass_restores_the_area_and_its_exam_date(user):
-    set_exam_date(user, "G", "2027-02-01")
+def test_deleting_a_pass_reopens_the_area(user):
     result = record_result(user, "G", "2027-01-08")
 
     user.delete(f"/test-results/{result['id']}")
 
     assert get_passed_areas(user) == []
+
+
+def test_deleting_a_pass_restores_the_exam_date(user):
+    set_exam_date(user, "G", "2027-02-01")
+    result = record_result(user, "G", "2027-01-08")
+
+    user.delete(f"/test-results/{result['id']}")
+
     assert get_exam_dates(user) == {"G": "2027-02-01"}
 
 

@@ -5,30 +5,36 @@ from statistics import fmean
 
 import pytest
 
-from tests.support.database import read_shipped_content
+from longeron.core.paths import CONTENT_DIRECTORY
+from longeron.modules.content.file_reader import read_content_files
+
+
+@pytest.fixture(scope="module")
+def content():
+    return read_content_files(CONTENT_DIRECTORY)
 
 
 @pytest.fixture
-def questions():
-    return [question for _, question in read_shipped_content().questions]
+def questions(content):
+    return [question for _, question in content.questions]
 
 
 def test_bank_has_at_least_1400_questions(questions):
     assert len(questions) >= 1400
 
 
-def test_every_subtopic_has_its_minimum_question_count(questions):
-    minimum_counts = Counter({subtopic.code: 25 for subtopic in read_shipped_content().subtopics})
+def test_every_subtopic_has_its_minimum_question_count(content, questions):
+    minimum_counts = Counter({subtopic.code: 25 for subtopic in content.subtopics})
     minimum_counts["AM.II.O"] = 12
 
     assert minimum_counts - Counter(question.subtopic for question in questions) == Counter()
 
 
-def test_bank_covers_ninety_percent_of_knowledge_codes(questions):
+def test_bank_covers_ninety_percent_of_knowledge_codes(content, questions):
     covered_codes = {question.acs_code for question in questions}
     knowledge_codes = {
         code
-        for subtopic in read_shipped_content().subtopics
+        for subtopic in content.subtopics
         for code in subtopic.acs_codes
         if code.startswith(f"{subtopic.code}.K")
     }
@@ -46,7 +52,7 @@ def test_choosing_by_length_scores_at_most_forty_percent(questions, select_choic
     assert fmean(results) <= 0.4
 
 
-def test_every_figure_is_used(questions):
-    figure_names = {path.name for path in read_shipped_content().svg_by_path}
+def test_every_figure_is_used(content, questions):
+    figure_names = {path.name for path in content.svg_by_path}
 
     assert figure_names <= {question.figure_name for question in questions}

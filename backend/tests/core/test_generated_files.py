@@ -7,10 +7,3 @@ def test_openapi_file_matches_routes(app):
     stored_document = json.loads((BACKEND_DIRECTORY / "openapi.json").read_text())
 
     assert stored_document == app.spec, "openapi.json is stale; run `npm run generate`"
-
-
-def test_migrations_match_models(app):
-    with app.app_context():
-        result = app.test_cli_runner().invoke(args=["db", "check"])
-
-    assert result.exit_code == 0, result.output

@@ -10,7 +10,7 @@ def without_shipped_news(execute_sql):
 
 @pytest.fixture
 def insert_news(execute_sql, without_shipped_news):
-    def insert(source_id="sample", **overrides):
+    def insert_row(source_id="sample", **overrides):
         values = {
             "id": source_id,
             "title": "Sample notice",
@@ -26,16 +26,16 @@ def insert_news(execute_sql, without_shipped_news):
             **values,
         )
 
-    return insert
+    return insert_row
 
 
 @pytest.fixture
 def run_job(app):
-    def run():
+    def run_command():
         arguments = ["insights", "refresh"]
         return app.test_cli_runner().invoke(args=arguments, catch_exceptions=False).output
 
-    return run
+    return run_command
 
 
 @pytest.fixture

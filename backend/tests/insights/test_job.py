@@ -1,7 +1,6 @@
 import pytest
 
 from longeron.core.broadcasts import start_broadcast_relay
-from longeron.core.realtime import socketio
 from longeron.core.text import split_sentences
 from tests.support.concurrency import wait_until
 from tests.support.insights import NEWS_TEXT
@@ -82,7 +81,7 @@ def test_withdrawn_row_loses_its_insight(
 
 
 def test_new_insights_are_announced_through_the_database(app, user, run_job, execute_sql, request):
-    connection = socketio.test_client(app, auth={"token": user.access_token})
+    connection = user.connect_socket()
     request.addfinalizer(start_broadcast_relay(app).set)
     wait_until(lambda: execute_sql(LISTENER_QUERY))
 

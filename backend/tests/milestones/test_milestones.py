@@ -28,13 +28,13 @@ def set_passed_areas(app, user):
 def practice_airframe(user, catalog):
     """Answer three questions, enough to turn a subtopic green, in each lettered subtopic."""
 
-    def practice(letters, is_correct=True):
+    def practice_subtopics(letters, is_correct=True):
         question_ids = [
             key for letter in letters for key in list_question_ids(catalog, f"AM.II.{letter}", 3)
         ]
         practice_questions(user, catalog, question_ids, is_correct=is_correct)
 
-    return practice
+    return practice_subtopics
 
 
 def get_milestones(user, area="A"):

@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from dev.mail_outbox import MailOutbox
 from longeron.core.database import db
-from longeron.core.realtime import emit_to_user, socketio
+from longeron.core.realtime import emit_to_user
 from tests.support.concurrency import run_concurrently
 from tests.support.passkeys import create_registered_authenticator, sign_in_with_passkey
 
@@ -43,15 +43,11 @@ def change_last_digit(code):
     return f"{code[:-1]}{(int(code[-1]) + 1) % 10}"
 
 
-def sign_in(client, email, password):
-    return client.post("/auth/login", json={"email": email, "password": password})
-
-
 def test_reset_replaces_password(client, user, code):
     reset_password(client, user.email, code)
 
-    assert sign_in(client, user.email, NEW_PASSWORD).status_code == 200
-    assert sign_in(client, user.email, user.password).status_code == 401
+    assert user.sign_in(NEW_PASSWORD).status_code == 200
+    assert user.sign_in(user.password).status_code == 401
 
 
 def test_reset_signs_in(client, user, code):
@@ -68,8 +64,8 @@ def test_reset_signs_out_other_devices(client, user, code):
     assert user.get("/account").status_code == 401
 
 
-def test_reset_stops_events_to_open_sockets(app, client, user, code):
-    connection = socketio.test_client(app, auth={"token": user.access_token})
+def test_reset_stops_events_to_open_sockets(client, user, code):
+    connection = user.connect_socket()
     reset_password(client, user.email, code)
 
     emit_to_user(user.id, "own_event", {})

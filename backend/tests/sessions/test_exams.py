@@ -42,7 +42,7 @@ def test_diagnostic_draft_can_be_changed(user, catalog, diagnostic):
     assert complete_session(user, diagnostic)["correctCount"] == 1
 
 
-def test_blank_is_wrong_in_the_score_and_leaves_mastery_alone(user, catalog, diagnostic):
+def test_blank_is_wrong_in_the_score_and_does_not_change_mastery(user, catalog, diagnostic):
     answers = build_answers(catalog, diagnostic["questionIds"][:45])
 
     summary = complete_session(user, diagnostic, answers=answers)

@@ -2,6 +2,8 @@
 
 from functools import partialmethod
 
+from longeron.core.realtime import socketio
+
 PASSWORD = "correct horse battery"
 
 
@@ -15,6 +17,14 @@ class ApiUser:
         assert response.status_code == 201, response.json
         self.id = response.json["user"]["id"]
         self._store_tokens(response.json)
+
+    def sign_in(self, password=PASSWORD):
+        """Sign in as a second device, and return the response."""
+        body = {"email": self.email, "password": password}
+        return self._app.test_client().post("/auth/login", json=body)
+
+    def connect_socket(self):
+        return socketio.test_client(self._app, auth={"token": self.access_token})
 
     def send_request(self, method, path, **options):
         """Send an authenticated request, refreshing an expired access token once."""
