@@ -49,14 +49,22 @@ test('the grid marks answered, flagged and blank questions', async () => {
   expect(screen.getByLabelText('Question 2, blank')).toBeOnTheScreen();
 });
 
-test('after a warning about blanks, the latest choices are sent as one batch', async () => {
+test('Finish warns about blanks', async () => {
+  await renderExam({ kind: 'diagnostic', drafts: { 'AM.I.A-1': 0 } });
+  await userEvent.press(screen.getByText('Next question'));
+
+  await userEvent.press(screen.getByText('Finish'));
+
+  expect(screen.getByText('1 question is still blank')).toBeOnTheScreen();
+});
+
+test('the latest choices are sent as one batch', async () => {
   await renderExam();
   await userEvent.press(screen.getByText('4 amperes'));
   await userEvent.press(screen.getByText('2 amperes'));
   await userEvent.press(screen.getByText('Next question'));
 
   await userEvent.press(screen.getByText('Finish'));
-  expect(screen.getByText('1 question is still blank')).toBeOnTheScreen();
   await userEvent.press(screen.getByText('Submit anyway'));
 
   expect(listQueuedPayloads()).toMatchObject([

@@ -1,7 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { installFakeApi } from '@/testing/fakeApi';
-import { buildPracticeRoutes, buildSessionQuota, TEST_TIME } from '@/testing/practice';
+import {
+  buildPracticeRoutes,
+  buildServerSession,
+  buildSessionQuota,
+  SESSION_ID,
+  TEST_TIME,
+} from '@/testing/practice';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInTestUser } from '@/testing/testUser';
 
@@ -43,4 +49,13 @@ test('a custom session needs at least one area', async () => {
 
   expect(screen.getByText('Choose at least one area.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start session' })).toBeDisabled();
+});
+
+test('Resume is busy while its session downloads', async () => {
+  await renderSetup({}, { openSessions: [buildServerSession()] });
+  installFakeApi({ [`GET /sessions/${SESSION_ID}`]: () => new Promise(() => {}) });
+
+  await userEvent.press(screen.getByText('Resume'));
+
+  expect(await screen.findByRole('button', { name: 'Resume', busy: true })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStudyPlanForm } from '@/hooks/useStudyPlanForm';
+import { spacing } from '@/styles';
 
 import { StudyPlanFields } from './StudyPlanFields';
 
@@ -58,6 +59,6 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
+  content: { paddingBottom: spacing.sm },
   hint: { marginTop: 'auto' },
 });
