@@ -1,6 +1,6 @@
 """The user-facing text of `practice_subtopic`."""
 
-from statistics import median
+from statistics import fmean, median
 
 from longeron.modules.content.catalog import CatalogSubtopic
 from longeron.modules.goals.candidate import Evidence, Explanation
@@ -8,6 +8,7 @@ from longeron.modules.goals.enums import EvidenceTopic
 from longeron.modules.goals.snapshot import LearnerSnapshot
 from longeron.modules.learner.forecast import PASS_SCORE
 from longeron.modules.learner.mastery import (
+    AMBER_THRESHOLD,
     MIN_RELIABLE_ATTEMPTS,
     Mastery,
     MasteryBand,
@@ -41,14 +42,18 @@ def explain_subtopic(
     elif not snapshot.forecasts[area].is_measured:
         headline, advice = "From your first answers", f"Start with {subject}."
     elif area is snapshot.next_area and _has_largest_gain(snapshot, standing):
-        headline, advice = "Biggest gain", f"Your quickest points are in {subject}."
+        headline, advice = "Biggest gain", f"Your quickest {area.label} points are in {subject}."
     else:
-        is_weak = standing.mastery.band is MasteryBand.RED and not _is_accurate(standing.mastery)
-        headline = "Weak spot" if is_weak else "Points to gain"
-        advice = f"Focus on {subject} this week."
+        headline, advice = _choose_headline(standing.mastery), f"Focus on {subject} this week."
         if area is not snapshot.next_area:
             advice = f"Get ahead on {area.label}, starting with {subject}."
     return Explanation(headline, title, reason, advice, _list_evidence(standing))
+
+
+def _choose_headline(mastery: Mastery) -> str:
+    if mastery.attempts < MIN_RELIABLE_ATTEMPTS:
+        return "Worth a look"
+    return "Weak spot" if fmean(mastery.recent_results) < AMBER_THRESHOLD else "Points to gain"
 
 
 def _write_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding, is_first: bool) -> str:
@@ -68,8 +73,10 @@ def _write_reason(snapshot: LearnerSnapshot, standing: SubtopicStanding, is_firs
         cause = f"on new questions here, expect about {round(standing.expected_score)}%"
     elif is_first and _has_high_test_weight(snapshot, standing):
         cause = f"few subjects count for more: it’s {share}"
-    elif is_mostly_unseen and (is_accurate or not is_first):
+    elif is_mostly_unseen and is_accurate:
         cause = coverage
+    elif is_mostly_unseen and not is_first:
+        cause = f"{standing.unseen_count} questions here are still new to you"
     else:
         cause = f"this subject is {share}"
     return f"{results}, {'but' if is_accurate else 'and'} {cause}."
