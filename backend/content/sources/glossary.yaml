@@ -900,7 +900,7 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=472"
   last_reviewed_at: 2027-01-09
   text: >-
-    The hot section of a turbine engine is its combustion, turbine and exhaust sections.
+    A turbine engine's hot section consists of its combustion, turbine and exhaust sections.
 
 - id: glossary-stroke
   title: "FAA-H-8083-32B, Glossary"

@@ -104,10 +104,10 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=184"
   last_reviewed_at: 2027-01-09
   text: >-
-    Absolute humidity is the weight of water vapor that a given volume of air really contains.
-    Relative humidity is the water vapor present, as a percentage of what the air could hold at the
-    same temperature and pressure. Warm air can hold more water vapor than cold air. The dew point
-    is the temperature at which cooling air becomes saturated, and below it moisture condenses.
+    Absolute humidity is how much water vapor a given volume of air really contains. Relative
+    humidity is the water vapor present, as a percentage of what the air could hold at the same
+    temperature and pressure. Warm air can hold more water vapor than cold air. The dew point is the
+    temperature at which cooling air becomes saturated, and below it moisture condenses.
 
 - id: term-stability
   title: "FAA-H-8083-30B, Chapter 5"
@@ -115,8 +115,8 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=189"
   last_reviewed_at: 2027-01-09
   text: >-
-    Aircraft stability is the tendency to return to the original attitude after a disturbance, and
-    it is described as static or dynamic. Static stability is the first response to a disturbance:
+    Aircraft stability is the tendency to recover the earlier attitude after a disturbance, and it
+    is described as static or dynamic. Static stability is the first response to a disturbance:
     positive if the airplane starts back, and negative if it keeps moving away. Dynamic stability is
     how the oscillations that follow behave over time, and it may be positive, neutral or negative.
     Longitudinal stability is stability in pitch, about the lateral axis, and it comes from keeping
@@ -312,7 +312,7 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=329"
   last_reviewed_at: 2027-01-09
   text: >-
-    Surface corrosion, or uniform etch, is the most common form of corrosion, and shows as
+    Surface corrosion, or uniform etch, is seen more often than any other form, and shows as
     roughening or pitting, often with a powdery deposit. Corrosion under paint or plating lifts the
     coating in small blisters. Galvanic corrosion, or dissimilar metal corrosion, is caused by two
     different metals touching in the presence of a conducting liquid. Galvanic corrosion is serious
@@ -598,9 +598,9 @@
   last_reviewed_at: 2027-01-09
   text: >-
     The angle of incidence is the fixed angle between a wing's chord line and the aircraft's
-    longitudinal axis. The angle of attack is measured between the chord line and the relative wind.
-    The chord line is the straight line from an airfoil's leading edge to its trailing edge.
-    Fineness ratio is an airfoil's chord divided by its greatest thickness.
+    longitudinal axis. The angle of attack is measured from the chord line to the relative wind. The
+    chord line is the straight line from an airfoil's leading edge to its trailing edge. Fineness
+    ratio is an airfoil's chord divided by its greatest thickness.
 
 - id: term-fly-by-wire
   title: "FAA-H-8083-31B, Chapter 2"
@@ -1496,9 +1496,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=322"
   last_reviewed_at: 2027-01-09
   text: >-
-    Clamping pressure for a glued wood joint runs from 10 to 150 psi for softwoods, and up to 200
-    psi for hardwoods. Pressure spreads the glue into a thin film and drives out air. Too little
-    pressure leaves a thick, weak glue line.
+    Clamping pressure for a glued wood joint is 10 to 150 psi on softwood, and as much as 200 psi on
+    hardwood. Pressure spreads the glue into a thin film and drives out air. Too little pressure
+    leaves a thick, weak glue line.
 
 - id: term-oxygen-cylinder-tests
   title: "AC 43.13-1B, Chapter 9"
@@ -1577,10 +1577,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=90"
   last_reviewed_at: 2027-01-09
   text: >-
-    The two types of aircraft carburetor are the float type and the pressure type. The main
-    disadvantage of a float carburetor is icing, because its fuel vaporizes in the venturi, ahead of
-    the throttle valve. Abrupt maneuvers also disturb the float, and the low discharge pressure
-    vaporizes fuel poorly.
+    Aircraft carburetors are of two types, float and pressure. The main disadvantage of a float
+    carburetor is icing, because its fuel vaporizes in the venturi, ahead of the throttle valve.
+    Abrupt maneuvers also disturb the float, and the low discharge pressure vaporizes fuel poorly.
 
 - id: term-pre-oiling
   title: "FAA-H-8083-32B, Chapter 8"
@@ -1598,9 +1597,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=170"
   last_reviewed_at: 2027-01-09
   text: >-
-    A low-tension magneto sends low voltage through the harness to a transformer coil near each
-    spark plug, while a high-tension magneto makes the high voltage itself. The low-tension system
-    nearly eliminates flashover at high altitude, because only a short lead carries high voltage.
+    A low-tension magneto sends low voltage through the harness to a step-up coil beside each spark
+    plug, while a high-tension magneto makes the high voltage itself. The low-tension system nearly
+    eliminates flashover at high altitude, because only a short lead carries high voltage.
 
 - id: term-pressurized-magnetos
   title: "FAA-H-8083-32B, Chapter 4"
@@ -1703,9 +1702,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=299"
   last_reviewed_at: 2027-01-09
   text: >-
-    Front and rear cones seat a propeller hub on a splined shaft. The rear cone is one piece of
-    bronze, and the front cone is two steel halves. A snap ring in the hub makes the retaining nut
-    pull the propeller off the shaft as the nut is unscrewed.
+    Front and rear cones seat a propeller hub on a splined shaft. The front cone comes in two steel
+    halves, and the rear one in a single piece of bronze. A snap ring in the hub makes the retaining
+    nut pull the propeller off the shaft as the nut is unscrewed.
 
 - id: term-temper-designations
   title: "FAA-H-8083-30B, Chapter 7"
@@ -1714,8 +1713,8 @@
   last_reviewed_at: 2027-01-09
   text: >-
     The temper designation after an aluminum alloy's number shows how the metal was treated. T3
-    means solution heat treated and then cold worked, T4 means solution heat treated, and T6 means
-    solution heat treated and then artificially aged. O means annealed, and H means strain hardened.
+    means cold worked after solution heat treatment, T4 means solution heat treated, and T6 means
+    artificially aged after solution heat treatment. O means annealed, and H means strain hardened.
 
 - id: term-spark-testing
   title: "FAA-H-8083-30B, Chapter 7"
@@ -1787,8 +1786,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=155"
   last_reviewed_at: 2027-01-09
   text: >-
-    Polyester fabric is tightened with heat, and shrinks nearly 5 percent at 250 °F and 10 percent
-    at 350 °F. Shrinking is done evenly and in stages, starting at a lower temperature.
+    Polyester fabric is tightened with heat, and 250 °F shrinks it by almost 5 percent, while 350 °F
+    shrinks it by 10 percent. Shrinking is done evenly and in stages, starting at a lower
+    temperature.
 
 - id: term-fungicide
   title: "AC 43.13-1B, Chapter 2"
@@ -2039,9 +2039,9 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=875"
   last_reviewed_at: 2027-01-09
   text: >-
-    Water in fuel is detected in a sample drawn from the tank. One field test adds a dye that
-    dissolves in water but not in fuel, and another uses a gray powder that turns pink or purple
-    above 30 parts per million of water.
+    Water in fuel is detected in a sample drawn from the tank. One field test adds a dye that colors
+    only the water, and another uses a gray powder that turns pink or purple above 30 parts per
+    million of water.
 
 - id: term-nicad-state-of-charge
   title: "AC 43.13-1B, Chapter 11"
@@ -2325,7 +2325,7 @@
   last_reviewed_at: 2027-01-09
   text: >-
     A lockbolt is a permanent fastener whose collar is swaged into grooves in its pin. The blind
-    type is used where only one side of the work can be reached.
+    type suits a joint that can be reached from just one side.
 
 - id: term-hardware-standards
   title: "FAA-H-8083-30B, Chapter 7"
@@ -2510,7 +2510,7 @@
   url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=597"
   last_reviewed_at: 2027-01-09
   text: >-
-    In a three-phase wye connection, line voltage is 1.73 times the phase voltage and line current
+    In a three-phase wye connection, line voltage equals phase voltage times 1.73, and line current
     equals the phase current. In a delta connection, the phases are joined end to end, so line
     voltage equals the phase voltage and line current is 1.73 times the phase current.
 

@@ -56,8 +56,10 @@ class ConceptSet:
             for typed_phrase, alternatives in phrase_groups.items()
             if typed_phrase
         ]
-        self.total_weight = sum(concept.weight for concept in self._concepts)
-        self._shares = {item: item.weight / self.total_weight for item in self._concepts}
+        total_weight = sum(concept.weight for concept in self._concepts)
+        # In units of a word that one passage has, so it is comparable between indexes of any size.
+        self.relative_weight = total_weight / _compute_weight(index, passage_count=1)
+        self._shares = {item: item.weight / total_weight for item in self._concepts}
         self._adjacent_phrases = [
             [left + right[1:] for left in first.strengths for right in second.strengths]
             for first, second in pairwise(self._concepts)
@@ -132,7 +134,7 @@ def _build_concept(
 ) -> Concept:
     phrases = sorted(strengths, key=lambda phrase: -strengths[phrase])
     scores = np.max([index.score_phrase(phrase) * strengths[phrase] for phrase in phrases], axis=0)
-    weight = math.log(1 + len(index.entries) / (np.count_nonzero(scores) + 1))
+    weight = _compute_weight(index, passage_count=int(np.count_nonzero(scores)))
     is_generic = all(term in GENERIC_TERMS or _is_operand(term) for term in typed_phrase)
     if is_generic:
         weight *= GENERIC_WEIGHT
@@ -140,6 +142,10 @@ def _build_concept(
         weight *= NON_HEADING_WEIGHT
     joined_strengths = {join_terms(phrase): strengths[phrase] for phrase in phrases}
     return Concept(joined_strengths, weight, is_generic, scores)
+
+
+def _compute_weight(index: PassageIndex, *, passage_count: int) -> float:
+    return math.log(1 + len(index.entries) / (passage_count + 1))
 
 
 def _is_operand(term: str) -> bool:

@@ -9,7 +9,7 @@ from longeron.modules.retrieval.concepts import ConceptSet
 from longeron.modules.retrieval.index import OPENING_TERM_COUNT, IndexedPassage, join_terms
 from longeron.modules.retrieval.samples import SampleQuestion
 
-FULL_MATCHED_WEIGHT = 12
+FULL_MATCHED_WEIGHT = 1.9
 
 
 class Features(NamedTuple):
@@ -60,6 +60,7 @@ def compute_features(
         bank_coverages[index] = max(bank_coverages[index], sum(concepts.match_terms(terms)))
     similarities = {sample: _measure_sample(sample, concepts) for sample in entry.samples}
     passage_coverage = sum(concepts.match_terms(all_terms))
+    matched_weight = min(passage_coverage * concepts.relative_weight / FULL_MATCHED_WEIGHT, 1)
     mention_counts = [max(sum(map(bool, column)), 1) for column in zip(*rows, strict=True)]
     passage_adjacency = concepts.compute_adjacency(all_terms)
     has_trade_term = any(join_terms([term]) in all_terms for term in concepts.trade_terms)
@@ -95,7 +96,7 @@ def compute_features(
             added_subject_coverage=max(subject_coverage - best_subject_coverage, 0),
             has_unknown_topic=concepts.has_unknown_topic,
             has_trade_term=has_trade_term,
-            matched_weight=min(passage_coverage * concepts.total_weight / FULL_MATCHED_WEIGHT, 1),
+            matched_weight=matched_weight,
         )
         yield index, features, sample
         best_sentence_coverage = max(best_sentence_coverage, sum(row))

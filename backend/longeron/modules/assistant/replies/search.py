@@ -12,7 +12,7 @@ from longeron.modules.retrieval.lexicon import GENERIC_TERMS, IGNORED_WORDS
 from longeron.modules.retrieval.ranking import Query, SentenceMatch, rank_sentences
 
 # A later index, the imported text, answers only when its support is higher by this much.
-INDEX_PREFERENCE_MARGIN = 1.5
+INDEX_PREFERENCE_MARGIN = 1.0
 CONCLUSIVE_SUPPORT = 2.0
 FOLLOW_UP_CONTEXT_WEIGHT = 4.0
 SHORT_QUESTION_CONTEXT_WEIGHT = 2.0

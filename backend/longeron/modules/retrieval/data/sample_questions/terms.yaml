@@ -177,7 +177,7 @@ term-float-carburetor-systems:
   what are the systems of a float carburetor: [The six systems]
 term-carburetor-types:
   disadvantages of a float carburetor: [The main disadvantage, Abrupt maneuvers also]
-  types of carburetors: [The two types]
+  types of carburetors: [Aircraft carburetors are]
 term-pre-oiling:
   why pre-oil an engine: [Pre-oiling forces oil, Dry bearings would]
 term-low-tension-ignition:
@@ -206,7 +206,7 @@ term-flameout:
 term-wood-propeller-tipping:
   why are there holes in the tips of a wood propeller: [Small holes in]
 term-temper-designations:
-  what does the t3 or t6 in 2024-t3 mean: [The temper designation, T3 means solution]
+  what does the t3 or t6 in 2024-t3 mean: [The temper designation, T3 means cold]
 term-weld-joints:
   types of weld joints: [The basic types]
 term-drilling-stainless:
