@@ -66,7 +66,7 @@ test('a reminder set in "Why this?" links to its goal and stops when the goal cl
     .click();
   await clickButton(page, 'Remind me: Off');
   await clickButton(page, 'Set reminder');
-  await expect(getButton(page, 'Remind me: Every day · 7:00 PM')).toBeVisible();
+  await expect(getButton(page, 'Remind me: 7:00 PM')).toBeVisible();
   await clickButton(page, 'Accept goal');
   await expect.poll(() => listGoalReminders(page)).not.toEqual([]);
 

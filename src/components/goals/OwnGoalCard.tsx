@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
   },
   disabled: { opacity: 0.5 },
-  content: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
 });

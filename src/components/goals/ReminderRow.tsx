@@ -20,7 +20,7 @@ interface ReminderRowProps {
 export function ReminderRow({ value, onChange, disabled }: ReminderRowProps) {
   const { requestPermission, permissionDialog, isBlocked } = useNotificationPermission();
   const [isEditing, setIsEditing] = useState(false);
-  const text = value ? `${formatWeekdays(value.days)} · ${formatTimeOfDay(value.time)}` : 'Off';
+  const text = value ? formatTimeOfDay(value.time) : 'Off';
 
   async function saveReminder(reminder: GoalReminder | null) {
     if (reminder && !(await requestPermission())) return;
@@ -32,6 +32,7 @@ export function ReminderRow({ value, onChange, disabled }: ReminderRowProps) {
     <>
       <ListRow
         title="Remind me"
+        subtitle={value ? formatWeekdays(value.days) : undefined}
         action={
           <ValueChip
             icon={value ? 'notifications-outline' : 'notifications-off-outline'}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ListGroup, ListRow } from '@/components/common';
+import { ListGroup, ListRow, Text } from '@/components/common';
 import { useAccount } from '@/hooks/useAccount';
 import { useErrorHandler } from '@/hooks/useErrorHandler';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -49,6 +49,13 @@ export function GoalSchedule({ goal }: { goal: Goal }) {
 
 function DateRow({ label, date }: { label: string; date: CalendarDate }) {
   return (
-    <ListRow title={label} value={`${formatDate(date, 'weekday')}, ${formatShortDate(date)}`} />
+    <ListRow
+      title={label}
+      trailing={
+        <Text tone="secondary">
+          {formatDate(date, 'weekday')}, {formatShortDate(date)}
+        </Text>
+      }
+    />
   );
 }
