@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from longeron.core.schemas import RequestSchema
+from longeron.core.schemas import CursorQuery, RequestSchema
 from longeron.modules.goals.enums import DismissReason, GoalKind, GoalStatus
 
 GoalText = Annotated[str, Field(min_length=1, max_length=200)]
@@ -42,11 +42,10 @@ class GoalChanges(RequestSchema):
     reminder: GoalReminderRequest | None = None
 
 
-class GoalListQuery(RequestSchema):
+class GoalListQuery(CursorQuery):
     status: Literal["", "open", "done", "dismissed", "closed"] = Field(
         default="", description="`closed` is done or dismissed. Empty is every goal."
     )
-    cursor: str = Field(default="", pattern=r"^[0-9]{0,6}$")
 
 
 class ReplanRequest(RequestSchema):

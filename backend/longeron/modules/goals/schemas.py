@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from longeron.core.areas import Area
-from longeron.core.schemas import ResponseSchema
+from longeron.core.schemas import ListSchema, ResponseSchema
 from longeron.modules.experience_log.totals import LogCategory
 from longeron.modules.goals.enums import (
     CloseReason,
@@ -58,11 +58,9 @@ class Goal(ResponseSchema):
     close_message: str | None = Field(description="`closeReason` in the user's words.")
 
 
-class GoalList(ResponseSchema):
+class GoalList(ListSchema[Goal]):
     """The counts cover all of the user's goals, whatever the filter."""
 
-    items: list[Goal]
-    next_cursor: str | None
     today: date
     open_count: int
     done_count: int
