@@ -116,7 +116,7 @@ export function AssistantScreen({ navigation }: TabScreenProps<'Assistant'>) {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <OfflineBanner detail="The assistant needs a connection." />
+            {query.data && <OfflineBanner detail="The assistant needs a connection." />}
             {projects.length > 0 && (
               <>
                 <AskCard quotaSummary={quotaSummary} onPress={openNewChat} />

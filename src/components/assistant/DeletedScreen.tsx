@@ -1,26 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
-import { EmptyState } from '@/components/common';
-import { Screen, StackHeader } from '@/components/layout';
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
 import { refreshAssistantQueries } from '@/services/assistant/conversationService';
 
 export function DeletedScreen({ kind }: { kind: 'project' | 'conversation' }) {
   const navigation = useNavigation();
-
-  function returnToList() {
-    void refreshAssistantQueries();
-    navigation.goBack();
-  }
+  // The previous screen still lists the deleted record.
+  useEffect(() => navigation.addListener('beforeRemove', refreshAssistantQueries), [navigation]);
 
   return (
-    <Screen header={<StackHeader onLeadingPress={returnToList} />}>
-      <EmptyState
-        icon="trash-outline"
-        tone="neutral"
-        title={`This ${kind} was deleted`}
-        message="It was removed on another device."
-        action={{ label: 'Go back', onPress: returnToList }}
-      />
-    </Screen>
+    <MissingRecordScreen
+      title={`This ${kind} was deleted`}
+      message="It was removed on another device."
+    />
   );
 }

@@ -72,7 +72,9 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
         contentContainerStyle={screenStyles.gaplessContent}
         refreshControl={refreshControl}
         ListHeaderComponent={
-          <OfflineBanner detail="The assistant needs a connection." style={styles.banner} />
+          query.data && (
+            <OfflineBanner detail="The assistant needs a connection." style={styles.banner} />
+          )
         }
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
         renderItem={({ item, index }) => (

@@ -26,7 +26,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const secondaryButtonStyle = useIsLargeText() ? styles.fullButton : styles.halfButton;
   const email = useAccountStore(({ account }) => (isLoginExpired && account ? account.email : ''));
 
-  const signUpAction = { label: 'Create account', onPress: () => navigation.navigate('SignUp') };
+  const signUpAction = {
+    label: isLoginExpired ? 'Sign up' : 'Create account',
+    onPress: () => navigation.navigate('SignUp'),
+  };
   const signInAction = {
     label: 'Sign in',
     onPress: () => navigation.navigate('SignIn', { email }),
@@ -52,10 +55,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View style={styles.actions}>
         {isLoginExpired && (
           <Banner
-            tone="primary"
+            tone="neutral"
             icon="log-out-outline"
             title="You were signed out"
-            message="Unsent work is still on this phone."
+            message="Any unsent work is safe here."
           />
         )}
         <AuthErrorBanner error={passkeyRequest.error} onRetry={passkeyRequest.sendRequest} />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { EmptyState, SkeletonList } from '@/components/common';
+import { SkeletonList } from '@/components/common';
 import { Screen, StackHeader } from '@/components/layout';
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
 import { QueryFallback } from '@/components/sync/QueryFallback';
 import { useLogEntries } from '@/hooks/log/useLogEntries';
 import { useAccount } from '@/hooks/useAccount';
@@ -28,20 +29,17 @@ export function LogEntryFormScreen({ route }: ScreenProps<'LogEntryForm'>) {
   const currentSource = entries.find(({ id }) => id === sourceId);
   if (currentSource && currentSource.id !== source?.id) setSource(currentSource);
 
-  function renderMissingSource() {
-    if (isReadingStorage || syncQuery.isFetching) return <SkeletonList />;
-    if (!hasSynced) return <QueryFallback query={syncQuery} />;
-    return (
-      <EmptyState
-        icon="document-outline"
+  if (isReadingStorage || (sourceId && !source)) {
+    return hasSynced && !syncQuery.isFetching ? (
+      <MissingRecordScreen
         title="Entry not found"
         message="It may have been deleted on another device."
       />
+    ) : (
+      <Screen header={<StackHeader title="Entry" />}>
+        {isReadingStorage ? <SkeletonList /> : <QueryFallback query={syncQuery} />}
+      </Screen>
     );
-  }
-
-  if (isReadingStorage || (sourceId && !source)) {
-    return <Screen header={<StackHeader title="Entry" />}>{renderMissingSource()}</Screen>;
   }
 
   const editedEntry = entryId ? source : undefined;

@@ -25,7 +25,7 @@ export function UnsentChangesScreen({ navigation }: ScreenProps<'UnsentChanges'>
         contentContainerStyle={screenStyles.content}
         ListHeaderComponent={
           writes.length > 0 ? (
-            <Text tone="secondary">These are on this phone, but not in your account yet.</Text>
+            <Text tone="secondary">These are saved only on this phone.</Text>
           ) : undefined
         }
         renderItem={({ item }) => (
