@@ -64,6 +64,7 @@ def seed_apprentice_log(user: User, now: datetime) -> None:
         entries[index].supervisor = None
     for entry in entries:
         experience_log.create_entry(user, entry, now - (user.get_local_date(now) - entry.date))
+    user.last_active_at = now
 
 
 def build_work_history(start_date: date, end_date: date) -> list[NewLogEntry]:
