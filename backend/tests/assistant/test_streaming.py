@@ -57,6 +57,13 @@ def test_client_disconnect_keeps_partial_text_and_refunds(chat):
     assert chat.count_used_messages() == 0
 
 
+def test_refunded_attempts_are_rate_limited(chat, monkeypatch):
+    monkeypatch.setattr("longeron.modules.assistant.routes.MAX_ATTEMPTS_PER_DAY", 1)
+    chat.post_message(QUESTION).close()
+
+    assert chat.post_message(QUESTION).status_code == 429
+
+
 def test_stale_streaming_reply_fails_and_is_refunded_once(set_time, create_user):
     set_time("2027-01-09T12:00:00-06:00")
     chat = Chat(create_user())

@@ -6,6 +6,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from longeron.core.clock import get_current_time
+from longeron.core.rate_limits import limiter
 from longeron.core.schemas import CursorQuery
 from longeron.modules.assistant import service, suggestions
 from longeron.modules.assistant.schemas import (
@@ -23,9 +24,16 @@ blueprint = APIBlueprint("assistant", __name__)
 # These stop proxies from buffering or compressing the stream.
 STREAM_HEADERS = {"Cache-Control": "no-cache, no-transform", "X-Accel-Buffering": "no"}
 
+# A disconnect refunds its message, so the plan's quota alone does not bound the attempts.
+MAX_ATTEMPTS_PER_DAY = 400
+limit_attempts_per_user = limiter.limit(
+    lambda: f"{MAX_ATTEMPTS_PER_DAY} per day", key_func=lambda: str(get_current_user().id)
+)
+
 
 @blueprint.post("/assistant/messages")
 @blueprint.auth_required(token_auth)
+@limit_attempts_per_user
 @blueprint.input(MessageRequest, arg_name="request")
 @blueprint.output(ReplyEvent, content_type="text/event-stream")
 def send_message(request: MessageRequest) -> Response:
