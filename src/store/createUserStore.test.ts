@@ -3,7 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createUserStore, loadUserStores } from './createUserStore';
 import { hideToast, useToastStore } from './toastStore';
 
-const useCounterStore = createUserStore({ name: 'counter', version: 1, initialState: { count: 0 } });
+const useCounterStore = createUserStore({
+  name: 'counter',
+  version: 1,
+  initialState: { count: 0 },
+});
 
 async function setCountWithFullDisk(count: number) {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
