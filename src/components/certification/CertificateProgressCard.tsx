@@ -18,7 +18,7 @@ export function CertificateProgressCard({
   requiredItems,
 }: CertificateProgressCardProps) {
   const today = useToday();
-  const { profile, soughtRatings, window } = certification;
+  const { profile, soughtRatings, window, isCertificateEarned } = certification;
   const addedRating = profile.heldRating && soughtRatings[0];
   const doneCount = requiredItems.filter((item) => item.status === 'done').length;
   const remainingDayCount = window ? countDaysBetween(today, window.endsOn) : Infinity;
@@ -35,6 +35,13 @@ export function CertificateProgressCard({
       <Text variant="secondary" tone="secondary">
         {describeWindow(certification)}
       </Text>
+      {isCertificateEarned && (
+        <Chip
+          icon="ribbon"
+          tone="success"
+          label={addedRating ? 'Rating earned' : 'Certificate earned'}
+        />
+      )}
       {remainingDayCount <= WINDOW_WARNING_DAY_COUNT && (
         <Chip
           icon="time-outline"

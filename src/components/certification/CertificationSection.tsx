@@ -34,7 +34,7 @@ export function CertificationSection() {
   const certification = query.data;
   if (!certification) return <QueryFallback query={query} skeleton={SKELETON} />;
 
-  const { items, profile } = certification;
+  const { items, profile, isCertificateEarned } = certification;
   const requiredItems = items.filter((item) => item.key !== 'custom');
   const customItems = items.filter((item) => item.key === 'custom');
   const openItem = (itemId: string) => navigation.navigate('ChecklistItem', { itemId });
@@ -45,7 +45,9 @@ export function CertificationSection() {
       <OfflineBanner detail="Connect to change your checklist." />
       <RefreshErrorBanner query={query} />
       <CertificateProgressCard certification={certification} requiredItems={requiredItems} />
-      {!profile.eligibilityBasis && <ProfilePromptCard onPress={openProfile} />}
+      {!profile.eligibilityBasis && !isCertificateEarned && (
+        <ProfilePromptCard onPress={openProfile} />
+      )}
       <ChecklistTimeline
         items={requiredItems}
         certification={certification}

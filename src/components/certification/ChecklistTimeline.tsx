@@ -5,6 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Certification, ChecklistItem } from '@/services/api/generated';
 import { makeStyles, sizes, spacing } from '@/styles';
 import { describeItem } from '@/utils/certification/checklistText';
+import { getWrittenTest } from '@/utils/certification/writtenTests';
 
 import { ItemCheckbox } from './ItemCheckbox';
 import { MARKER_SIZE } from './StatusMarker';
@@ -18,6 +19,8 @@ interface ChecklistTimelineProps {
 export function ChecklistTimeline({ items, certification, onOpenItem }: ChecklistTimelineProps) {
   const styles = useStyles();
   const today = useToday();
+  const isExpired = ({ area }: ChecklistItem) =>
+    area !== null && getWrittenTest(certification, area).isExpired;
 
   return (
     <Card style={styles.card}>
@@ -30,7 +33,7 @@ export function ChecklistTimeline({ items, certification, onOpenItem }: Checklis
           <Touchable onPress={() => onOpenItem(item.id)} style={styles.content}>
             <View style={styles.texts}>
               <Text variant="itemTitle">{item.label}</Text>
-              <Text variant="secondary" tone="secondary">
+              <Text variant="secondary" tone={isExpired(item) ? 'warning' : 'secondary'}>
                 {describeItem(item, certification, today)}
               </Text>
             </View>

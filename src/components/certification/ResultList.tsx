@@ -5,8 +5,14 @@ import type { WrittenTestResult } from '@/services/api/generated';
 import { describeScore } from '@/utils/certification/checklistText';
 import { formatDate } from '@/utils/dates';
 
+interface ResultListProps {
+  title: string;
+  results: WrittenTestResult[];
+  expiredResultId?: string;
+}
+
 /** Each row opens its result for correction. */
-export function ResultList({ title, results }: { title: string; results: WrittenTestResult[] }) {
+export function ResultList({ title, results, expiredResultId }: ResultListProps) {
   const navigation = useNavigation();
   if (results.length === 0) return null;
 
@@ -21,10 +27,8 @@ export function ResultList({ title, results }: { title: string; results: Written
         {results.map((result) => (
           <ListRow
             key={result.id}
-            icon={result.isPassed ? 'checkmark' : 'close'}
-            iconTone={result.isPassed ? 'success' : 'danger'}
+            {...describeOutcome(result, result.id === expiredResultId)}
             title={formatDate(result.takenOn, 'monthDayYear')}
-            subtitle={describeScore(result)}
             value="Edit"
             onPress={() => openResult(result)}
           />
@@ -32,4 +36,17 @@ export function ResultList({ title, results }: { title: string; results: Written
       </ListGroup>
     </>
   );
+}
+
+function describeOutcome(result: WrittenTestResult, isExpired: boolean) {
+  const subtitle = describeScore(result);
+  if (isExpired) {
+    return {
+      icon: 'time-outline',
+      iconTone: 'warning',
+      subtitle: `${subtitle} · expired`,
+    } as const;
+  }
+  if (result.isPassed) return { icon: 'checkmark', iconTone: 'success', subtitle } as const;
+  return { icon: 'close', iconTone: 'danger', subtitle } as const;
 }

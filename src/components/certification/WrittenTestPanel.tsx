@@ -54,7 +54,11 @@ export function WrittenTestPanel(props: WrittenTestPanelProps) {
           )}
         </>
       )}
-      <ResultList title="Results" results={results} />
+      <ResultList
+        title="Results"
+        results={results}
+        expiredResultId={isExpired ? latestResult?.id : undefined}
+      />
       <MissedCodeDrills title="Missed codes" codes={latestResult?.missedAcsCodes ?? []} />
     </>
   );

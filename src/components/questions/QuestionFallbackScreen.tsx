@@ -20,8 +20,8 @@ export function QuestionFallbackScreen({ query, isMissing }: QuestionFallbackScr
       {isMissing ? (
         <EmptyState
           icon="help-circle-outline"
-          title="This is no longer available"
-          message="It was withdrawn, or ended on another device."
+          title="Question unavailable"
+          message="It was withdrawn, or its session ended on another device."
           action={{ label: 'Go back', variant: 'tonal', onPress: navigation.goBack }}
         />
       ) : (
