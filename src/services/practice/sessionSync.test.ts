@@ -100,6 +100,18 @@ test('an offline session over the quota keeps its answers until the reset', asyn
   expect(getWaitingCount()).toBe(0);
 });
 
+test('an offline session over the quota invalidates the cached progress', async () => {
+  queryClient.setQueryData(progressQuery.queryKey, buildProgress());
+  onlineManager.setOnline(false);
+  await launchSession({ kind: 'practice' }, buildProgress());
+  installFakeApi({ 'POST /sessions': () => buildErrorResponse(402, 'session_limit_reached') });
+
+  onlineManager.setOnline(true);
+  await flushWriteQueue();
+
+  expect(queryClient.getQueryState(progressQuery.queryKey).isInvalidated).toBe(true);
+});
+
 test('a retried diagnostic start reuses the id of the start that got no reply', async () => {
   const requests = installFakeApi({});
   await expect(launchSession({ kind: 'diagnostic' }, buildProgress())).rejects.toThrow();

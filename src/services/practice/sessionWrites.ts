@@ -1,3 +1,4 @@
+import { toApiError } from '@/services/api/apiError';
 import {
   completeSession,
   dismissRefresher,
@@ -35,7 +36,13 @@ interface CompletionPayload {
 export const offlineStartHandler: WriteHandler<SessionStartRequest> = {
   kind: 'session.start',
   async send(request) {
-    await startSession({ body: request });
+    try {
+      await startSession({ body: request });
+    } catch (error) {
+      // A 402 means that the cached quota, which allowed this start, is stale.
+      if (toApiError(error).status === 402) refreshAfterSessionChange();
+      throw error;
+    }
     if (isLastWrite(request.id)) refreshAfterSessionChange();
   },
   describe: ({ payload }) => ({ title: `${SESSION_KIND_LABELS[payload.kind]} started offline` }),
