@@ -16,6 +16,7 @@ import { fakeStoreClient } from './billing/fakeStoreClient';
 import { browserDatePicker } from './browserDatePicker';
 import { browserPasskeys } from './browserPasskeys';
 import { browserFileSharing } from './browserFileSharing';
+import { enableTextAreaAutosize } from './browserTextInputs';
 import { fakeNotifications } from './fakeNotifications';
 import { phonePasskeys } from './phonePasskeys';
 
@@ -30,5 +31,7 @@ const services: PlatformServices = {
   notifications: isBrowser ? fakeNotifications : createDeviceNotifications(),
   passkeys: isBrowser ? browserPasskeys : phonePasskeys,
 };
+
+if (isBrowser) enableTextAreaAutosize();
 
 registerRootComponent(() => createElement(App, { services }));
