@@ -16,7 +16,7 @@ export function InsightCard({ insight, isFeatured, onPress }: InsightCardProps) 
   const [leadSentence, ...otherSentences] = insight.sentences;
 
   return (
-    <Card variant={isFeatured ? 'navy' : 'plain'} onPress={onPress}>
+    <Card variant={isFeatured ? 'navy' : 'plain'} onPress={onPress} testID="insight-card">
       <View style={styles.texts}>
         <InsightHeading insight={insight} isLarge={isFeatured} />
         <Text>{leadSentence}</Text>
