@@ -1,14 +1,18 @@
 """The SQLAlchemy session, the model base class and the transaction boundary."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 
 from flask import Response, current_app
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, select
+from sqlalchemy import DateTime, Enum, Executable, MetaData, Row, Text, inspect, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.exc import IntegrityError, SQLAlchemyError
 from sqlalchemy.orm import DeclarativeBase, registry
+
+AnyRow = Row[*tuple[Any, ...]]
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
@@ -48,6 +52,25 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def ping_database() -> None:
     db.session.execute(select(1))
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
+    """Flush pending changes, then return plain rows, which load faster than ORM instances."""
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters).all()
+
+
+def build_upsert(model: type[Base]) -> Insert:
+    """Return an INSERT that replaces any row with the same primary key."""
+    mapper, statement = inspect(model), insert(model)
+    return statement.on_conflict_do_update(
+        index_elements=mapper.primary_key,
+        set_={
+            column.name: statement.excluded[column.name]
+            for column in mapper.columns
+            if not column.primary_key
+        },
+    )
 
 
 def try_insert_row(row: Base) -> bool:

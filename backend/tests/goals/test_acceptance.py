@@ -43,6 +43,15 @@ def test_recommendations_are_stored(student):
     assert recommend(student) == get_stored_set(student)
 
 
+def test_unchanged_recommendations_are_stored_with_the_new_generation_time(student, set_time):
+    first_set = recommend(student)
+    set_time(f"{get_date(0)}T18:01:00-06:00")
+
+    second_set = recommend(student)
+
+    assert get_stored_set(student) == first_set | {"generatedAt": second_set["generatedAt"]}
+
+
 def test_stored_set_is_empty_and_outdated_before_the_first_request(user):
     stored = get_stored_set(user)
 

@@ -2,18 +2,31 @@ from dataclasses import asdict
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from longeron.core.database import db
+from longeron.core.database import db, fetch_rows
 from longeron.modules.certification.models import ChecklistItemRow, ProfileRow, WrittenResultRow
 from longeron.modules.certification.records import ChecklistEntry, Profile, WrittenResult
 
+_SELECT_PROFILE = select(ProfileRow).filter_by(user_id=bindparam("user_id"))
+_SELECT_ENTRIES = (
+    select(ChecklistItemRow)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(ChecklistItemRow.created_at, ChecklistItemRow.id)
+)
+_SELECT_RESULTS = (
+    select(WrittenResultRow)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(WrittenResultRow.created_at, WrittenResultRow.id)
+)
+
 
 def get_profile(user_id: UUID) -> Profile:
-    row = db.session.get(ProfileRow, user_id)
-    if row is None:
+    rows = fetch_rows(_SELECT_PROFILE, user_id=user_id)
+    if not rows:
         return Profile()
+    (row,) = rows
     return Profile(
         row.eligibility_basis,
         row.has_jsamtcc_certificate,
@@ -27,12 +40,7 @@ def save_profile(user_id: UUID, profile: Profile) -> None:
 
 
 def list_entries(user_id: UUID) -> list[ChecklistEntry]:
-    rows = db.session.scalars(
-        select(ChecklistItemRow)
-        .filter_by(user_id=user_id)
-        .order_by(ChecklistItemRow.created_at, ChecklistItemRow.id)
-        .execution_options(populate_existing=True)
-    )
+    rows = fetch_rows(_SELECT_ENTRIES, user_id=user_id)
     return [
         ChecklistEntry(row.id, row.key, row.status, row.done_at, row.planned_on, row.label)
         for row in rows
@@ -48,12 +56,7 @@ def delete_entry(user_id: UUID, entry_id: str) -> None:
 
 
 def list_results(user_id: UUID) -> list[WrittenResult]:
-    rows = db.session.scalars(
-        select(WrittenResultRow)
-        .filter_by(user_id=user_id)
-        .order_by(WrittenResultRow.created_at, WrittenResultRow.id)
-        .execution_options(populate_existing=True)
-    )
+    rows = fetch_rows(_SELECT_RESULTS, user_id=user_id)
     return [
         WrittenResult(
             row.id, row.area, row.taken_on, row.is_passed, row.score, tuple(row.missed_acs_codes)

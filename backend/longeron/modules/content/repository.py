@@ -4,7 +4,7 @@ from typing import TypeVar
 from sqlalchemy import ARRAY, Text, any_, delete, inspect, literal, select
 from sqlalchemy.orm import selectinload
 
-from longeron.core.database import db
+from longeron.core.database import db, fetch_rows
 from longeron.modules.content.models import ContentRevision, ContentRow, Question, Source
 
 RowT = TypeVar("RowT", bound=ContentRow)
@@ -13,7 +13,7 @@ _SELECT_REVISION = select(ContentRevision.revision)
 
 
 def get_revision() -> int:
-    return db.session.execute(_SELECT_REVISION).scalar_one()
+    return int(fetch_rows(_SELECT_REVISION)[0].revision)
 
 
 def lock_content() -> None:

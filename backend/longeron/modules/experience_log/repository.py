@@ -3,12 +3,33 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
-from longeron.core.database import db
+from longeron.core.database import db, fetch_rows
 from longeron.modules.experience_log.models import ExperienceEntry as Entry
 from longeron.modules.experience_log.models import ExperienceEntryDeletion as Deletion
 from longeron.modules.experience_log.totals import LogCategory, LogTotals
+
+_LACKS_SUPERVISOR = Entry.supervisor.is_(None)
+_TOTAL_HOURS = func.sum(Entry.hours)
+_SELECT_IDS_WITHOUT_SUPERVISOR = (
+    select(Entry.id)
+    .where(Entry.user_id == bindparam("user_id"), _LACKS_SUPERVISOR)
+    .order_by(Entry.date.desc(), Entry.created_at.desc())
+    .limit(bindparam("limit"))
+)
+_SELECT_CATEGORY_TOTALS = (
+    select(
+        Entry.category,
+        _TOTAL_HOURS.label("hours"),
+        func.count().label("entry_count"),
+        func.max(Entry.date).label("last_entry_date"),
+        func.count().filter(_LACKS_SUPERVISOR).label("entry_count_without_supervisor"),
+        func.coalesce(_TOTAL_HOURS.filter(_LACKS_SUPERVISOR), 0).label("hours_without_supervisor"),
+    )
+    .where(Entry.user_id == bindparam("user_id"))
+    .group_by(Entry.category)
+)
 
 
 def find_entry(user_id: UUID, entry_id: UUID) -> Entry | None:
@@ -86,13 +107,8 @@ def sum_hours_created_since(
 
 
 def list_entry_ids_without_supervisor(user_id: UUID, limit: int) -> list[UUID]:
-    statement = (
-        select(Entry.id)
-        .where(Entry.user_id == user_id, Entry.supervisor.is_(None))
-        .order_by(Entry.date.desc(), Entry.created_at.desc())
-        .limit(limit)
-    )
-    return list(db.session.scalars(statement))
+    rows = fetch_rows(_SELECT_IDS_WITHOUT_SUPERVISOR, user_id=user_id, limit=limit)
+    return [row.id for row in rows]
 
 
 def get_supervisor_presence(user_id: UUID, entry_ids: Collection[UUID]) -> dict[UUID, bool]:
@@ -103,19 +119,7 @@ def get_supervisor_presence(user_id: UUID, entry_ids: Collection[UUID]) -> dict[
 
 
 def load_totals(user_id: UUID) -> LogTotals:
-    hours, lacks_supervisor = func.sum(Entry.hours), Entry.supervisor.is_(None)
-    rows = db.session.execute(
-        select(
-            Entry.category,
-            hours.label("hours"),
-            func.count().label("entry_count"),
-            func.max(Entry.date).label("last_entry_date"),
-            func.count().filter(lacks_supervisor).label("entry_count_without_supervisor"),
-            func.coalesce(hours.filter(lacks_supervisor), 0).label("hours_without_supervisor"),
-        )
-        .where(Entry.user_id == user_id)
-        .group_by(Entry.category)
-    ).all()
+    rows = fetch_rows(_SELECT_CATEGORY_TOTALS, user_id=user_id)
     zero_hours = dict.fromkeys(LogCategory, Decimal(0))
     return LogTotals(
         hours_by_category=zero_hours | {row.category: row.hours for row in rows},

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass, field
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -70,5 +70,5 @@ class StudyPreferences:
 
 def count_weekdays(weekdays: tuple[int, ...], first_date: date, last_date: date) -> int:
     """Count the dates of the inclusive range whose ISO weekday is in `weekdays`."""
-    offsets = range((last_date - first_date).days + 1)
-    return sum((first_date + timedelta(offset)).isoweekday() in weekdays for offset in offsets)
+    offsets, first_weekday = range((last_date - first_date).days + 1), first_date.weekday()
+    return sum((first_weekday + offset) % 7 + 1 in weekdays for offset in offsets)

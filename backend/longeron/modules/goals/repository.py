@@ -1,13 +1,13 @@
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import asdict
-from datetime import date
+from datetime import date, datetime
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, update
 
-from longeron.core.database import db
+from longeron.core.database import AnyRow, build_upsert, db, fetch_rows
 from longeron.modules.goals.enums import GoalStatus
 from longeron.modules.goals.models import GoalPreferencesRow, GoalRow, RecommendationSetRow
 from longeron.modules.goals.records import GoalRecord, GoalScope, StudyPreferences
@@ -19,11 +19,17 @@ _DISPLAY_ORDER = (
     GoalRow.created_at,
     GoalRow.id,
 )
-_SELECT_OPEN_RECOMMENDED_GOALS = (
-    select(GoalRow)
-    .filter_by(user_id=bindparam("user_id"), status=GoalStatus.OPEN)
-    .where(GoalRow.kind.is_not(None))
+_SELECT_RECOMMENDED_GOALS = select(GoalRow).where(
+    GoalRow.user_id == bindparam("user_id"), GoalRow.kind.is_not(None)
 )
+_SELECT_OPEN_RECOMMENDED_GOALS = _SELECT_RECOMMENDED_GOALS.filter_by(status=GoalStatus.OPEN)
+_SELECT_LATEST_RECOMMENDED_GOALS = _SELECT_RECOMMENDED_GOALS.order_by(*_DISPLAY_ORDER).limit(
+    bindparam("limit")
+)
+_SELECT_PREFERENCES = select(GoalPreferencesRow).filter_by(user_id=bindparam("user_id"))
+_SELECT_RECOMMENDATION_SET = select(RecommendationSetRow).filter_by(user_id=bindparam("user_id"))
+_UPSERT_RECOMMENDATION_SET = build_upsert(RecommendationSetRow)
+_UPDATE_RECOMMENDATION_SET = update(RecommendationSetRow).filter_by(user_id=bindparam("owner_id"))
 
 
 def build_record(goal: GoalRow) -> GoalRecord:
@@ -71,8 +77,8 @@ def count_goals_by_status(user_id: UUID) -> Counter[GoalStatus]:
 
 def list_recommended_goals(user_id: UUID, limit: int) -> Sequence[GoalRow]:
     """Return the open recommended goals, then the latest closed ones."""
-    statement = select(GoalRow).where(GoalRow.user_id == user_id, GoalRow.kind.is_not(None))
-    return db.session.scalars(statement.order_by(*_DISPLAY_ORDER).limit(limit)).all()
+    parameters = {"user_id": user_id, "limit": limit}
+    return db.session.scalars(_SELECT_LATEST_RECOMMENDED_GOALS, parameters).all()
 
 
 def list_open_recommended_goals(user_id: UUID) -> Sequence[GoalRow]:
@@ -85,18 +91,25 @@ def list_goals_credited_by(user_id: UUID, session_id: UUID) -> Sequence[GoalRow]
     return db.session.scalars(statement.order_by(*_DISPLAY_ORDER)).all()
 
 
-def find_recommendation_set(user_id: UUID) -> RecommendationSetRow | None:
-    return db.session.get(RecommendationSetRow, user_id)
+def find_recommendation_set(user_id: UUID) -> AnyRow | None:
+    rows = fetch_rows(_SELECT_RECOMMENDATION_SET, user_id=user_id)
+    return rows[0] if rows else None
 
 
-def save_recommendation_set(recommendation_set: RecommendationSetRow) -> None:
-    db.session.merge(recommendation_set)
+def save_recommendation_set(user_id: UUID, columns: Mapping[str, object]) -> None:
+    db.session.connection().execute(_UPSERT_RECOMMENDATION_SET, {**columns, "user_id": user_id})
+
+
+def save_generation_time(user_id: UUID, generated_at: datetime) -> None:
+    parameters = {"owner_id": user_id, "generated_at": generated_at}
+    db.session.connection().execute(_UPDATE_RECOMMENDATION_SET, parameters)
 
 
 def get_preferences(user_id: UUID) -> StudyPreferences:
-    row = db.session.get(GoalPreferencesRow, user_id)
-    if row is None:
+    rows = fetch_rows(_SELECT_PREFERENCES, user_id=user_id)
+    if not rows:
         return StudyPreferences()
+    (row,) = rows
     return StudyPreferences(row.study_days, row.minutes_per_day, row.muted_kinds, row.was_prompted)
 
 

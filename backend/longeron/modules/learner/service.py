@@ -35,13 +35,13 @@ def get_question_metadata(question: CatalogQuestion) -> QuestionMetadata:
 
 
 def load_scores(user: User, catalog: Catalog) -> LearnerScores:
-    """Load mastery and ratings in two queries."""
-    ratings, _ = score_repository.load_ratings(user.id)
-    return LearnerScores(_build_bank(catalog), score_repository.load_masteries(user.id), ratings)
+    """Load mastery and ratings in one query."""
+    stored = score_repository.load_scores(user.id)
+    return LearnerScores(_build_bank(catalog), stored.masteries, stored.ratings)
 
 
 def load_state(user: User, catalog: Catalog) -> LearnerState:
-    """Load the scores and the history of each question seen, in three queries."""
+    """Load the scores and the history of each question seen, in two queries."""
     scores = load_scores(user, catalog)
     histories = history_repository.load_all_histories(user.id)
     return LearnerState(scores.bank, scores.masteries, scores.ratings, histories)
@@ -78,13 +78,13 @@ def list_answers_since(user: User, since: datetime) -> list[GradedAnswer]:
 def record_answers(user: User, catalog: Catalog, answers: Sequence[GradedAnswer]) -> LearnerUpdate:
     """Store one session's `answers` and apply the new ones. The caller holds the user's lock."""
     new_answers = answer_repository.insert_new_answers(user.id, answers)
-    ratings, last_sort_keys = score_repository.load_ratings(user.id)
-    before = LearnerScores(_build_bank(catalog), score_repository.load_masteries(user.id), ratings)
+    stored = score_repository.load_scores(user.id)
+    before = LearnerScores(_build_bank(catalog), stored.masteries, stored.ratings)
     after = LearnerScores(before.bank, dict(before.masteries), dict(before.ratings))
     for area in Area:
         area_answers = [answer for answer in new_answers if answer.question.area is area]
         if area_answers:
-            update_area(user, after, area, area_answers, last_sort_keys.get(area))
+            update_area(user, after, area, area_answers, stored.last_sort_keys.get(area))
     return LearnerUpdate(new_answers, before, after)
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 
 from longeron.core.areas import Area
 from longeron.modules.learner.forecast import predict_test_answer
@@ -38,7 +39,7 @@ class SubtopicStanding:
     def unseen_count(self) -> int:
         return self.attempt_counts.count(0)
 
-    @property
+    @cached_property
     def expected_score(self) -> float:
         """The expected percent score on this subtopic's questions in the real test."""
         return 100 * predict_test_answer(self.ability).probability

@@ -46,7 +46,7 @@ def build_trend(stored: Sequence[DailySnapshot], current: DailySnapshot) -> list
     for day_offset in range(1 - TREND_DAY_COUNT, 0):
         day = current.day + timedelta(days=day_offset)
         latest = snapshots[bisect_right(days, day) - 1]
-        trend.append(replace(latest, day=day))
+        trend.append(latest if latest.day == day else replace(latest, day=day))
     return [*trend, current]
 
 

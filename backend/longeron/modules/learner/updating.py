@@ -15,8 +15,8 @@ from longeron.modules.learner.bank import QuestionBank
 from longeron.modules.learner.history import QuestionHistory
 from longeron.modules.learner.repository import answers as answer_repository
 from longeron.modules.learner.repository import histories as history_repository
-from longeron.modules.learner.repository import scores as score_repository
 from longeron.modules.learner.repository import snapshots as snapshot_repository
+from longeron.modules.learner.repository.upsert import save_area_changes
 from longeron.modules.learner.state import LearnerScores
 from longeron.modules.users.models import User
 
@@ -55,10 +55,8 @@ def update_area(
     masteries = {subtopic: area_scores.masteries[subtopic] for subtopic in subtopics}
     scores.masteries.update(masteries)
     scores.ratings[area] = checkpoint.rating
-    score_repository.save_masteries(user.id, masteries)
-    score_repository.save_rating(user.id, area, checkpoint)
-    history_repository.save_histories(user.id, {key: histories[key] for key in question_ids})
-    snapshot_repository.save_snapshots(user.id, daily_results)
+    changed_histories = {key: histories[key] for key in question_ids}
+    save_area_changes(user.id, masteries, changed_histories, daily_results)
 
 
 def _restore_checkpoint(

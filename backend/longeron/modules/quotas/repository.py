@@ -1,27 +1,36 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Integer, Text, any_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from longeron.core.database import db
+from longeron.core.database import db, fetch_rows
 from longeron.modules.quotas.limits import Quota
 from longeron.modules.quotas.models import UsageCounter
+
+_LIMIT = bindparam("limit", type_=Integer)
+_INCREMENT_COUNTER = (
+    insert(UsageCounter)
+    .values(used_count=1)
+    .on_conflict_do_update(
+        constraint="pk_usage_counters",
+        set_={"used_count": UsageCounter.used_count + 1},
+        where=_LIMIT.is_(None) | (UsageCounter.used_count < _LIMIT),
+    )
+    .returning(UsageCounter.used_count)
+)
+_SELECT_USED_COUNTS = select(UsageCounter.quota, UsageCounter.used_count).where(
+    UsageCounter.user_id == bindparam("user_id"),
+    UsageCounter.period_key == any_(bindparam("period_keys", type_=ARRAY(Text))),
+)
 
 
 def increment_counter(user_id: UUID, quota: Quota, period_key: str, limit: int | None) -> bool:
     """Check and increment in one statement. Return False when the counter is at `limit`."""
-    statement = (
-        insert(UsageCounter)
-        .values(user_id=user_id, quota=quota, period_key=period_key, used_count=1)
-        .on_conflict_do_update(
-            constraint="pk_usage_counters",
-            set_={"used_count": UsageCounter.used_count + 1},
-            where=None if limit is None else UsageCounter.used_count < limit,
-        )
-        .returning(UsageCounter.used_count)
+    rows = fetch_rows(
+        _INCREMENT_COUNTER, user_id=user_id, quota=quota, period_key=period_key, limit=limit
     )
-    return db.session.scalar(statement) is not None
+    return bool(rows)
 
 
 def decrement_counter(user_id: UUID, quota: Quota, period_key: str) -> None:
@@ -33,9 +42,5 @@ def decrement_counter(user_id: UUID, quota: Quota, period_key: str) -> None:
 
 
 def get_used_counts(user_id: UUID, period_keys: Collection[str]) -> dict[Quota, int]:
-    rows = db.session.execute(
-        select(UsageCounter.quota, UsageCounter.used_count).where(
-            UsageCounter.user_id == user_id, UsageCounter.period_key.in_(period_keys)
-        )
-    )
+    rows = fetch_rows(_SELECT_USED_COUNTS, user_id=user_id, period_keys=list(period_keys))
     return {row.quota: row.used_count for row in rows}

@@ -14,6 +14,7 @@ from longeron.modules.sessions.models import (
     StudySession,
 )
 
+_SELECT_SESSION = select(StudySession).filter_by(id=bindparam("session_id"))
 _SELECT_OPEN_SESSIONS = (
     select(StudySession)
     .filter_by(user_id=bindparam("user_id"), status=SessionStatus.ACTIVE)
@@ -25,10 +26,28 @@ _SELECT_RECENT_SESSIONS = (
     .order_by(StudySession.started_at.desc())
     .limit(bindparam("limit"))
 )
+_SELECT_COMPLETED_EXAMS = (
+    select(StudySession)
+    .filter_by(user_id=bindparam("user_id"))
+    .where(StudySession.kind.in_(EXAM_KINDS), StudySession.completed_at.is_not(None))
+    .order_by(StudySession.completed_at.desc(), StudySession.id)
+    .offset(bindparam("offset"))
+    .limit(bindparam("limit"))
+)
+_COUNT_COMPLETED_SESSIONS = select(func.count()).where(
+    StudySession.user_id == bindparam("user_id"),
+    StudySession.status == SessionStatus.COMPLETED,
+    StudySession.kind != SessionKind.REFRESHER,
+    StudySession.completed_at >= bindparam("starts_at"),
+    StudySession.completed_at < bindparam("ends_at"),
+)
+_SELECT_LAST_DIAGNOSTIC_TIME = select(func.max(StudySession.completed_at)).where(
+    StudySession.user_id == bindparam("user_id"), StudySession.kind == SessionKind.DIAGNOSTIC
+)
 
 
 def find_session(session_id: UUID) -> StudySession | None:
-    return db.session.get(StudySession, session_id)
+    return db.session.scalar(_SELECT_SESSION, {"session_id": session_id})
 
 
 def insert_session(session: StudySession) -> bool:
@@ -45,37 +64,17 @@ def list_recent_sessions(user_id: UUID, limit: int) -> Sequence[Row[UUID, Sessio
 
 
 def list_completed_exams(user_id: UUID, offset: int, limit: int) -> Sequence[StudySession]:
-    return db.session.scalars(
-        select(StudySession)
-        .where(
-            StudySession.user_id == user_id,
-            StudySession.kind.in_(EXAM_KINDS),
-            StudySession.completed_at.is_not(None),
-        )
-        .order_by(StudySession.completed_at.desc(), StudySession.id)
-        .offset(offset)
-        .limit(limit)
-    ).all()
+    parameters = {"user_id": user_id, "offset": offset, "limit": limit}
+    return db.session.scalars(_SELECT_COMPLETED_EXAMS, parameters).all()
 
 
 def count_completed_sessions(user_id: UUID, starts_at: datetime, ends_at: datetime) -> int:
-    return db.session.execute(
-        select(func.count()).where(
-            StudySession.user_id == user_id,
-            StudySession.status == SessionStatus.COMPLETED,
-            StudySession.kind != SessionKind.REFRESHER,
-            StudySession.completed_at >= starts_at,
-            StudySession.completed_at < ends_at,
-        )
-    ).scalar_one()
+    parameters = {"user_id": user_id, "starts_at": starts_at, "ends_at": ends_at}
+    return db.session.execute(_COUNT_COMPLETED_SESSIONS, parameters).scalar_one()
 
 
 def find_last_diagnostic_time(user_id: UUID) -> datetime | None:
-    return db.session.scalar(
-        select(func.max(StudySession.completed_at)).where(
-            StudySession.user_id == user_id, StudySession.kind == SessionKind.DIAGNOSTIC
-        )
-    )
+    return db.session.scalar(_SELECT_LAST_DIAGNOSTIC_TIME, {"user_id": user_id})
 
 
 def find_pending_refresher(user_id: UUID) -> PendingRefresher | None:

@@ -4,12 +4,17 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 
 from longeron.core.areas import Area
-from longeron.core.database import db, try_insert_row
+from longeron.core.database import db, fetch_rows, try_insert_row
 from longeron.modules.users.models import ExamDate, User
 
 # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
 _LOCK_USER = select(User).with_for_update(key_share=True).execution_options(populate_existing=True)
 _LOCK_USER_BY_ID = _LOCK_USER.filter_by(id=bindparam("user_id"))
+_SELECT_EXAM_DATES = (
+    select(ExamDate.area, ExamDate.date)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(ExamDate.date, ExamDate.area)
+)
 
 
 def find_user(user_id: UUID) -> User | None:
@@ -39,12 +44,7 @@ def lock_user_by_email(email: str) -> User | None:
 
 
 def get_exam_dates(user_id: UUID) -> dict[Area, date]:
-    rows = db.session.execute(
-        select(ExamDate.area, ExamDate.date)
-        .where(ExamDate.user_id == user_id)
-        .order_by(ExamDate.date, ExamDate.area)
-    )
-    return {row.area: row.date for row in rows}
+    return {row.area: row.date for row in fetch_rows(_SELECT_EXAM_DATES, user_id=user_id)}
 
 
 def save_exam_date(user_id: UUID, area: Area, exam_date: date) -> None:

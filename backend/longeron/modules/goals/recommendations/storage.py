@@ -6,7 +6,6 @@ from uuid import UUID, uuid4
 from pydantic import BaseModel
 
 from longeron.modules.goals import repository
-from longeron.modules.goals.models import RecommendationSetRow
 from longeron.modules.goals.pipeline.rendering import Advice
 from longeron.modules.goals.recommendations.schemas import RecommendationCard
 from longeron.modules.goals.records import GoalScope
@@ -43,8 +42,7 @@ def replace_set(
     user: User, snapshot: LearnerSnapshot, advice: Advice, *, is_model_worded: bool
 ) -> StoredSet:
     """Store `advice`. An undecided recommendation that has not changed keeps its id."""
-    row = repository.find_recommendation_set(user.id)
-    previous = StoredSet.model_validate(row or {})
+    previous = load_set(user)
     decided_ids = {goal.id for goal in snapshot.goals}
     undecided_items = [item for item in previous.items if item.id not in decided_ids]
     items = [
@@ -63,9 +61,10 @@ def replace_set(
         items=items,
         superseded_ids=(superseded_ids + previous.superseded_ids)[:MAX_SUPERSEDED_ID_COUNT],
     )
+    if stored == previous.model_copy(update={"generated_at": snapshot.now}):
+        repository.save_generation_time(user.id, snapshot.now)
+        return stored
     serialized_items = [item.model_dump(mode="json", exclude_defaults=True) for item in items]
     columns = stored.model_dump(exclude={"items"})
-    repository.save_recommendation_set(
-        RecommendationSetRow(user_id=user.id, items=serialized_items, **columns)
-    )
+    repository.save_recommendation_set(user.id, {**columns, "items": serialized_items})
     return stored

@@ -1,4 +1,4 @@
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Executable, Text, any_, bindparam, select
@@ -6,7 +6,6 @@ from sqlalchemy import ARRAY, Executable, Text, any_, bindparam, select
 from longeron.core.database import db
 from longeron.modules.learner.history import QuestionHistory
 from longeron.modules.learner.models import QuestionHistoryRow
-from longeron.modules.learner.repository.upsert import upsert_rows
 
 _SELECT_HISTORIES = select(
     QuestionHistoryRow.question_id,
@@ -32,11 +31,6 @@ def load_question_histories(
 
 def load_missed_histories(user_id: UUID) -> dict[str, QuestionHistory]:
     return _load_histories(_SELECT_MISSED_HISTORIES, user_id=user_id)
-
-
-def save_histories(user_id: UUID, histories: Mapping[str, QuestionHistory]) -> None:
-    rows = ({"question_id": key, **history._asdict()} for key, history in histories.items())
-    upsert_rows(QuestionHistoryRow, user_id, rows)
 
 
 def _load_histories(statement: Executable, **parameters: object) -> dict[str, QuestionHistory]:

@@ -1,10 +1,9 @@
 """Converts between a rating and the `RatingColumns` of a row."""
 
-from typing import Any
-
 import numpy as np
-from sqlalchemy import Row
+from numpy.typing import NDArray
 
+from longeron.core.database import AnyRow
 from longeron.modules.learner.answers import AnswerSortKey, Checkpoint
 from longeron.modules.learner.ratings import AreaRating
 
@@ -16,8 +15,8 @@ def encode_rating(checkpoint: Checkpoint) -> dict[str, object]:
     last_answered_at, last_session_id, last_question_id = checkpoint.last_sort_key
     return {
         "subtopics": rating.subtopics,
-        "mean": rating.mean.astype(_FLOAT_FORMAT).tobytes(),
-        "covariance": rating.covariance.astype(_FLOAT_FORMAT).tobytes(),
+        "mean": _encode_array(rating.mean),
+        "covariance": _encode_array(rating.covariance),
         "first_attempt_count": rating.first_attempt_count,
         "last_answered_at": last_answered_at,
         "last_session_id": last_session_id,
@@ -25,7 +24,7 @@ def encode_rating(checkpoint: Checkpoint) -> dict[str, object]:
     }
 
 
-def decode_rating(row: Row[Any]) -> AreaRating:
+def decode_rating(row: AnyRow) -> AreaRating:
     mean = np.frombuffer(row.mean, _FLOAT_FORMAT)
     return AreaRating(
         subtopics=tuple(row.subtopics),
@@ -36,5 +35,10 @@ def decode_rating(row: Row[Any]) -> AreaRating:
     )
 
 
-def decode_last_sort_key(row: Row[Any]) -> AnswerSortKey:
+def decode_last_sort_key(row: AnyRow) -> AnswerSortKey:
     return row.last_answered_at, row.last_session_id, row.last_question_id
+
+
+def _encode_array(values: NDArray[np.float64]) -> str:
+    """Return `values` in PostgreSQL's hex format for `bytea`."""
+    return rf"\x{values.astype(_FLOAT_FORMAT).tobytes().hex()}"

@@ -1,50 +1,43 @@
-from collections.abc import Mapping
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from pydantic import TypeAdapter
+from sqlalchemy import Text, any_, bindparam, cast, func, literal_column, select
 
 from longeron.core.areas import Area
 from longeron.core.database import db
-from longeron.modules.learner.answers import AnswerSortKey, Checkpoint
+from longeron.modules.learner.answers import AnswerSortKey
 from longeron.modules.learner.mastery import Mastery
 from longeron.modules.learner.models import MasteryRow, RatingRow
 from longeron.modules.learner.ratings import AreaRating
-from longeron.modules.learner.repository.rating_columns import (
-    decode_last_sort_key,
-    decode_rating,
-    encode_rating,
+from longeron.modules.learner.repository.rating_columns import decode_last_sort_key, decode_rating
+
+MASTERIES_ADAPTER = TypeAdapter(dict[str, Mastery])
+
+# `RatingRow.subtopics` lists every answered subtopic of the area, so no mastery is left out.
+_AREA_MASTERIES_JSON = (
+    select(func.json_object_agg(MasteryRow.subtopic, literal_column(MasteryRow.__tablename__)))
+    .where(
+        MasteryRow.user_id == RatingRow.user_id, MasteryRow.subtopic == any_(RatingRow.subtopics)
+    )
+    .scalar_subquery()
 )
-from longeron.modules.learner.repository.upsert import upsert_rows
-
-_SELECT_MASTERIES = select(
-    MasteryRow.subtopic,
-    MasteryRow.score,
-    MasteryRow.attempts,
-    MasteryRow.last_answered_at,
-    MasteryRow.recent_results,
-).where(MasteryRow.user_id == bindparam("user_id"))
-_SELECT_RATINGS = select(RatingRow).where(RatingRow.user_id == bindparam("user_id"))
+_SELECT_SCORES = select(RatingRow, cast(_AREA_MASTERIES_JSON, Text).label("masteries")).where(
+    RatingRow.user_id == bindparam("user_id")
+)
 
 
-def load_masteries(user_id: UUID) -> dict[str, Mastery]:
-    rows = db.session.connection().execute(_SELECT_MASTERIES, {"user_id": user_id}).all()
-    return {
-        subtopic: Mastery(score, attempts, last_answered_at, tuple(recent_results))
-        for subtopic, score, attempts, last_answered_at, recent_results in rows
-    }
+class StoredScores(NamedTuple):
+    masteries: dict[str, Mastery]
+    ratings: dict[Area, AreaRating]
+    # The sort key of the latest answer that each rating includes.
+    last_sort_keys: dict[Area, AnswerSortKey]
 
 
-def save_masteries(user_id: UUID, masteries: Mapping[str, Mastery]) -> None:
-    rows = ({"subtopic": subtopic, **vars(mastery)} for subtopic, mastery in masteries.items())
-    upsert_rows(MasteryRow, user_id, rows)
-
-
-def load_ratings(user_id: UUID) -> tuple[dict[Area, AreaRating], dict[Area, AnswerSortKey]]:
-    """Return each area's rating, and the sort key of the latest answer that it includes."""
-    rows = db.session.connection().execute(_SELECT_RATINGS, {"user_id": user_id}).all()
-    ratings = {row.area: decode_rating(row) for row in rows}
-    return ratings, {row.area: decode_last_sort_key(row) for row in rows}
-
-
-def save_rating(user_id: UUID, area: Area, checkpoint: Checkpoint) -> None:
-    upsert_rows(RatingRow, user_id, [{"area": area, **encode_rating(checkpoint)}])
+def load_scores(user_id: UUID) -> StoredScores:
+    scores = StoredScores({}, {}, {})
+    for row in db.session.connection().execute(_SELECT_SCORES, {"user_id": user_id}).all():
+        scores.masteries.update(MASTERIES_ADAPTER.validate_json(row.masteries))
+        scores.ratings[row.area] = decode_rating(row)
+        scores.last_sort_keys[row.area] = decode_last_sort_key(row)
+    return scores

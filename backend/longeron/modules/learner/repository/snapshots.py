@@ -1,25 +1,17 @@
-from collections.abc import Iterable
 from dataclasses import fields
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import bindparam, delete, select, union_all
 
 from longeron.core.areas import Area
 from longeron.core.database import db
 from longeron.modules.learner.answers import Checkpoint
-from longeron.modules.learner.mastery import Mastery
 from longeron.modules.learner.models import DailySnapshotRow
-from longeron.modules.learner.repository.rating_columns import (
-    decode_last_sort_key,
-    decode_rating,
-    encode_rating,
-)
-from longeron.modules.learner.repository.upsert import upsert_rows
+from longeron.modules.learner.repository.rating_columns import decode_last_sort_key, decode_rating
+from longeron.modules.learner.repository.scores import MASTERIES_ADAPTER
 from longeron.modules.learner.trend import TREND_DAY_COUNT, DailySnapshot
 
-_MASTERIES_ADAPTER = TypeAdapter(dict[str, Mastery])
 _SNAPSHOT_COLUMNS = [getattr(DailySnapshotRow, field.name) for field in fields(DailySnapshot)]
 _SELECT_RECENT_SNAPSHOTS = union_all(
     *(
@@ -38,20 +30,6 @@ def list_recent_snapshots(user_id: UUID, today: date) -> list[DailySnapshot]:
     parameters = {"user_id": user_id, "today": today}
     rows = db.session.connection().execute(_SELECT_RECENT_SNAPSHOTS, parameters).all()
     return [DailySnapshot(*row) for row in rows]
-
-
-def save_snapshots(
-    user_id: UUID, daily_results: Iterable[tuple[DailySnapshot, Checkpoint]]
-) -> None:
-    rows = (
-        {
-            **vars(snapshot),
-            **encode_rating(checkpoint),
-            "masteries": _MASTERIES_ADAPTER.dump_python(checkpoint.masteries, mode="json"),
-        }
-        for snapshot, checkpoint in daily_results
-    )
-    upsert_rows(DailySnapshotRow, user_id, rows)
 
 
 def delete_snapshots_since(user_id: UUID, area: Area, since: datetime) -> None:
@@ -73,5 +51,5 @@ def find_latest_checkpoint(user_id: UUID, area: Area) -> Checkpoint | None:
     row = db.session.connection().execute(statement).first()
     if row is None:
         return None
-    masteries = _MASTERIES_ADAPTER.validate_python(row.masteries)
+    masteries = MASTERIES_ADAPTER.validate_python(row.masteries)
     return Checkpoint(decode_rating(row), masteries, decode_last_sort_key(row))
