@@ -2569,3 +2569,343 @@
   text: >-
     Solvents with a flash point below 100 °F, such as avgas, acetone and toluol, are a fire hazard
     and are not to be used for cleaning aircraft.
+
+- id: term-weld-undercut
+  title: "AC 43.13-1B, Chapter 5"
+  section: "Par. 5-5 Weld undercut and cracks"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=251"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Weld undercut is a thinning of the base metal along the toe, or edge, of a weld, and it is
+    caused by too much heat. Cracks in a weld can come from the wrong heat, the wrong filler rod, or
+    a thin section that cools and shrinks faster than a thick one.
+
+- id: term-resistor-types
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Types of Resistors (pp. 12-24 to 12-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=465"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The common types of fixed resistor are carbon composition, film and wire-wound. A carbon
+    composition resistor is a rod of graphite and insulating filler, whose proportions set its
+    value. A wire-wound resistor has resistance wire on a porcelain core, and is used for high
+    current and high power. A photoconductive cell, or photocell, is a resistor whose value changes
+    with the light that falls on it.
+
+- id: term-enamel-and-lacquer
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Synthetic Enamel and Lacquers (p. 8-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=399"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Synthetic enamel is an economical, oil-based topcoat that needs no clear coat, and a hardener
+    makes it tougher and glossier. Lacquer is a fast-drying topcoat that is easy to spray and to
+    spot repair, but it is not durable, and spilled gasoline damages it.
+
+- id: term-battery-circuit
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Battery Circuit (p. 9-46)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=462"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The battery circuit supplies power for engine starting and backs up the alternator or generator.
+    The battery master switch operates a solenoid, or contactor, that connects the battery to the
+    distribution bus. A positive reading on the battery ammeter means that the battery is charging.
+    A negative ammeter reading means that the battery is discharging into the bus, as it does after
+    an alternator failure.
+
+- id: term-wire-construction
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Wire Types and Plating (pp. 9-64 to 9-66)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=480"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft wire is stranded instead of solid so that vibration and flexing do not break it by
+    fatigue. Copper wire is plated with tin, silver or nickel, because bare copper forms an oxide
+    film that conducts poorly. Tin-plated wire serves up to 150 °C, silver-plated wire up to 200 °C,
+    and nickel-plated wire up to about 260 °C.
+
+- id: term-drip-loop
+  title: "AC 43.13-1B, Chapter 11"
+  section: "Par. 11-96 Drip loops"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=621"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A drip loop is a low point in a wire run that keeps fluid and condensation from following the
+    wire into a connector, terminal block or junction box. Tubing over a drip loop needs a drain
+    hole.
+
+- id: term-wire-lacing
+  title: "AC 43.13-1B, Chapter 11"
+  section: "Par. 11-158 Wire bundle lacing and ties"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=642"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Wire lacing holds a bundle together with cord: a single cord for bundles up to 1 inch in
+    diameter, and a double cord for larger ones. Tie straps may not be used in severe wind and
+    moisture problem (SWAMP) areas, such as wheel wells, wing folds and near the flaps.
+
+- id: term-landing-and-taxi-lights
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Landing, Taxi and Wing Inspection Lights (pp. 9-101 to 9-103)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=517"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Landing lights are powerful lamps with parabolic reflectors that light the runway at night, and
+    are usually in the wing leading edge. Taxi lights are weaker, light the ground during taxiing or
+    towing, and are often on the nose gear. Wing inspection lights shine on the leading edges so
+    that the crew can see ice forming at night.
+
+- id: term-synchroscope
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Synchroscope (p. 10-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=550"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A synchroscope is an instrument that shows whether two engines are turning at the same rpm, by
+    comparing the outputs of their tachometer generators. Its pointer stands still when the speeds
+    match, and turns toward slow or fast when an engine differs from the master engine.
+
+- id: term-spring-gear
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Leaf-Type Spring Gear (p. 13-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=737"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Spring steel landing gear does not absorb the shock of landing: the leg flexes and passes the
+    load to the airframe slowly enough to do no harm. Spring gear legs are also made of aluminum or
+    of composite, which is lighter and does not corrode.
+
+- id: term-expander-tube-brake
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Expander Tube Brakes (p. 13-49)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=780"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An expander tube brake is an older, low-pressure drum brake in which hydraulic fluid swells a
+    flat neoprene tube that presses brake blocks against the drum. Springs flatten the tube again
+    when the pressure is released.
+
+- id: term-boosted-brakes
+  title: "FAA-H-8083-31B, Chapter 13"
+  section: "Boosted Brakes (p. 13-54)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=785"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A boosted brake system adds hydraulic system pressure behind the master cylinder piston to
+    assist the pilot's foot, and only during heavy braking. Boosted brakes suit medium and larger
+    aircraft that do not need full power brakes.
+
+- id: term-fuel-valves
+  title: "FAA-H-8083-31B, Chapter 14"
+  section: "Fuel Valves (pp. 14-25 to 14-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=848"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The common types of fuel valve are cone, poppet and gate valves, and they are operated by hand,
+    by an electric motor or by a solenoid. A fuel selector valve, usually of the cone or poppet
+    type, chooses the source that feeds the engine and has an off position. A gate valve slides a
+    sealed blade across the fuel line, and has a thermal relief bypass for pressure that heat builds
+    against the closed gate. A motor-operated gate valve has a manual override lever that shows its
+    position and can move it. A solenoid-operated fuel valve has the advantage of opening and
+    closing very quickly.
+
+- id: term-hydromatic-propeller
+  title: "FAA-H-8083-32B, Chapter 7"
+  section: "Hydromatic Propellers (p. 7-34)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=320"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A hydromatic propeller is a double-acting propeller that changes pitch with engine oil pressure
+    on one side of a piston and governor oil pressure on the other. Cams in its dome turn the
+    piston's travel into blade rotation.
+
+- id: term-power-check
+  title: "FAA-H-8083-32B, Chapter 10"
+  section: "Power Check (p. 10-27)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=395"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An engine power check compares rpm and manifold pressure with established values during a ground
+    run-up, with the propeller in full low pitch. Higher than normal manifold pressure for the rpm
+    points to a dead or misfiring cylinder.
+
+- id: term-airworthiness-certificate-forms
+  title: "FAA-H-8083-30B, Chapter 2"
+  section: "Airworthiness Certificate Forms (p. 2-34)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=83"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    FAA Form 8100-2 is the Standard Airworthiness Certificate, which is issued to a
+    type-certificated aircraft. FAA Form 8130-7 is the Special Airworthiness Certificate.
+
+- id: term-turnbuckle-clips
+  title: "AC 43.13-1B, Chapter 7"
+  section: "Par. 7-183 Turnbuckle locking clips"
+  url: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/AC_43.13-1B_CHG_1_Ed_Upd_FAA.pdf#page=407"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Locking clips may safety a turnbuckle in place of safety wire if the turnbuckle was designed for
+    them. Each end takes one clip, and the two clips may go into the same barrel hole or opposite
+    holes.
+
+- id: term-acoustic-emission
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Acoustic Emission Inspection (p. 10-28)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=404"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Acoustic emission inspection loads a structure while sensors listen for the ultrasonic pulses
+    that cracks and corrosion give off under stress. One test can locate all of the active flaws in
+    the structure.
+
+- id: term-magnaglo
+  title: "FAA-H-8083-30B, Chapter 10"
+  section: "Magnaglo Inspection (p. 10-32)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=408"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Magnaglo is magnetic particle inspection with fluorescent particles under black light, which
+    makes smaller flaws visible.
+
+- id: term-thermal-protector
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Thermal Protectors and Microswitches (pp. 12-29 to 12-31)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=470"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A thermal protector is a bimetallic switch that opens a motor's circuit when the motor overheats
+    and closes it again after cooling. A microswitch operates with a movement of 1/16 inch or less,
+    and serves mainly as a limit switch for landing gear and actuators.
+
+- id: term-field-effect-transistor
+  title: "FAA-H-8083-30B, Chapter 12"
+  section: "Field Effect Transistors (p. 12-107)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=548"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A field-effect transistor (FET) is controlled by voltage, while a bipolar transistor is
+    controlled by current. The three terminals of a FET are the gate, source and drain.
+
+- id: term-drug-test-refusal
+  title: "FAA-H-8083-30B, Chapter 13"
+  section: "Refusal of a Drug or Alcohol Test (p. 13-2)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=617"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A mechanic who refuses a required drug or alcohol test can have an application denied and
+    existing certificates suspended or revoked.
+
+- id: term-ethics
+  title: "FAA-H-8083-30B, Chapter 13"
+  section: "Ethics (p. 13-6)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=621"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Ethics is the study of standards for conduct and moral judgment. In aircraft maintenance, poor
+    ethics shows up as fraud and shoddy workmanship.
+
+- id: term-anthropometry
+  title: "FAA-H-8083-30B, Chapter 14"
+  section: "Anthropometry (p. 14-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amtg_handbook.pdf#page=627"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Anthropometry is the human factors discipline that studies body dimensions and abilities, so
+    that tools and work spaces can suit mechanics of different sizes.
+
+- id: term-hole-duplicator
+  title: "FAA-H-8083-31B, Chapter 4"
+  section: "Hole Duplicator (p. 4-7)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=169"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A hole duplicator, or hole finder, locates an existing rivet hole on a new skin or patch. Its
+    peg sits in the old hole while the new hole is drilled through the bushing above it.
+
+- id: term-fiber-forms
+  title: "FAA-H-8083-31B, Chapter 7"
+  section: "Unidirectional Tape and Bidirectional Fabric (p. 7-3)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=340"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Unidirectional composite tape is very strong along its fibers and has almost no strength across
+    them. Bidirectional composite fabric is woven with fibers in two directions, and is weaker than
+    tape but easier to lay up on complex shapes.
+
+- id: term-registration-mark-location
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Location of Registration Marks (p. 8-17)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=412"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An airplane's registration marks are placed on both sides of either the vertical tail or the
+    fuselage. On the fuselage, the marks go between the wing's trailing edge and the horizontal
+    stabilizer.
+
+- id: term-plastic-media-blasting
+  title: "FAA-H-8083-31B, Chapter 8"
+  section: "Plastic Media Blasting (p. 8-20)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=415"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Plastic media blasting (PMB) strips paint with soft plastic particles at low air pressure, in
+    place of chemical stripper. It has little effect on the surface underneath.
+
+- id: term-battery-sump-jar
+  title: "FAA-H-8083-31B, Chapter 9"
+  section: "Battery Ventilation (p. 9-25)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=441"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A battery vent system carries explosive gas and acid fumes overboard. The sump jar of a
+    lead-acid battery holds a felt pad soaked in bicarbonate of soda, which neutralizes the fumes so
+    that they do not corrode the skin.
+
+- id: term-air-temperature
+  title: "FAA-H-8083-31B, Chapter 10"
+  section: "Bimetallic Thermometers and Total Air Temperature (pp. 10-34 to 10-40)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=553"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    A bimetallic thermometer moves its pointer with a coil of two bonded metals that expand at
+    different rates, and needs no electricity. Total air temperature (TAT) is the static air
+    temperature plus ram rise, the heating caused by the aircraft's speed.
+
+- id: term-antenna-types
+  title: "FAA-H-8083-31B, Chapter 11"
+  section: "Antenna Types (p. 11-38)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=641"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    The three basic types of aircraft antenna are the dipole, the Marconi and the loop. A dipole
+    antenna is half a wavelength long and is fed at its center. A Marconi antenna is a quarter of a
+    wavelength long.
+
+- id: term-obogs
+  title: "FAA-H-8083-31B, Chapter 16"
+  section: "Onboard Oxygen Generating Systems (p. 16-5)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/FAA-H-8083-31B_Aviation_Maintenance_Technician_Handbook.pdf#page=916"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    An onboard oxygen generating system (OBOGS) separates breathing oxygen from engine bleed air
+    with a molecular sieve, mainly on military aircraft.
+
+- id: term-timing-marks
+  title: "FAA-H-8083-32B, Chapter 4"
+  section: "Engine Timing Reference Marks (p. 4-26)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=185"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Engine timing marks are usually on the starter gear hub or the edge of the propeller flange. The
+    TC mark shows top dead center for the No. 1 piston, and the other marks show degrees before top
+    center.
+
+- id: term-lubrication-methods
+  title: "FAA-H-8083-32B, Chapter 6"
+  section: "Pressure and Splash Lubrication (p. 6-4)"
+  url: "https://www.faa.gov/regulations_policies/handbooks_manuals/aviation/amt_powerplant_handbook.pdf#page=250"
+  last_reviewed_at: 2027-01-09
+  text: >-
+    Aircraft piston engines are lubricated by pressure or, more often, by a combination of pressure
+    and splash. Splash lubrication is never used alone.

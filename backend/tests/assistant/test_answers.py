@@ -20,6 +20,8 @@ EXPERIENCE_QUESTION = "How much experience do I need for one rating?"
         ("what does 65.77 say", "The experience requirement"),
         ("what is an AND gate", "every input"),
         ("im 17 can i get my a&p", "age of 18"),
+        ("is it ok to defuel inside the hanger", "outdoors"),
+        ("tire is wearing out in the middle", "overinflated"),
         ("my uncle told me his air force time counts toward an a&p", "Military"),
     ],
 )
@@ -89,7 +91,14 @@ def test_every_follow_up_chip_gets_a_reply_other_than_a_decline(chat):
 
 @pytest.mark.parametrize(
     "question",
-    ["best pizza recipe", "how does a rocket engine work", "average a&p salary", "?!", "🙂 " * 900],
+    [
+        "best pizza recipe",
+        "how does a rocket engine work",
+        "average a&p salary",
+        "what tools does delta make you bring",
+        "?!",
+        "🙂 " * 900,
+    ],
     ids=lambda question: question[:20],
 )
 def test_unsupported_question_is_declined_without_sources(chat, question):

@@ -16,6 +16,7 @@ from longeron.modules.retrieval.lexicon import (
     GENERIC_WEIGHT,
     IGNORED_WORDS,
     MAX_ENTRY_WORD_COUNT,
+    OFF_TOPIC_TERMS,
     TRADE_TERMS,
     Phrase,
 )
@@ -34,6 +35,7 @@ PHRASE_BONUS = 0.3
 class Concept:
     """One word or term of a question, with every phrase that expresses it."""
 
+    typed_terms: str
     # Keyed by the result of `join_terms`, strongest first.
     strengths: Mapping[str, float]
     weight: float
@@ -66,6 +68,7 @@ class ConceptSet:
         ]
         self.terms = set("".join(key for item in self._concepts for key in item.strengths).split())
         self.trade_terms = self.terms & TRADE_TERMS
+        self.has_off_topic_term = not self.terms.isdisjoint(OFF_TOPIC_TERMS)
         self.has_unknown_topic = not all(
             concept.is_generic or concept.passage_scores.any() for concept in self._concepts
         )
@@ -84,6 +87,12 @@ class ConceptSet:
     def match_terms(self, joined_terms: str) -> list[float]:
         """Return, for each concept, the share of the total weight that `joined_terms` covers."""
         return [item.find_strength(joined_terms) * share for item, share in self._shares.items()]
+
+    def compute_literal_coverage(self, joined_terms: str) -> float:
+        """Return the share of the total weight that `joined_terms` has in the typed wording."""
+        return sum(
+            share for item, share in self._shares.items() if item.typed_terms in joined_terms
+        )
 
     def compute_adjacency(self, joined_terms: str) -> float:
         """Return the share of consecutive concepts that are adjacent in `joined_terms` too."""
@@ -141,7 +150,7 @@ def _build_concept(
     elif scores.any() and not any(index.heading_terms.issuperset(phrase) for phrase in phrases):
         weight *= NON_HEADING_WEIGHT
     joined_strengths = {join_terms(phrase): strengths[phrase] for phrase in phrases}
-    return Concept(joined_strengths, weight, is_generic, scores)
+    return Concept(join_terms(typed_phrase), joined_strengths, weight, is_generic, scores)
 
 
 def _compute_weight(index: PassageIndex, *, passage_count: int) -> float:

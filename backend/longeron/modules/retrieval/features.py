@@ -17,6 +17,8 @@ class Features(NamedTuple):
 
     bm25_score: float = 0
     passage_coverage: float = 0
+    # Counts only the words as typed, since a synonym or abbreviation can have another sense.
+    literal_coverage: float = 0
     heading_coverage: float = 0
     passage_adjacency: float = 0
     sentence_coverage: float = 0
@@ -24,14 +26,20 @@ class Features(NamedTuple):
     local_coverage: float = 0
     # Divides each concept among the passage's sentences that have it, so a rare one counts most.
     exclusive_coverage: float = 0
+    # Of the concepts that neither the heading nor the first sentence has.
+    detail_coverage: float = 0
     # Of the best bank question whose answer is this sentence.
     bank_answer_coverage: float = 0
+    # Of the best bank question that cites the passage.
+    bank_passage_coverage: float = 0
     # Of the sentence together with the closest sample question that it answers.
     sample_coverage: float = 0
     # How closely that sample's wording matches, when it asks for the same kind of answer.
     sample_similarity: float = 0
     # How closely that sample matches when its answer and the heading count too.
     sample_answer_similarity: float = 0
+    # Whether that sample's answer starts with this sentence.
+    starts_sample_answer: float = 0
     # Of the sentence's first terms, which usually are its subject.
     subject_coverage: float = 0
     sentence_adjacency: float = 0
@@ -44,6 +52,8 @@ class Features(NamedTuple):
     has_unknown_topic: float = 0
     # Whether the question and the passage share a word of the trade.
     has_trade_term: float = 0
+    # Whether the question has a word of the `off_topic` class.
+    has_off_topic_term: float = 0
     # The absolute concept weight in the passage. A few common words match by chance more often.
     matched_weight: float = 0
 
@@ -55,11 +65,13 @@ def compute_features(
     all_terms = entry.all_terms
     heading = concepts.match_terms(entry.heading_terms)
     rows = [concepts.match_terms(terms) for terms in entry.sentence_terms]
+    topic = list(map(max, heading, rows[0]))
     bank_coverages = [0.0] * len(rows)
     for index, terms in entry.question_terms:
         bank_coverages[index] = max(bank_coverages[index], sum(concepts.match_terms(terms)))
     similarities = {sample: _measure_sample(sample, concepts) for sample in entry.samples}
     passage_coverage = sum(concepts.match_terms(all_terms))
+    literal_coverage = concepts.compute_literal_coverage(all_terms)
     matched_weight = min(passage_coverage * concepts.relative_weight / FULL_MATCHED_WEIGHT, 1)
     mention_counts = [max(sum(map(bool, column)), 1) for column in zip(*rows, strict=True)]
     passage_adjacency = concepts.compute_adjacency(all_terms)
@@ -79,15 +91,19 @@ def compute_features(
         features = Features(
             bm25_score=bm25_score,
             passage_coverage=passage_coverage,
+            literal_coverage=literal_coverage,
             heading_coverage=sum(heading),
             passage_adjacency=passage_adjacency,
             sentence_coverage=sum(row),
-            local_coverage=sum(map(max, row, heading, rows[0], preceding_row)),
+            local_coverage=sum(map(max, row, topic, preceding_row)),
             exclusive_coverage=sum(map(truediv, row, mention_counts)),
+            detail_coverage=sum(map(max, row, topic)) - sum(topic),
             bank_answer_coverage=bank_coverages[index],
+            bank_passage_coverage=max(bank_coverages),
             sample_coverage=sum(concepts.match_terms(terms + sample_terms)),
             sample_similarity=similarity if sample and sample.answer_type is answer_type else 0,
             sample_answer_similarity=_measure_answer(entry, sample, concepts) if sample else 0,
+            starts_sample_answer=sample is not None and sample.sentence_indexes[0] == index,
             subject_coverage=subject_coverage,
             sentence_adjacency=concepts.compute_adjacency(terms),
             has_answer_wording=has_wording,
@@ -96,6 +112,7 @@ def compute_features(
             added_subject_coverage=max(subject_coverage - best_subject_coverage, 0),
             has_unknown_topic=concepts.has_unknown_topic,
             has_trade_term=has_trade_term,
+            has_off_topic_term=concepts.has_off_topic_term,
             matched_weight=matched_weight,
         )
         yield index, features, sample

@@ -52,6 +52,7 @@ _word_classes = read_data_file(DATA_DIRECTORY / "word_classes.yaml")
 IGNORED_WORDS = frozenset(split_words(_word_classes["ignored"]))
 GENERIC_TERMS = frozenset(extract_terms(_word_classes["generic"]))
 TRADE_TERMS = frozenset(extract_terms(_word_classes["trade"]))
+OFF_TOPIC_TERMS = frozenset(extract_terms(_word_classes["off_topic"]))
 PRODUCT_WORDS = frozenset(split_words(_word_classes["products"]))
 # Maps the stems of typed words, stop words included, to phrases and their match strengths.
 ALTERNATIVES = _build_alternatives()

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 
 from longeron.core.text import count_words
 from longeron.modules.retrieval.answer_types import MEASUREMENT_PATTERN
@@ -15,12 +16,13 @@ TARGET_WORD_COUNT = 90
 # From this similarity, a sample question's whole answer is quoted.
 MIN_SAMPLE_SIMILARITY = 0.3
 # The distances from the best score within which a sentence is context, or adds a second source.
-MAX_CONTEXT_SCORE_GAP = 2.5
-MAX_SECOND_SOURCE_SCORE_GAP = 1.5
+MAX_CONTEXT_SCORE_GAP = 3.5
+MAX_SECOND_SOURCE_SCORE_GAP = 2.5
+SECOND_SOURCE_MATCH_COUNT = 2
 # A sentence is also context when it has a word of the question that few others have.
 MIN_EXCLUSIVE_COVERAGE = 0.22
 MIN_CONTINUATION_COVERAGE = 0.35
-MIN_NEW_TERM_SHARE = 0.5
+MIN_NEW_TERM_SHARE = 0.4
 
 _BACK_REFERENCE_PATTERN = re.compile(
     r"(?:It|Its|This|That|These|Those|They|Such|Otherwise|Then|The other)\b"
@@ -116,11 +118,20 @@ def _select_context(lead: Excerpt, matches: Sequence[SentenceMatch]) -> Excerpt:
 def _select_second_source(
     quoted_terms: set[str], matches: Sequence[SentenceMatch]
 ) -> list[Excerpt]:
-    """Quote the next source if it scores nearly as well and does not restate the answer."""
-    for match in _list_close_matches(matches, MAX_SECOND_SOURCE_SCORE_GAP):
-        if match.entry is not matches[0].entry:
-            excerpt = _quote_matches([match])
-            is_new = len(excerpt.terms - quoted_terms) >= MIN_NEW_TERM_SHARE * len(excerpt.terms)
-            is_on_topic = match.context_coverage >= matches[0].context_coverage
-            return [excerpt] if is_new and is_on_topic and match.support >= 0 else []
-    return []
+    """Quote the best other source that scores nearly as well and does not restate the answer."""
+    best = matches[0]
+    candidates = [
+        match
+        for match in _list_close_matches(matches, MAX_SECOND_SOURCE_SCORE_GAP)
+        if match.entry is not best.entry
+        and match.support >= 0
+        and match.context_coverage >= best.context_coverage
+        and _adds_terms(_quote_matches([match]), quoted_terms)
+    ]
+    selected = [match for match in candidates if match.entry is candidates[0].entry]
+    in_source_order = sorted(selected[:SECOND_SOURCE_MATCH_COUNT], key=attrgetter("sentence_index"))
+    return [_quote_matches(in_source_order)] if selected else []
+
+
+def _adds_terms(excerpt: Excerpt, quoted_terms: set[str]) -> bool:
+    return len(excerpt.terms - quoted_terms) >= MIN_NEW_TERM_SHARE * len(excerpt.terms)

@@ -24,14 +24,15 @@ _ELLIPSIS_PATTERN = re.compile(
     r"^\W*(?:(?:ok|okay|so)\W+)?(?:and|but|or|also|what about|how about|what if|even|same)\b",
     re.IGNORECASE,
 )
-# Pay, prices, opinions, history, current events and other machines. Such questions can share all
-# of their words with a source that does not answer them.
+# Pay, prices, opinions, history, predictions, employers, live test content and other machines. Such
+# questions can share all of their words with a source that does not answer them.
 _OUT_OF_SCOPE_PATTERN = re.compile(
     r"\b(?:salary|salaries|wages?|pays|hiring|prices?|should i buy"
     r"|how much .{0,60}\b(?:cost|earn|paid|pay|(?:mechanic|a&p)s? make)|cheap\w*"
     r"|who (?:invented|makes|sells|won)|when was .{0,40}(?:invented|built|founded)|favorite"
     r"|(?:you|^)\s?recommend|(?:best|good) (?:a&p )?(?:brand|school|airline|company|book)"
-    r"|phone number"
+    r"|phone number|will there be|when will the faa|(?:at|does) (?:delta|united|american|ups)"
+    r"|(?:what|which) (?:questions|projects) will|answers to the|the (?:real|actual) (?:\w+ )?test"
     r"|what (?:was|is) my|this (?:year|week)|right now|near me|(?:pilot|driver)\S* licen[cs]e"
     r"|(?:my|an?) (?:car|truck|motorcycle|bike|boat|house|lawn ?mower|phone|laptop))\b",
     re.IGNORECASE,

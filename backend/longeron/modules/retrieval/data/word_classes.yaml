@@ -32,24 +32,50 @@ generic: >-
   two three four five six through act acting putting using ask came coming sit sitting
   everybody everyone everything nobody feel seem middle stay tried bunch ago away
   twice weird funny crazy awhile
+  strange tiny huge super bit worse worst rest found notice noticed suddenly constantly worry
+  worried afraid accidentally fresh trick rid shove yank grab toss gotten
 
 # Words of the trade. One of them makes a weak match more likely to be on topic.
 trade: >-
-  accumulator acetylene actuator aileron airfoil airframe airspeed airworthy airworthiness alclad
-  alloy alodine alternator altimeter altitude aluminum ammeter annual anneal anodize antenna apu
-  armature autopilot avgas avionics baffle ballast bearing bleed bonding borescope bulkhead cabin
-  camshaft capacitor carb carburetor cg cockpit combustion combustor commutator compass composite
-  compression compressor corrosion corrode cotter cowl cowling crankcase crankshaft cylinder datum
-  deice delamination detonation diffuser diode dme dope drawing blueprint egt elevator elt exhaust
-  extinguisher faa fabric fastener firewall fitting flap flare flutter fsdo fuel fuselage gear
-  generator governor gyro halon hangar helicopter honeycomb hydraulic ia igniter ignition impedance
-  inductor inspection inspector jet landing logbook mag magnesium magneto manifold micrometer
-  mixture mos nacelle ndi ndt nicad nozzle ohm ohmmeter ojt oleo oral o&p overhaul oxygen penetrant
-  piston pitot pneumatic powerplant pressurize prop propeller radial recip rectifier relay repairman
-  reservoir resistor retest reverser rigging rivet rotor rpm rudder skydrol solder solenoid spar
-  spoiler stator strut sump supercharger tach taxi tcds thermocouple throttle thrust titanium torque
-  transistor transponder tubing turbine turbo turbocharger turbofan turboprop turnbuckle valve
-  venturi viscosity voltage wastegate weld wing
+  accessory accumulator acetylene acrylic actuator adf aileron airfoil airframe airspeed
+  airworthiness airworthy alclad alloy alodine alternator altimeter altitude aluminum ammeter
+  aneroid anneal annual annunciator anode anodize antenna antiskid apu armature autopilot
+  autorotation avgas avionics baffle ballast bearing bleed blueprint bolt bonding borescope bulkhead
+  bungee bushing cabin camber camshaft capacitance capacitor carb carburetor cathode ceconite cg
+  chafe chock cleco coax cockpit combustion combustor commutator compass complacency composite
+  compression compressor conductor continuity corrode corrosion cotter countersink cowl cowling
+  crankcase crankshaft cyclic cylinder datum deburr deice delamination detonation dielectric
+  diffuser dihedral dimple diode dme dope drawing dzus egt electrolyte elevator elt empennage epoxy
+  epr evaporator exhaust extinguisher faa fabric fadec fairlead fastener feathering fiberglass
+  firewall fitting flameout flap flare flareless flutter flyweight fsdo fuel fuselage galvanic
+  gascolator gear generator glideslope governor gpws grommet gyro gyroscope halon hangar helicopter
+  honeycomb hydraulic hydrometer hypotenuse ia idg igniter ignition ils impedance impeller
+  inductance inductor inspection inspector inverter jet joggle kevlar laminate landing lavatory
+  localizer locknut logbook longeron mag magnesium magneto mandrel manifold micrometer mixture
+  monocoque mos muffler multimeter nacelle ndi ndt nicad nozzle o&p ohm ohmmeter ojt oleo oral
+  orifice overhaul overinflation oxygen penetrant piston pitot plexiglass pneumatic polyurethane
+  potentiometer powerplant preignition prepreg pressurize primer prop propeller pulley radial radome
+  ramp reactance recip rectifier refrigerant relay repairman reservoir resin resistor retest
+  reverser rheostat rigging rivet rotor rpm rudder scavenge schematic sealant servo setback shimmy
+  skydrol solder solenoid spar spinner spoiler stabilizer stator stc stringer strut sump
+  supercharger swash tach tachometer tappet taxi tcas tcds tensiometer thermocouple throttle thrust
+  titanium topcoat torque transformer transistor transponder tubing turbine turbo turbocharger
+  turbofan turbojet turboprop turboshaft turnbuckle underinflation valve venturi viscosity voltage
+  voltmeter vor vsi wastegate weld wing winglet wingtip yaw zener
+
+# Words of daily life, careers and piloting. One of them makes a match less likely to be on topic.
+off_topic: >-
+  allergy android apartment app atv badge bake baseball basketball bathroom bathtub bedroom beer
+  birthday bitcoin blood bmw bonus boyfriend bread browser caa cake camry cat chandelle chevy
+  chicken civic cook corolla couch crosswind crypto debt diet dinner dishwasher doctor dodge dog
+  doorbell drywall easa egg election email essay faucet fireplace flour flu football ford furniture
+  garage garden gf girlfriend golf grill guitar gutter gym harley headache honda hotel ibuprofen
+  insurance interview invest ipad iphone java javascript jeans jeep keyboard kitchen laundry lawn
+  loan lunch mattress medicine metar microwave mortgage movie muscle music mustang nba nfl nissan
+  notam oven pain passport password pasta piano pizza planet playstation poem president printer
+  protein puppy python recipe rent resume rice roof router scholarship sectional shower silverado
+  soccer song spreadsheet sql steak stomach stove subaru sweater tacoma taf tax tesla tomorrow tooth
+  toyota tsa tuition tv vacation website wedding weekend wifi wine workout xbox yard youtube
 
 # Makes and models. A question that names one is about a specific aircraft, engine or part.
 products: >-

@@ -2,13 +2,22 @@ am-i-f-hazardous-materials:
   what is on an sds: [A Safety Data]
   what do the colors and numbers on the hazard diamond mean: [Red stands for, "The red, blue"]
   what does blue or red mean on the risk diamond: [Red stands for]
+  what do the colors on the hazard diamond mean: [Red stands for, "The red, blue"]
+  what do the numbers 0 to 4 on a chemical label mean: ["The red, blue"]
+  where do I look up the hazards of a chemical: [A Safety Data]
+  what does a w with a line through it mean: [A W with]
+  does the shop have to keep sds sheets: [The Occupational Safety, A Safety Data]
 am-i-f-compressed-gases:
   compressed air safety: [Compressed air must, Compressed air is]
   why inflate a tire in a cage: [Many compressed gas, A newly mounted]
+  can I blow myself off with shop air: [Compressed air must]
 am-i-f-foreign-object-damage:
   what is fod: [Foreign object damage, Bits of pavement]
   how do I prevent fod: [FOD control has, Tools and other]
   how do I approach a running helicopter: [A helicopter with]
+  when do I need ear protection: [Hearing protection is]
+  why count tools after a job: [FOD control has, Tools and other]
+  what does fod do to a jet engine: [A running turbine, Foreign object damage]
 am-i-f-fire-classes:
   what are the classes of fire: [Class A covers, Class B covers, Class C covers, Class D covers]
   what puts out a magnesium metal or brake fire: [Dry powder is, Water and CO2, Class D covers]
@@ -21,14 +30,24 @@ am-i-f-fire-classes:
   what is a class b fire: [Class B covers]
   what is a class c fire: [Class C covers]
   what is a class a fire: [Class A covers]
+  which extinguisher for an electrical fire: [Class C covers, Water is best, Halon 1211 and]
+  which extinguisher for a fuel or oil fire:
+    [Class B covers, Water is best, Carbon dioxide (CO2), Halon 1211 and]
+  what do I put out a brake or wheel fire with: [Dry powder is, Class D covers, Water and CO2]
+  can I use water or co2 on burning magnesium: [Water and CO2, Dry powder is]
 am-i-f-using-extinguishers:
   how do I use a fire extinguisher: [The user pulls, The user then]
   how far from the fire do I stand with an extinguisher: [The user pulls]
+  how do I use a fire extinguisher, pass: [The user pulls, The user then]
 am-i-f-tie-down:
   how do I tie down an airplane: [The aircraft is, On a light, Manila rope shrinks]
   what knot for a tie down: [A nonslip knot]
   why leave slack in manila rope: [Manila rope shrinks]
   which way should a parked aircraft face: [The aircraft is]
+  which way should a parked airplane face when tied down: [The aircraft is]
+  why leave slack in manila tiedown rope: [Manila rope shrinks]
+  can I tie down to the wing strut: [A rope tied, On a light]
+  how do I secure a big airplane for a storm: [A heavy aircraft, Control surface battens]
 am-i-f-helicopter-tie-down:
   how do I tie down a helicopter: [The helicopter is, The main rotor, Mooring ropes or]
 am-i-f-reciprocating-engine-start:
@@ -36,29 +55,42 @@ am-i-f-reciprocating-engine-start:
   how do I clear a hydraulic lock: [Hydraulic lock is, Turning the propeller]
   where does the fire guard stand: [A fireguard with]
   how long can I crank the starter: [Cranking is typically]
+  why pull the prop through on a radial before starting: [A radial engine, Forcing a locked]
+  how long can I crank before the starter has to cool: [Cranking is typically]
 am-i-f-ground-running:
   engine catches fire in the induction while starting: [If an induction, If no start]
   what gauge do I check first after start and how soon should oil pressure show: [Oil pressure is]
   how do I clear a flooded engine: [A flooded engine]
   cowl flap and prop position for a ground run: [The engine is]
+  carb catches fire while starting, what do I do: [If an induction, If no start]
+  no oil pressure after start, how long before I shut down: [Oil pressure is]
+  how do I start a flooded engine: [A flooded engine]
 am-i-f-turbine-engine-start:
   turbine engine start sequence: [A turbine engine, A rise in, The starter drops]
   how do I know a turbine has lit off: [A rise in]
+  does fuel or ignition come first starting a jet: [A turbine engine]
 am-i-f-unsatisfactory-turbine-starts:
   what is a hot start and what causes it: [In a hot, The usual cause]
   what is a hung start and what causes it: [In a hung, A hung start]
   hot start vs hung start: [In a hot, In a hung]
   what do I do after a failed turbine start: [After any unsatisfactory, An engine that]
   the turbine does not light off: [A failure to, After any unsatisfactory]
+  jet lights off but will not spool up to idle: [In a hung, A hung start]
+  egt shoots past the limit on start, what do I do: [In a hot, The usual cause]
 am-i-f-towing-equipment:
   who is needed to tow an aircraft: [A qualified person, A wing walker]
   does someone have to be in the cockpit on the brakes when towing: [A qualified person]
   what does a wing walker do: [A wing walker]
   where does the tow bar attach: [A tricycle-gear aircraft, A tailwheel aircraft]
+  does someone have to ride the brakes while towing: [A qualified person]
+  what do wing walkers do: [A wing walker]
 am-i-f-towing-procedure:
   how fast can I tow an aircraft: [Towing speed is]
   precautions before towing: [A typical towing, A steerable nosewheel]
   can a mechanic taxi an aircraft: ["Starting, run-up and"]
+  how fast can I tow an airplane: [Towing speed is]
+  do I need clearance to cross a runway when towing: [At a towered]
+  can a mechanic taxi an airplane: ["Starting, run-up and"]
 am-i-f-light-signals:
   tower light gun signals for taxiing:
     [A flashing green, A steady red, A flashing red, A flashing white, A light that]
@@ -67,23 +99,39 @@ am-i-f-light-signals:
   flashing green light from the tower: [A flashing green]
   steady red light from the tower: [A steady red]
   alternating red and green light: [A light that]
+  tower gives a flashing green light while I taxi: [A flashing green]
+  flashing red from the tower on the ground: [A flashing red]
+  radio died while taxiing, what are the light gun signals:
+    [Air traffic control, A flashing green, A steady red, A flashing red, A flashing white]
 am-i-f-fluid-servicing:
   when do I check turbine engine oil level: [A reciprocating engine's, In a dry]
+  when do I check the oil on a turbine engine: [A reciprocating engine's]
 am-i-f-ground-power-units:
   what is a hydraulic mule: [A hydraulic power]
   where do I park a gpu: [A GPU is placed, The unit is]
+  what is a ground power unit for: [A ground power]
+  why is a pinhole hydraulic leak dangerous: [A pinhole leak]
 am-i-f-deicing:
   what is holdover time: [Holdover time (HOT), Holdover time is]
   what color are the deicing fluid types: [Type I fluid]
+  where should I not spray deice fluid: [Deicing fluid is, Fluid is kept]
 am-i-f-oxygen-servicing:
   safety precautions when servicing oxygen:
     [Oxygen servicing refills, Oxygen is serviced, Only cylinders marked, Oil or grease]
   why not use medical or welding oxygen: [Industrial oxygen can, Only cylinders marked]
   why keep oil and grease away from oxygen: [Oil or grease]
+  can I fill the system with medical or welding oxygen:
+    [Industrial oxygen can, Only cylinders marked]
+  why keep grease away from oxygen: [Oil or grease]
+  how many people does it take to service oxygen: [Oxygen servicing refills]
+  can I service oxygen in the hangar: [Oxygen is serviced]
 am-i-f-fuel-identification:
   what color is 100ll: ["Grade 100LL, the"]
   avgas grade colors: ["Grade 100LL, the", "Grade 100, or", The discontinued 80/87]
   what color is jet fuel: [Jet fuel of]
+  what fuel is green: ["Grade 100, or"]
+  fuel sample is a strange color: [Avgas of an]
+  can I run car gas or mogas in an airplane: [Some engines designed]
 am-i-f-fuel-types-and-contamination:
   what happens if jet fuel is put in a piston engine: [Jet fuel in]
   can a turbine burn avgas: [Avgas in jet]
@@ -91,10 +139,16 @@ am-i-f-fuel-types-and-contamination:
   types of fuel contamination: [The main fuel]
   jet a vs jet b: [Jet A and]
   what does cloudy fuel mean: [Entrained water is]
+  what happens if jet a gets put in a piston airplane: [Jet fuel in]
+  what are the common fuel contaminants: [The main fuel]
 am-i-f-icing-inhibitors:
   what does the prist anti icing fuel additive do: [A fuel system, DiEGME dissolves in]
+  what is prist or the anti icing additive in fuel for: [A fuel system, The standard FSII]
 am-i-f-fueling-and-defueling:
   why ground and bond an aircraft when fueling: [The main fueling, The aircraft and]
   precautions for refueling: ["Before fueling, electrical", Fueling is not, The aircraft and]
   advantage of single point pressure fueling: [Aircraft fueling is]
   how close can lightning or radar be when fueling: [Fueling is not]
+  why ground and bond the plane before fueling: [The main fueling, The aircraft and]
+  can we fuel during a thunderstorm: [Fueling is not]
+  what order do the ground wires go on for refueling: [The aircraft and]
