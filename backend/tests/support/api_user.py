@@ -1,6 +1,8 @@
 """A signed-up user that calls the API as the app does."""
 
 from functools import partialmethod
+from itertools import count
+from uuid import NAMESPACE_URL, uuid5
 
 from longeron.core.realtime import socketio
 
@@ -10,6 +12,7 @@ PASSWORD = "correct horse battery"
 class ApiUser:
     def __init__(self, app, email, timezone):
         self._app = app
+        self._id_numbers = count()
         self.email = email
         self.password = PASSWORD
         body = {"email": email, "password": PASSWORD, "timezone": timezone}
@@ -25,6 +28,10 @@ class ApiUser:
 
     def connect_socket(self):
         return socketio.test_client(self._app, auth={"token": self.access_token})
+
+    def create_id(self):
+        """Return the next id of a fixed sequence. Session and message ids seed the selection."""
+        return str(uuid5(NAMESPACE_URL, f"{self.email}/{next(self._id_numbers)}"))
 
     def send_request(self, method, path, **options):
         """Send an authenticated request, refreshing an expired access token once."""

@@ -46,7 +46,7 @@ class Chat:
 
     def post_message(self, text, *, headers=None, **fields):
         """Return the response. The server generates its events only as they are read."""
-        body = {"conversationId": self.id, "text": text, **fields}
+        body = {"id": self.user.create_id(), "conversationId": self.id, "text": text, **fields}
         return self.user.post("/assistant/messages", json=body, headers=headers or {})
 
     def send_message(self, text, **fields):

@@ -1,11 +1,10 @@
 """Runs sessions through the HTTP API."""
 
 from datetime import UTC, datetime
-from uuid import uuid4
 
 
 def request_session(user, kind="practice", **fields):
-    return user.post("/sessions", json={"id": str(uuid4()), "kind": kind, **fields})
+    return user.post("/sessions", json={"id": user.create_id(), "kind": kind, **fields})
 
 
 def start_session(user, kind="practice", **fields):
