@@ -9,8 +9,10 @@ from tests.support.goals import (
     get_date,
     get_evening,
     list_cards,
+    recommend,
     request_acceptance,
     run_drill,
+    update_account,
 )
 from tests.support.practice import build_answers, complete_session, list_question_ids, start_session
 
@@ -52,6 +54,25 @@ def test_moved_exam_is_not_questioned_again_that_week(create_student, catalog):
     set_exam_date(user, "P", get_date(8))
 
     assert list_cards(user, "reschedule_exam") == []
+
+
+def test_user_far_from_passing_is_not_called_on_track(create_student, catalog):
+    user = create_student(build_results(catalog, "P", "010010"))
+    update_account(user, targetAreas=["P"])
+    for card in list_cards(user):
+        request_acceptance(user, card)
+
+    assert recommend(user)["summary"].endswith("Finish your open goals before you add more.")
+
+
+def test_review_is_larger_near_the_exam(student):
+    student.patch("/goals/preferences", json={"mutedKinds": ["practice_subtopic"]})
+    (early_card,) = list_cards(student, "review_missed_questions")
+
+    set_exam_date(student, "A", get_date(10))
+
+    (late_card,) = list_cards(student, "review_missed_questions")
+    assert (early_card["targetValue"], late_card["targetValue"]) == (5, 10)
 
 
 def test_completed_review_is_not_offered_again_at_once(student, catalog):

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.certification import set_exam_date
 from tests.support.goals import (
     HYDRAULICS,
     accept_card,
@@ -39,6 +40,8 @@ def test_deferred_goal_is_hidden_for_seven_days(student, set_time, day_offset, i
 
 
 def test_too_large_shrinks_later_goals(student):
+    set_exam_date(student, "A", get_date(10))
+    update_preferences(student, mutedKinds=["complete_checklist_item"])
     cards = list_cards(student)
 
     dismiss_card(student, cards[0], reason="too_large")

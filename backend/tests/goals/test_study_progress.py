@@ -77,7 +77,7 @@ def test_next_goal_is_the_one_due_first(student):
 
 @pytest.mark.parametrize(("is_correct", "expected"), [(True, 10), (False, 0)])
 def test_only_a_correct_answer_clears_a_miss(student, catalog, is_correct, expected):
-    goal = accept_kind(student, "review_missed_questions")
+    goal = accept_kind(student, "review_missed_questions", targetValue=10)
 
     run_drill(student, catalog, goal, is_correct=is_correct)
 

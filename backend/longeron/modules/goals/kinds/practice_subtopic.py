@@ -24,6 +24,8 @@ TARGETS = (10, 20, 30)
 REDUCED_TARGETS = (5, 10, 20)
 CHECK_TARGET = 5
 CHECK_PASS_COUNT = 4
+# A subtopic that the user claimed to know, and then failed the check on, ranks higher.
+FAILED_CHECK_WEIGHT = 2
 CANDIDATES_PER_AREA = 4
 # A second drill is recommended in advance only for a subtopic that is reliably weak.
 MIN_ATTEMPTS_FOR_LARGER_TARGET = 8
@@ -78,13 +80,8 @@ class PracticeSubtopic(StudyKindRules):
         claims = list_dismissals(snapshot, DismissReason.ALREADY_MASTERED)
         if all(goal.scope.subtopic != standing.subtopic for goal in claims):
             return scope
-        check_scope = scope.model_copy(update={"is_check": True})
-        is_checked = any(
-            goal.scope == check_scope and goal.status is GoalStatus.DONE
-            for goal in snapshot.list_goals_closed_within(FEEDBACK_DAY_COUNT)
-        )
-        if not is_checked:
-            return check_scope
+        if not _was_checked(snapshot, standing):
+            return scope.model_copy(update={"is_check": True})
         is_confirmed = sum(standing.mastery.recent_results[-CHECK_TARGET:]) >= CHECK_PASS_COUNT
         return None if is_confirmed else scope
 
@@ -132,13 +129,22 @@ def _needs_drill(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
     return standing.mastery.attempts > 0 and not is_ready
 
 
+def _was_checked(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> bool:
+    return any(
+        goal.scope.is_check and goal.scope.subtopic == standing.subtopic
+        for goal in snapshot.list_goals_closed_within(FEEDBACK_DAY_COUNT)
+        if goal.status is GoalStatus.DONE
+    )
+
+
 def _compute_gain_weight(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> float:
     """Return a ranking factor that favors weak subtopics.
 
     Gains differ little between subtopics, and a weak one costs more than its points: the oral test
     returns to every topic that was missed on the written.
     """
-    return _compute_weakness(snapshot, standing) ** 2
+    check_weight = FAILED_CHECK_WEIGHT if _was_checked(snapshot, standing) else 1
+    return check_weight * _compute_weakness(snapshot, standing) ** 2
 
 
 def _compute_weakness(snapshot: LearnerSnapshot, standing: SubtopicStanding) -> float:

@@ -18,7 +18,8 @@ from longeron.modules.learner.state import LearnerState
 from longeron.modules.sessions.selection.focus import QuestionFocus
 
 TARGETS = (5, 10, 20)
-PREFERRED_TARGET = 10
+PREFERRED_TARGET = 5
+PREFERRED_TARGET_NEAR_EXAM = 10
 MIN_DUE_COUNT = 3
 EVIDENCE_SUBTOPIC_COUNT = 3
 # The reason names a subtopic only if it has more than this share of the due misses.
@@ -81,11 +82,12 @@ class ReviewMissedQuestions(StudyKindRules):
             for target in sorted({min(target, len(due_ids)) for target in TARGETS})
         ]
         due_counts = Counter({code: len(keys) for code, keys in ids_by_subtopic.items() if keys})
+        is_exam_near = snapshot.is_exam_within(area, NEAR_EXAM_DAY_COUNT)
         return Candidate(
             scope=scope,
             explanation=_explain_misses(snapshot, area, due_counts),
             sizes=sizes,
-            preferred_target=PREFERRED_TARGET,
+            preferred_target=PREFERRED_TARGET_NEAR_EXAM if is_exam_near else PREFERRED_TARGET,
             deadline=self.get_deadline(snapshot, scope),
             gain_weight=MISS_GAIN_WEIGHT,
         )

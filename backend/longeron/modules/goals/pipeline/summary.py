@@ -8,6 +8,7 @@ from longeron.modules.goals.pace import compute_pace
 from longeron.modules.goals.pipeline.selection import PlannedGoal
 from longeron.modules.goals.pipeline.situation import describe_situation
 from longeron.modules.goals.snapshot import LearnerSnapshot
+from longeron.modules.learner.forecast import ForecastLabel
 
 _QUOTA_ADVICE = (
     "Your free sessions return on Monday; until then, reread the explanations of your misses."
@@ -48,4 +49,7 @@ def _advise_on_open_goals(snapshot: LearnerSnapshot) -> str:
         return "Re-plan or drop what’s overdue before you add more."
     if GoalPace.BEHIND in paces:
         return f"Catch up on your open {noun} before you add more."
+    area = snapshot.next_area
+    if area and snapshot.forecasts[area].label is ForecastLabel.NOT_YET:
+        return f"Finish your open {noun} before you add more."
     return f"You’re on track; finish your open {noun}."
